@@ -1,0 +1,69 @@
+import type { Request } from 'express';
+import type { ZodObject, ZodType } from 'zod';
+import { ApiError, listErrorDetails } from '../domain/apiError.js';
+import type { Caller, ServiceContext } from '../services/context.js';
+import type { ErrorCode } from '../validations/error.schemas.js';
+
+/** What both the router and the OpenAPI document read. */
+interface RouteContract<Body, Params, Result> {
+  method: 'get' | 'post' | 'patch' | 'delete';
+  /** In OpenAPI syntax: `/media/{id}`. */
+  path: string;
+  operationId: string;
+  summary: string;
+  params?: ZodObject & ZodType<Params>;
+  body?: ZodType<Body>;
+  maxBodyBytes?: number;
+  /** A route without a response schema answers 204. */
+  response?: ZodType<Result>;
+  /** Codes other than those of authentication, validation and the IP limit. */
+  errorCodes?: ErrorCode[];
+  hasIpLimit?: boolean;
+}
+
+interface RouteInput<Body, Params> {
+  context: ServiceContext;
+  body: Body;
+  params: Params;
+}
+
+export interface Route extends RouteContract<unknown, unknown, unknown> {
+  isPublic: boolean;
+  handleRequest(context: ServiceContext, request: Request, caller: Caller): Promise<unknown>;
+}
+
+function parseInput<Value>(schema: ZodType<Value> | undefined, input: unknown): Value {
+  if (!schema) return undefined as Value;
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  throw new ApiError(
+    'validation_error',
+    'Request does not match its schema',
+    listErrorDetails(result.error),
+  );
+}
+
+/** Defines a route that requires a bearer token. */
+export function defineRoute<Body = undefined, Params = unknown, Result = void>(
+  contract: RouteContract<Body, Params, Result>,
+  handler: (input: RouteInput<Body, Params> & { caller: Caller }) => Promise<NoInfer<Result>>,
+): Route {
+  return {
+    ...contract,
+    isPublic: false,
+    handleRequest: (context, request, caller) =>
+      handler({
+        context,
+        caller,
+        params: parseInput<Params>(contract.params, request.params),
+        body: parseInput(contract.body, request.body),
+      }),
+  };
+}
+
+export function definePublicRoute<Body = undefined, Params = unknown, Result = void>(
+  contract: RouteContract<Body, Params, Result>,
+  handler: (input: RouteInput<Body, Params>) => Promise<NoInfer<Result>>,
+): Route {
+  return { ...defineRoute(contract, handler), isPublic: true };
+}
