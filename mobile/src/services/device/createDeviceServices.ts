@@ -1,0 +1,39 @@
+import type { Services } from '../services';
+import { createDeviceAudio } from './audio';
+import { unavailableBilling } from './billing';
+import { createDeviceClock } from './clock';
+import { deviceFiles } from './files';
+import { deviceHaptics } from './haptics';
+import { createIdGenerator } from './idGenerator';
+import { createDeviceImages } from './images';
+import { deviceKeepAwake } from './keepAwake';
+import { deviceLocalization } from './localization';
+import { deviceLocation } from './location';
+import { createDeviceNetwork } from './network';
+import { devicePreferenceStorage } from './preferenceStorage';
+import { createDevicePush } from './push';
+import { deviceSecureStorage } from './secureStorage';
+import { createDeviceSpeech } from './speech';
+import { deviceSqlite } from './sqlite';
+
+export function createDeviceServices(apiUrl: string): Services {
+  const generateId = createIdGenerator();
+  return {
+    audio: createDeviceAudio(),
+    billing: unavailableBilling,
+    clock: createDeviceClock(),
+    files: deviceFiles,
+    generateId,
+    haptics: deviceHaptics,
+    images: createDeviceImages(generateId),
+    keepAwake: deviceKeepAwake,
+    localization: deviceLocalization,
+    location: deviceLocation,
+    network: createDeviceNetwork(apiUrl),
+    preferenceStorage: devicePreferenceStorage,
+    push: createDevicePush(),
+    secureStorage: deviceSecureStorage,
+    speech: createDeviceSpeech(),
+    sqlite: deviceSqlite,
+  };
+}
