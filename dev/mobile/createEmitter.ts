@@ -1,0 +1,18 @@
+export type Emitter<Arguments extends unknown[]> = {
+  emit(...values: Arguments): void;
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (...values: Arguments) => void): () => void;
+};
+
+export function createEmitter<Arguments extends unknown[] = []>(): Emitter<Arguments> {
+  const listeners = new Set<(...values: Arguments) => void>();
+  return {
+    emit: (...values) => {
+      for (const listener of [...listeners]) listener(...values);
+    },
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

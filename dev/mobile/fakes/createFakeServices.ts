@@ -1,0 +1,61 @@
+import { parseLocalDateTime } from '../../../mobile/src/domain/time/localTime';
+import { createSettingsStore } from '../devSettings';
+import { createFakeAudio, type FakeAudio } from './audio';
+import { createFakeBilling, type FakeBilling } from './billing';
+import { createFakeClock, type FakeClock } from './clock';
+import { createFakeFiles, type FakeFiles } from './files';
+import { generateFakeId } from './generateId';
+import { createFakeHaptics, type FakeHaptics } from './haptics';
+import { createFakeImages, type FakeImages } from './images';
+import { createFakeKeepAwake, type FakeKeepAwake } from './keepAwake';
+import { createFakeLocalization, type FakeLocalization } from './localization';
+import { createFakeLocation, type FakeLocation } from './location';
+import { createFakeNetwork, type FakeNetwork } from './network';
+import { createFakePush, type FakePush } from './push';
+import { createFakeSpeech, type FakeSpeech } from './speech';
+import { createFakeStorage, type FakeStorage } from './storage';
+
+/** Every service except `sqlite`, for which tests pass a real engine. */
+export type FakeServices = {
+  audio: FakeAudio;
+  billing: FakeBilling;
+  clock: FakeClock;
+  files: FakeFiles;
+  generateId: () => string;
+  haptics: FakeHaptics;
+  images: FakeImages;
+  keepAwake: FakeKeepAwake;
+  localization: FakeLocalization;
+  location: FakeLocation;
+  network: FakeNetwork;
+  preferenceStorage: FakeStorage;
+  push: FakePush;
+  secureStorage: FakeStorage;
+  speech: FakeSpeech;
+};
+
+const DEFAULT_NOW = '2027-03-10T10:20';
+
+export function createFakeServices({
+  now = parseLocalDateTime(DEFAULT_NOW),
+}: { now?: Date } = {}): FakeServices {
+  const store = createSettingsStore();
+  const clock = createFakeClock(now);
+  return {
+    audio: createFakeAudio(),
+    billing: createFakeBilling(store, clock, createFakeStorage()),
+    clock,
+    files: createFakeFiles(),
+    generateId: generateFakeId,
+    haptics: createFakeHaptics(),
+    images: createFakeImages(),
+    keepAwake: createFakeKeepAwake(),
+    localization: createFakeLocalization(),
+    location: createFakeLocation(store),
+    network: createFakeNetwork(),
+    preferenceStorage: createFakeStorage(),
+    push: createFakePush(store, clock),
+    secureStorage: createFakeStorage(),
+    speech: createFakeSpeech(),
+  };
+}

@@ -1,0 +1,17 @@
+import type { Speech } from '../../../mobile/src/services/speech';
+
+export type SpeechCall =
+  { method: 'speakSentence'; sentence: string; languageCode: string } | { method: 'stop' };
+
+export type FakeSpeech = Speech & { calls: SpeechCall[] };
+
+/** Each sentence resolves at once, as on a phone without a voice. */
+export function createFakeSpeech(): FakeSpeech {
+  const calls: SpeechCall[] = [];
+  return {
+    calls,
+    speakSentence: async (sentence, languageCode) =>
+      void calls.push({ method: 'speakSentence', sentence, languageCode }),
+    stop: () => void calls.push({ method: 'stop' }),
+  };
+}
