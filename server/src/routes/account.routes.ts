@@ -31,6 +31,6 @@ export const accountRoutes = [
       operationId: 'deleteAccount',
       summary: 'Delete the account with its data, and leave its house',
     },
-    ({ context, caller }) => deleteAccount(context, caller.account.id),
+    ({ context, caller }) => deleteAccount(context, caller.account),
   ),
 ];

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '../domain/apiError.js';
+import { DAY_MS } from '../domain/durations.js';
+import { sanitizeText } from '../domain/text.js';
+import type { AccountPatch, RepositorySet } from '../repositories/types.js';
+import type { Account } from '../validations/account.schemas.js';
+import type { ServiceContext } from './context.js';
+import { removeHouseMember } from './houseMembership.service.js';
+
+const TRIAL_DURATION_MS = 7 * DAY_MS;
+
+export function createAccountDeletedError(accountId: string): ApiError {
+  return new ApiError('account_deleted', `Account ${accountId} no longer exists`);
+}
+
+/** Requires the lock on the login state of `email`, which serializes creation. */
+export async function findOrCreateAccount(
+  { accounts }: RepositorySet,
+  { email, locale }: Pick<Account, 'email' | 'locale'>,
+  now: Date,
+): Promise<Account> {
+  const existingAccount = await accounts.findByEmail(email);
+  if (existingAccount) return existingAccount;
+
+  const account: Account = {
+    id: randomUUID(),
+    email,
+    displayName: '',
+    createdAt: now.toISOString(),
+    trialEndsAt: new Date(now.getTime() + TRIAL_DURATION_MS).toISOString(),
+    locale,
+    theme: 'paper',
+    darkMode: 'system',
+    currency: null,
+    avatarUrl: null,
+    hasCompletedSetup: false,
+  };
+  await accounts.create(account);
+  return account;
+}
+
+export function updateAccount(
+  context: ServiceContext,
+  accountId: string,
+  input: AccountPatch,
+): Promise<Account> {
+  const patch = input.displayName
+    ? { ...input, displayName: sanitizeText(input.displayName) }
+    : input;
+
+  return context.repositories.runInTransaction(async ({ accounts, houses, scopes }) => {
+    const previous = await accounts.lockById(accountId);
+    if (!previous) throw createAccountDeletedError(accountId);
+    await accounts.update(accountId, patch);
+
+    const account = { ...previous, ...patch };
+    if (account.displayName !== previous.displayName || account.avatarUrl !== previous.avatarUrl) {
+      const house = await houses.findByMemberId(accountId);
+      if (house) await scopes.incrementRevision(house.id);
+    }
+    return account;
+  });
+}
+
+export async function deleteAccount(
+  context: ServiceContext,
+  { id, email }: Account,
+): Promise<void> {
+  await context.repositories.runInTransaction(async (transaction) => {
+    await transaction.loginStates.delete(email);
+    await transaction.accounts.lockById(id);
+    const house = await transaction.houses.findByMemberId(id);
+    if (house) {
+      // Both scopes in one call, so that they lock in the same order as in a concurrent push.
+      await transaction.scopes.lockByIds([id, house.id]);
+      await removeHouseMember(
+        transaction,
+        { houseId: house.id, accountId: id },
+        context.clock.now(),
+      );
+    }
+    await transaction.accounts.delete(id);
+  });
+}

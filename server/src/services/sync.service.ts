@@ -1,0 +1,63 @@
+import { formatRecordKey } from '../domain/mergeChange.js';
+import type { House } from '../validations/house.schemas.js';
+import type { SyncRequest, SyncResponse } from '../validations/sync.schemas.js';
+import { createAccountDeletedError } from './account.service.js';
+import type { Caller, ServiceContext } from './context.js';
+import { pullRecords } from './syncPull.service.js';
+import { pushChanges, type PushedScope } from './syncPush.service.js';
+
+async function findChangedHouse(
+  context: ServiceContext,
+  accountId: string,
+  scopes: PushedScope[],
+  cursors: SyncRequest['cursors'],
+): Promise<House | undefined> {
+  const scope = scopes.find(({ id }) => id !== accountId);
+  if (!scope || cursors[scope.id] === scope.revisionAfterPush) return undefined;
+  const house = await context.repositories.houses.findByMemberId(accountId);
+  return house?.id === scope.id ? house : undefined;
+}
+
+function findMaxTimestamp(records: { maxTimestamp: string }[]): string | null {
+  let result: string | null = null;
+  for (const { maxTimestamp } of records) {
+    if (result === null || maxTimestamp > result) result = maxTimestamp;
+  }
+  return result;
+}
+
+export async function syncRecords(
+  context: ServiceContext,
+  caller: Caller,
+  request: SyncRequest,
+): Promise<SyncResponse> {
+  const push = await pushChanges(context, caller, request.changes);
+  if (!push.scopes.some(({ id }) => id === caller.account.id)) {
+    throw createAccountDeletedError(caller.account.id);
+  }
+  const pull = await pullRecords(context.repositories.records, request.cursors, push);
+  const house = await findChangedHouse(context, caller.account.id, push.scopes, request.cursors);
+
+  const pushedKeys = new Set(push.records.map(formatRecordKey));
+  const pulledRecords =
+    pushedKeys.size > 0
+      ? pull.records.filter((record) => !pushedKeys.has(formatRecordKey(record)))
+      : pull.records;
+  const records = [...pulledRecords, ...push.records];
+
+  return {
+    records: records.map(({ scopeId, entityType, id, fields }) => ({
+      scopeId,
+      entityType,
+      id,
+      fields,
+    })),
+    cursors: pull.cursors,
+    rejectedChanges: push.rejectedChanges,
+    hasMore: pull.hasMore,
+    serverTime: context.clock.now().toISOString(),
+    maxTimestamp: findMaxTimestamp(records),
+    account: caller.account,
+    house,
+  };
+}
