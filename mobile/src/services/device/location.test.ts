@@ -1,0 +1,31 @@
+import { getCurrentPositionAsync } from 'expo-location';
+import { deviceLocation, POSITION_TIMEOUT_MS } from './location';
+
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3 },
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('returns the coordinates of the device', async () => {
+  getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 53.8, longitude: -1.55 } });
+
+  expect(await deviceLocation.getCurrentPosition()).toEqual({ lat: 53.8, lng: -1.55 });
+});
+
+it('returns null when location services are off', async () => {
+  getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
+
+  expect(await deviceLocation.getCurrentPosition()).toBeNull();
+});
+
+it('returns null when no position arrives before the timeout', async () => {
+  getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+
+  const position = deviceLocation.getCurrentPosition();
+  jest.advanceTimersByTime(POSITION_TIMEOUT_MS);
+
+  expect(await position).toBeNull();
+});
