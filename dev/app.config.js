@@ -17,7 +17,7 @@ function getApiPort() {
 module.exports = () => {
   const { exp } = getConfig(path.join(__dirname, '../mobile'), { skipPlugins: true });
   const { name, slug, scheme, version, orientation, userInterfaceStyle, primaryColor } = exp;
-  const icon = path.posix.join('../mobile', exp.icon);
+  const favicon = path.posix.join('../mobile', exp.icon);
   return {
     name,
     slug,
@@ -26,9 +26,8 @@ module.exports = () => {
     orientation,
     userInterfaceStyle,
     primaryColor,
-    icon,
     platforms: [...exp.platforms, 'web'],
-    web: { bundler: 'metro', output: 'single', lang: 'en', favicon: icon },
+    web: { bundler: 'metro', output: 'single', lang: 'en', favicon },
     extra: { apiPort: getApiPort() },
   };
 };
