@@ -114,12 +114,24 @@ function rejectAsInvalid(message: string): ParseResult {
   return { rejection: { code: 'invalid_change', message } };
 }
 
-/** Applies every rule of a change that needs no stored state. */
-export function parseChange(input: unknown, accountId: string, now: Date): ParseResult {
+export function createScopeRejection(scopeId: string): Rejection {
+  return { code: 'forbidden_scope', message: `No access to scope ${scopeId}` };
+}
+
+/** Applies every rule of a change that needs no stored record. */
+export function parseChange(
+  input: unknown,
+  accountId: string,
+  scopeIds: string[],
+  now: Date,
+): ParseResult {
   const envelope = syncChangeSchema.safeParse(input);
   if (!envelope.success) return rejectAsInvalid(formatIssues(envelope.error));
 
-  const rules = rulesByEntityType[envelope.data.entityType];
+  const { scopeId, entityType } = envelope.data;
+  if (!scopeIds.includes(scopeId)) return { rejection: createScopeRejection(scopeId) };
+
+  const rules = rulesByEntityType[entityType];
   const fields = rules.partialSchema.safeParse(envelope.data.fields);
   if (!fields.success) return rejectAsInvalid(formatIssues(fields.error));
 

@@ -1,5 +1,5 @@
 import { formatRecordKey, mergeChange, type MergedRecord } from '../domain/mergeChange.js';
-import { listMissingFields, parseChange } from '../domain/parseChange.js';
+import { createScopeRejection, listMissingFields, parseChange } from '../domain/parseChange.js';
 import type { RepositorySet, Scope, StoredRecord } from '../repositories/types.js';
 import type { RejectedChange, SyncChange } from '../validations/sync.schemas.js';
 import type { Caller, ServiceContext } from './context.js';
@@ -93,7 +93,7 @@ async function saveRecords(
 }
 
 function rejectAsForbidden({ index, change }: IndexedChange): RejectedChange {
-  return { index, code: 'forbidden_scope', message: `No access to scope ${change.scopeId}` };
+  return { index, ...createScopeRejection(change.scopeId) };
 }
 
 async function applyChanges(
@@ -131,10 +131,11 @@ export async function pushChanges(
   inputs: unknown[],
 ): Promise<PushResult> {
   const now = context.clock.now();
+  const scopeIds = caller.scopes.map(({ id }) => id);
   const changes: IndexedChange[] = [];
   const invalidChanges: RejectedChange[] = [];
   for (const [index, input] of inputs.entries()) {
-    const result = parseChange(input, caller.account.id, now);
+    const result = parseChange(input, caller.account.id, scopeIds, now);
     if ('change' in result) changes.push({ index, change: result.change });
     else invalidChanges.push({ index, ...result.rejection });
   }

@@ -16,13 +16,11 @@ export function createAccountRepository(database: Database): AccountRepository {
   return {
     async create(account) {
       await database.insert(scopes).values({ id: account.id });
-      await database
-        .insert(accounts)
-        .values({
-          ...account,
-          createdAt: new Date(account.createdAt),
-          trialEndsAt: new Date(account.trialEndsAt),
-        });
+      await database.insert(accounts).values({
+        ...account,
+        createdAt: new Date(account.createdAt),
+        trialEndsAt: new Date(account.trialEndsAt),
+      });
     },
     async findByEmail(email) {
       const [row] = await database.select().from(accounts).where(eq(accounts.email, email));

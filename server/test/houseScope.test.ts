@@ -1,0 +1,169 @@
+import { describe, expect } from 'vitest';
+import {
+  CHORE,
+  createTestHouse,
+  createTimestamp,
+  DEADLINE,
+  SHOPPING_ITEM,
+} from './support/fixtures.js';
+import { it, type TestServer } from './support/testServer.js';
+
+async function setUpHouse(server: TestServer) {
+  const clients = [await server.signIn(), await server.signIn(), await server.signIn()];
+  const houseId = await createTestHouse(
+    server.repositories,
+    clients.map(({ account }) => account.id),
+  );
+  const [owner, member] = clients;
+  const createChange = (entityType: string, fields: object) =>
+    owner.createChange(entityType, { houseId, ...fields }, { scopeId: houseId });
+  return { houseId, clients, owner, member, createChange };
+}
+
+describe('sync', () => {
+  it('shares house records and no personal record', async ({ server }) => {
+    const { owner, member, createChange } = await setUpHouse(server);
+    await owner.postSync([
+      createChange('shoppingItem', SHOPPING_ITEM),
+      owner.createChange('deadline', DEADLINE),
+    ]);
+
+    const { records } = await member.postSync();
+
+    expect(records).toMatchObject([{ entityType: 'shoppingItem', fields: SHOPPING_ITEM }]);
+  });
+
+  it('lists the members in joining order, without emails', async ({ server }) => {
+    const { clients, member } = await setUpHouse(server);
+
+    const { house } = await member.postSync();
+
+    expect(house.members).toEqual(
+      clients.map(({ account }, index) => ({
+        id: account.id,
+        displayName: '',
+        avatarUrl: null,
+        joinedAt: `2027-03-10T09:00:00.00${index}Z`,
+      })),
+    );
+  });
+
+  it.for([
+    { update: { displayName: 'Maya' }, expectedName: 'Maya' },
+    { update: { theme: 'mist' }, expectedName: undefined },
+  ])(
+    'resends the house only if $update changes it',
+    async ({ update, expectedName }, { server }) => {
+      const { owner, member } = await setUpHouse(server);
+      const { cursors } = await member.postSync();
+      await owner.http.patch('/account').send(update).expect(200);
+
+      const { house } = await member.postSync([], cursors);
+
+      expect(house?.members[0].displayName).toBe(expectedName);
+    },
+  );
+
+  it.for([
+    ['a personal entity', 'deadline', { ...DEADLINE, houseId: undefined }, 'invalid_change'],
+    ['another houseId', 'chore', { ...CHORE, houseId: 'house-2' }, 'invalid_change'],
+    ['a null houseId', 'shoppingItem', { ...SHOPPING_ITEM, houseId: null }, 'invalid_change'],
+    ['no houseId', 'shoppingItem', { ...SHOPPING_ITEM, houseId: undefined }, 'missing_fields'],
+  ] as const)('rejects a first write with %s', async ([, entityType, fields, code], { server }) => {
+    const { member, createChange } = await setUpHouse(server);
+
+    const response = await member.postSync([createChange(entityType, fields)]);
+
+    expect(response).toMatchObject({ records: [], rejectedChanges: [{ code }] });
+  });
+
+  it('withholds the scope from a former member', async ({ server }) => {
+    const { houseId, owner, member, createChange } = await setUpHouse(server);
+    await owner.postSync([createChange('chore', CHORE)]);
+    await server.repositories.houses.removeMember(member.account.id);
+
+    const { records, cursors, house } = await member.postSync([], { [houseId]: 0 });
+
+    expect({ records, cursors, house }).toEqual({
+      records: [],
+      cursors: { [member.account.id]: 0 },
+    });
+  });
+
+  it('rejects a push whose member is removed while it waits for the lock', async ({ server }) => {
+    const { houseId, member, createChange } = await setUpHouse(server);
+    const blockedQuery =
+      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+
+    const { pendingResponse } = await server.repositories.runInTransaction(
+      async ({ scopes, houses }) => {
+        await scopes.lockByIds([houseId]);
+        const pendingResponse = member.postSync([createChange('chore', CHORE)]);
+        await expect
+          .poll(() => server.pool.query(blockedQuery), { timeout: 10_000 })
+          .toMatchObject({ rowCount: 1 });
+        await houses.removeMember(member.account.id);
+        return { pendingResponse };
+      },
+    );
+
+    expect((await pendingResponse).rejectedChanges).toMatchObject([{ code: 'forbidden_scope' }]);
+  });
+
+  it('continues into the house scope after a full page of the account scope', async ({
+    server,
+  }) => {
+    const { owner, createChange } = await setUpHouse(server);
+    await owner.postSync([createChange('chore', CHORE)]);
+    for (const length of [500, 500]) {
+      await owner.postSync(Array.from({ length }, () => owner.createChange('deadline', DEADLINE)));
+    }
+
+    const { cursors, hasMore } = await owner.postSync();
+    const secondPage = await owner.postSync([], cursors);
+
+    expect(hasMore).toBe(true);
+    expect(secondPage).toMatchObject({ records: [{ entityType: 'chore' }], hasMore: false });
+  });
+});
+
+describe('account deletion', () => {
+  it('passes ownership to the longest-standing member', async ({ server }) => {
+    const { owner, member } = await setUpHouse(server);
+    const { cursors } = await member.postSync();
+
+    await owner.http.delete('/account').expect(204);
+
+    const { house } = await member.postSync([], cursors);
+    expect(house.ownerId).toBe(member.account.id);
+    expect(house.members).toHaveLength(2);
+  });
+
+  it.for([
+    { fields: { dueOn: '2027-03-10' }, isUnassigned: true },
+    { fields: { dueOn: '2027-03-09' }, isUnassigned: false },
+    { fields: { done: true }, isUnassigned: false },
+  ])(
+    'unassigns a chore with $fields: $isUnassigned',
+    async ({ fields, isUnassigned }, { server }) => {
+      const { owner, member, createChange } = await setUpHouse(server);
+      const change = createChange('chore', { ...CHORE, ...fields, assigneeId: member.account.id });
+      await owner.postSync([{ ...change, timestamp: createTimestamp(30_000) }]);
+
+      await member.http.delete('/account').expect(204);
+
+      const { records } = await owner.postSync();
+      expect(records[0].fields.assigneeId).toBe(isUnassigned ? null : member.account.id);
+    },
+  );
+
+  it('deletes the house when all members delete their accounts concurrently', async ({
+    server,
+  }) => {
+    const { houseId, clients } = await setUpHouse(server);
+
+    await Promise.all(clients.map(({ http }) => http.delete('/account').expect(204)));
+
+    expect(await server.repositories.scopes.lockByIds([houseId])).toEqual([]);
+  });
+});

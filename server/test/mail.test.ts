@@ -1,0 +1,50 @@
+import { expect } from 'vitest';
+import { createSmtpMailer } from '../src/services/smtpMailer.js';
+import { createTestEmail } from './support/fixtures.js';
+import { startSmtpListener } from './support/smtpListener.js';
+import { it } from './support/testServer.js';
+
+const SENDER = 'login@example.com';
+
+it.for([
+  ['en', 'Your Dogear code'],
+  ['de', 'Dein Dogear-Code'],
+  ['es', 'Tu código de Dogear'],
+  ['fr', 'Ton code Dogear'],
+  ['it', 'Il tuo codice Dogear'],
+  ['pl', 'Twój kod do Dogear'],
+  ['pt', 'Seu código do Dogear'],
+])(
+  'delivers a working login code by SMTP in %s',
+  async ([locale, expectedTitle], { startServer }) => {
+    const { url, mails } = await startSmtpListener();
+    const server = await startServer({ mailer: createSmtpMailer(url, SENDER) });
+    const email = createTestEmail();
+
+    await server.requestCode(email, locale).expect(204);
+
+    const [code] = mails[0].text.match(/\d{6}/);
+    expect(mails).toMatchObject([
+      {
+        from: { text: SENDER },
+        to: { text: email },
+        subject: `${code} · ${expectedTitle}`,
+        html: expect.stringContaining(code),
+      },
+    ]);
+    await server.verifyCode(email, code).expect(200);
+  },
+);
+
+it('returns mail_unavailable for a refused mail, without counting the send', async ({
+  startServer,
+}) => {
+  const { url } = await startSmtpListener(() => Promise.reject(new Error('Mailbox unavailable')));
+  const server = await startServer({ mailer: createSmtpMailer(url, SENDER) });
+
+  const response = await server.requestCode('refused@example.com').expect(503);
+
+  expect(response.body.error.code).toBe('mail_unavailable');
+  const state = await server.repositories.loginStates.lockByEmail('refused@example.com');
+  expect(state).toMatchObject({ hourlySendCount: 0, dailySendCount: 0 });
+});

@@ -1,0 +1,258 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect } from 'vitest';
+import { createMemoryRepositories } from '../../dev/server/memory/index.js';
+import { findOrCreateAccount } from '../src/services/account.service.js';
+import {
+  createTestEmail,
+  createTestHouse,
+  createTimestamp,
+  START_TIME,
+} from './support/fixtures.js';
+import { it as serverTest } from './support/testServer.js';
+
+const LATER_TIME = new Date('2027-03-11T09:00:00.000Z');
+const FIELDS = { title: 'Żubr' };
+const FIELDS_BYTE_COUNT = 17;
+
+function createAccount(repositories) {
+  return findOrCreateAccount(repositories, { email: createTestEmail(), locale: 'en' }, START_TIME);
+}
+
+async function createSession(repositories, accountId: string) {
+  const id = randomUUID();
+  await repositories.sessions.create({ id, accountId, expiresAt: START_TIME });
+  return id;
+}
+
+function createRecord(scopeId: string, revision: number, overrides = {}) {
+  return {
+    scopeId,
+    entityType: 'deadline',
+    id: `record-${revision}`,
+    revision,
+    fields: FIELDS,
+    maxTimestamp: createTimestamp(1),
+    olderTimestamps: { title: createTimestamp(0) },
+    ...overrides,
+  };
+}
+
+function createLoginState(overrides = {}) {
+  return {
+    email: createTestEmail(),
+    locale: 'en',
+    codeHash: null,
+    codeExpiresAt: START_TIME,
+    codeAttemptCount: 0,
+    hourEndsAt: START_TIME,
+    hourlySendCount: 1,
+    dayEndsAt: START_TIME,
+    dailySendCount: 2,
+    dailyFailureCount: 3,
+    ...overrides,
+  };
+}
+
+describe.each(['PostgreSQL', 'in-memory'])('%s repositories', (implementation) => {
+  const it = serverTest.extend({
+    repositories: ({ server }, use) =>
+      use(implementation === 'PostgreSQL' ? server.repositories : createMemoryRepositories()),
+    account: async ({ repositories }, use) => use(await createAccount(repositories)),
+  });
+
+  it('update only the given account fields', async ({ repositories, account }) => {
+    await repositories.accounts.update(account.id, { theme: 'blush' });
+
+    expect(await repositories.accounts.findByEmail(account.email)).toEqual({
+      ...account,
+      theme: 'blush',
+    });
+  });
+
+  it('delete an account with its sessions and records', async ({ repositories, account }) => {
+    const sessionId = await createSession(repositories, account.id);
+    await repositories.records.saveAll([createRecord(account.id, 1)]);
+
+    await repositories.accounts.delete(account.id);
+
+    expect(await repositories.accounts.lockById(account.id)).toBeUndefined();
+    expect(await repositories.sessions.findAccess(account.id, sessionId)).toBeUndefined();
+    expect(await repositories.records.listByEntityType(account.id, 'deadline')).toEqual([]);
+  });
+
+  it('find the account and both scopes of a session', async ({ repositories, account }) => {
+    const sessionId = await createSession(repositories, account.id);
+    const houseId = await createTestHouse(repositories, [account.id]);
+
+    const access = await repositories.sessions.findAccess(account.id, sessionId);
+
+    expect(access).toEqual({
+      account,
+      hasSession: true,
+      scopes: [
+        { id: account.id, revision: 0 },
+        { id: houseId, revision: 1 },
+      ],
+    });
+  });
+
+  it('do not match the session of another account', async ({ repositories, account }) => {
+    const sessionId = await createSession(repositories, (await createAccount(repositories)).id);
+
+    expect((await repositories.sessions.findAccess(account.id, sessionId)).hasSession).toBe(false);
+  });
+
+  it('delete a session', async ({ repositories, account }) => {
+    const sessionId = await createSession(repositories, account.id);
+
+    await repositories.sessions.delete(sessionId);
+
+    expect((await repositories.sessions.findAccess(account.id, sessionId)).hasSession).toBe(false);
+  });
+
+  it.for([
+    { expiresAt: START_TIME, hasSession: false },
+    { expiresAt: LATER_TIME, hasSession: true },
+  ])(
+    'keep a session expiring $expiresAt: $hasSession',
+    async ({ expiresAt, hasSession }, { repositories, account }) => {
+      const sessionId = await createSession(repositories, account.id);
+      await repositories.sessions.updateExpiry(sessionId, expiresAt);
+
+      await repositories.sessions.deleteExpired(START_TIME);
+
+      expect(await repositories.sessions.findAccess(account.id, sessionId)).toMatchObject({
+        hasSession,
+      });
+    },
+  );
+
+  it('return the existing login state from lockOrCreate', async ({ repositories }) => {
+    const state = await repositories.loginStates.lockOrCreate(createLoginState());
+    await repositories.loginStates.update(state.email, { codeAttemptCount: 4 });
+
+    expect(await repositories.loginStates.lockOrCreate(state)).toEqual({
+      ...state,
+      codeAttemptCount: 4,
+    });
+  });
+
+  it('delete a login state', async ({ repositories }) => {
+    const { email } = await repositories.loginStates.lockOrCreate(createLoginState());
+
+    await repositories.loginStates.delete(email);
+
+    expect(await repositories.loginStates.lockByEmail(email)).toBeUndefined();
+  });
+
+  it.for(['codeExpiresAt', 'hourEndsAt', 'dayEndsAt'])(
+    'keep a login state until %s',
+    async (name, { repositories }) => {
+      const { loginStates } = repositories;
+      const state = await loginStates.lockOrCreate(createLoginState({ [name]: LATER_TIME }));
+
+      await loginStates.deleteExpired(START_TIME);
+      expect(await loginStates.lockByEmail(state.email)).toEqual(state);
+      await loginStates.deleteExpired(LATER_TIME);
+      expect(await loginStates.lockByEmail(state.email)).toBeUndefined();
+    },
+  );
+
+  it('find an updated house with its members in joining order', async ({
+    repositories,
+    account,
+  }) => {
+    const member = await createAccount(repositories);
+    const id = await createTestHouse(repositories, [account.id, member.id]);
+    await repositories.houses.update(id, { name: 'Oak Lane' });
+
+    const house = await repositories.houses.findByMemberId(member.id);
+
+    expect(house).toMatchObject({
+      id,
+      name: 'Oak Lane',
+      ownerId: account.id,
+      members: [{ id: account.id }, { id: member.id }],
+    });
+  });
+
+  it('remove one member', async ({ repositories, account }) => {
+    const owner = await createAccount(repositories);
+    const houseId = await createTestHouse(repositories, [owner.id, account.id]);
+
+    await repositories.houses.removeMember(account.id);
+
+    expect(await repositories.houses.hasMember(houseId, account.id)).toBe(false);
+    expect(await repositories.houses.hasMember(houseId, owner.id)).toBe(true);
+  });
+
+  it('delete a house with its scope and memberships', async ({ repositories, account }) => {
+    const houseId = await createTestHouse(repositories, [account.id]);
+
+    await repositories.houses.delete(houseId);
+
+    expect(await repositories.houses.findByMemberId(account.id)).toBeUndefined();
+    expect(await repositories.scopes.lockByIds([houseId])).toEqual([]);
+  });
+
+  it('key records by scope, entity type and id', async ({ repositories, account }) => {
+    const houseId = await createTestHouse(repositories, [account.id]);
+    const replacement = createRecord(account.id, 3, { id: 'record-1', fields: { title: 'Final' } });
+    const otherRecords = [
+      createRecord(houseId, 1),
+      createRecord(account.id, 2, { id: 'record-1', entityType: 'mood' }),
+    ];
+    await repositories.records.saveAll([createRecord(account.id, 1), ...otherRecords]);
+
+    await repositories.records.saveAll([replacement]);
+
+    const expectedRecords = [replacement, ...otherRecords];
+    expect(await repositories.records.findByKeys(expectedRecords)).toEqual(expectedRecords);
+  });
+
+  it.for([
+    { query: {}, expectedRevisions: [2, 9, 10] },
+    { query: { afterRevision: 2 }, expectedRevisions: [9, 10] },
+    { query: { maxRevision: 9 }, expectedRevisions: [2, 9] },
+    { query: { maxCount: 1 }, expectedRevisions: [2] },
+    { query: { maxCount: 0 }, expectedRevisions: [] },
+    { query: { maxBytes: FIELDS_BYTE_COUNT }, expectedRevisions: [2] },
+    { query: { maxBytes: FIELDS_BYTE_COUNT + 1 }, expectedRevisions: [2, 9] },
+    { query: { maxBytes: -1 }, expectedRevisions: [] },
+  ])('list a page for $query', async ({ query, expectedRevisions }, { repositories, account }) => {
+    await repositories.records.saveAll(
+      [10, 2, 9].map((revision) => createRecord(account.id, revision)),
+    );
+
+    const page = await repositories.records.listPage({
+      scopeId: account.id,
+      afterRevision: 0,
+      maxRevision: 10,
+      maxCount: 10,
+      maxBytes: 1000,
+      ...query,
+    });
+
+    expect(page).toMatchObject(
+      expectedRevisions.map((revision) => ({
+        revision,
+        fields: FIELDS,
+        byteCount: FIELDS_BYTE_COUNT,
+      })),
+    );
+  });
+
+  it('serialize transactions that lock one scope', async ({ repositories, account }) => {
+    const appendRecord = () =>
+      repositories.runInTransaction(async ({ scopes, records }) => {
+        const [scope] = await scopes.lockByIds([account.id]);
+        await records.saveAll([createRecord(account.id, scope.revision + 1)]);
+      });
+
+    await Promise.all(Array.from({ length: 20 }, appendRecord));
+
+    expect(await repositories.scopes.lockByIds([account.id])).toEqual([
+      { id: account.id, revision: 20 },
+    ]);
+  });
+});

@@ -1,0 +1,81 @@
+import jwt from 'jsonwebtoken';
+import { expect } from 'vitest';
+import { DAY_MS } from '../src/domain/durations.js';
+import { deleteExpiredRows } from '../src/services/cleanup.service.js';
+import { START_TIME } from './support/fixtures.js';
+import { it } from './support/testServer.js';
+
+it.for([
+  ['get', '/account'],
+  ['patch', '/account'],
+  ['delete', '/account'],
+  ['post', '/sync'],
+  ['post', '/auth/refresh'],
+  ['post', '/auth/logout'],
+] as const)(
+  'returns unauthorized for %s %s without a token',
+  async ([method, path], { server }) => {
+    const response = await server.http[method](path).expect(401);
+
+    expect(response.body.error.code).toBe('unauthorized');
+  },
+);
+
+it('rejects a token signed with another secret', async ({ server }) => {
+  const { token } = await server.signIn();
+  const foreignToken = jwt.sign(jwt.decode(token) as object, 'another-secret');
+
+  await server.createAgent(foreignToken).get('/account').expect(401);
+});
+
+it('expires a token after 180 days', async ({ server }) => {
+  const client = await server.signIn();
+  server.advanceClock(179 * DAY_MS);
+  await client.http.get('/account').expect(200);
+  server.advanceClock(DAY_MS);
+
+  const response = await client.http.get('/account').expect(401);
+
+  expect(response.body.error.code).toBe('unauthorized');
+});
+
+it('extends the session on refresh', async ({ server }) => {
+  const client = await server.signIn();
+  server.advanceClock(100 * DAY_MS);
+
+  const { token } = (await client.http.post('/auth/refresh')).body;
+  server.advanceClock(179 * DAY_MS);
+  await deleteExpiredRows(server.repositories, new Date(START_TIME.getTime() + 279 * DAY_MS));
+
+  await server.createAgent(token).get('/account').expect(200);
+});
+
+it('keeps the previous token valid after a refresh', async ({ server }) => {
+  const client = await server.signIn();
+  server.advanceClock(8 * DAY_MS);
+
+  await client.http.post('/auth/refresh').expect(200);
+
+  await client.http.get('/account').expect(200);
+});
+
+it('revokes every token of the session on logout', async ({ server }) => {
+  const client = await server.signIn();
+  server.advanceClock(DAY_MS);
+  const { token } = (await client.http.post('/auth/refresh')).body;
+
+  await client.http.post('/auth/logout').expect(204);
+
+  await client.http.get('/account').expect(401);
+  const response = await server.createAgent(token).get('/account').expect(401);
+  expect(response.body.error.code).toBe('unauthorized');
+});
+
+it('keeps the session of another device on logout', async ({ server }) => {
+  const client = await server.signIn();
+  const secondClient = await server.signIn(client.account.email);
+
+  await client.http.post('/auth/logout').expect(204);
+
+  await secondClient.http.get('/account').expect(200);
+});
