@@ -7,6 +7,8 @@ import { createLogger } from '../../server/src/config/logger.js';
 import { createPool, migrateDatabase } from '../../server/src/repositories/postgres/database.js';
 import { createPostgresRepositories } from '../../server/src/repositories/postgres/index.js';
 import type { Repositories } from '../../server/src/repositories/types.js';
+import { seedDemoAccount } from '../fixtures/seedDemoAccount.js';
+import { DEMO_EMAIL } from '../fixtures/testLogins.js';
 import { createDevClock } from './devClock.js';
 import { createLogMailer } from './logMailer.js';
 import { createMemoryRepositories } from './memory/index.js';
@@ -44,5 +46,9 @@ const server = createServer((request, response) =>
 );
 await once(server.listen(Number(process.env.PORT || DEFAULT_PORT)), 'listening');
 const apiUrl = `http://localhost:${(server.address() as AddressInfo).port}`;
+
+if (process.env.DEV_SEED !== 'false' && !(await repositories.accounts.findByEmail(DEMO_EMAIL))) {
+  await seedDemoAccount({ apiUrl, now: clock.now(), readLoginCode: mailer.readLoginCode });
+}
 
 console.log(`dev server listening on ${apiUrl}`);
