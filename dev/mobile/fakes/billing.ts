@@ -1,8 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
+import { NO_ENTITLEMENT, type Entitlement } from '../../../mobile/src/domain/plus/entitlement';
 import {
-  NO_ENTITLEMENT,
   type Billing,
-  type Entitlement,
   type Plan,
   type PlanId,
   type PurchaseResult,

@@ -1,3 +1,5 @@
+import type { Entitlement } from '../domain/plus/entitlement';
+
 export type PlanId = 'monthly' | 'yearly';
 
 export type Plan = {
@@ -7,17 +9,8 @@ export type Plan = {
   currency: string;
 };
 
-export type Entitlement = {
-  plus: boolean;
-  source: 'trial' | 'store' | 'none';
-  /** An ISO 8601 instant. */
-  expiresAt: string | null;
-};
-
 export type PurchaseResult =
   { status: 'purchased'; entitlement: Entitlement } | { status: 'cancelled' | 'refused' };
-
-export const NO_ENTITLEMENT: Entitlement = { plus: false, source: 'none', expiresAt: null };
 
 /** Covers store purchases only. The trial derives from the account's `trialEndsAt`. */
 export interface Billing {

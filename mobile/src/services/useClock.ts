@@ -4,7 +4,7 @@ import { toLocalDateTime, type LocalDateTime } from '../domain/time/localTime';
 import { useServices } from './ServicesContext';
 
 /** Re-renders when the primitive that `selectValue` derives from the current time changes. */
-export function useClockValue<Value extends string | number | boolean>(
+export function useClockValue<Value extends string | number | boolean | null>(
   selectValue: (now: Date) => Value,
 ): Value {
   const { clock } = useServices();

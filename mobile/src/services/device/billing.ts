@@ -1,4 +1,5 @@
-import { NO_ENTITLEMENT, type Billing } from '../billing';
+import { NO_ENTITLEMENT } from '../../domain/plus/entitlement';
+import type { Billing } from '../billing';
 
 /** The app has no store binding, so it offers no plan and grants no purchase. */
 export const unavailableBilling: Billing = {

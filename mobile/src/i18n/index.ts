@@ -1,0 +1,24 @@
+// Hermes lacks Intl.PluralRules, without which i18next picks wrong Polish forms.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { resources } from './resources.generated';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: (typeof resources)['en'];
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources,
+  lng: 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native renders text as text, so HTML escaping would show entities.
+  interpolation: { escapeValue: false },
+});
