@@ -1,0 +1,65 @@
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { ScreenBannerContext } from '../../components/layout/StackScreen';
+import type { Orm } from '../../database/openDatabase';
+import { entityTables } from '../../database/tables/entityTables';
+import { houses } from '../../database/tables/house.tables';
+import { BlockedWriteContext } from '../data/useCommitChanges';
+import { useDatabaseQuery } from '../data/useDatabaseQuery';
+import { ExpiredEntitlementBanner } from './ExpiredEntitlementBanner';
+import { Paywall } from './Paywall';
+import { useEntitlement, useOpenPaywall } from './useEntitlement';
+
+const dataTables = { ...entityTables, house: houses };
+
+type StoredType = keyof typeof dataTables;
+
+async function readHasData(orm: Orm, dataTypes: StoredType[]): Promise<boolean> {
+  const rows = await Promise.all(
+    dataTypes.map((dataType) => orm.select().from(dataTables[dataType]).limit(1)),
+  );
+  return rows.flat().length > 0;
+}
+
+function PlusGuard({
+  dataTypes,
+  children,
+}: {
+  dataTypes: StoredType[];
+  children: ReactNode;
+}): ReactElement | null {
+  const { plus } = useEntitlement();
+  const openPaywall = useOpenPaywall();
+  const hasData = useDatabaseQuery({
+    key: ['hasData', dataTypes],
+    dependsOn: dataTypes,
+    read: (orm) => readHasData(orm, dataTypes),
+  });
+
+  if (!plus && hasData === undefined) return null;
+  if (!plus && !hasData) return <Paywall />;
+  return (
+    <BlockedWriteContext value={plus ? null : openPaywall}>
+      <ScreenBannerContext value={plus ? null : <ExpiredEntitlementBanner />}>
+        {children}
+      </ScreenBannerContext>
+    </BlockedWriteContext>
+  );
+}
+
+/**
+ * The one guard of every Plus route. Without Plus, a screen that has records of `dataTypes` opens
+ * read-only: it shows a banner, and any commit inside it opens the paywall. Any other screen shows
+ * the paywall in its place, so a purchase reveals what was asked for. Editors pass no `dataTypes`.
+ */
+export function withPlusGuard<Props extends object>(
+  Screen: ComponentType<Props>,
+  dataTypes: StoredType[] = [],
+): ComponentType<Props> {
+  return function GuardedScreen(props: Props): ReactElement {
+    return (
+      <PlusGuard dataTypes={dataTypes}>
+        <Screen {...props} />
+      </PlusGuard>
+    );
+  };
+}

@@ -1,0 +1,3 @@
+export function SubjectClasses(_props: { subjectId: string }): null {
+  return null;
+}

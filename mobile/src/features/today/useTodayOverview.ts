@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { calculateDaysLeft, UPCOMING_DAY_COUNT } from '../../domain/deadlines/countdown';
+import type { Deadline } from '../../domain/records/records';
+import { buildSchedule, type ScheduleItem } from '../../domain/timetable/schedule';
+import { findHoliday, findRotationWeek } from '../../domain/timetable/timetable';
+import { useNow, useToday } from '../../services/useClock';
+import { useOutstandingDeadlines } from '../deadlines/useDeadlines';
+import { useTimetable } from '../schedule/useSchedule';
+import { useDailyFocus, type DailyFocusState } from './useDailyFocus';
+
+type TodayOverview = {
+  dailyFocus: DailyFocusState;
+  schedule: ScheduleItem[];
+  /** Due within a week, or passed and still open. */
+  deadlines: Deadline[];
+  /** The holiday's name or the rotation week, if either applies. */
+  periodLabel: string | null;
+};
+
+export function useTodayOverview(): TodayOverview | undefined {
+  const { t } = useTranslation('schedule');
+  const now = useNow();
+  const today = useToday();
+  const range = { start: today, end: today };
+  const dailyFocus = useDailyFocus(today);
+  const timetable = useTimetable(range);
+  const deadlines = useOutstandingDeadlines();
+  if (!dailyFocus || !timetable || !deadlines) return undefined;
+
+  const week = findRotationWeek(timetable, today);
+  return {
+    dailyFocus,
+    schedule: buildSchedule(timetable, range),
+    deadlines: deadlines.filter(
+      ({ dueAt }) => (calculateDaysLeft(dueAt, now) ?? 0) <= UPCOMING_DAY_COUNT,
+    ),
+    periodLabel:
+      findHoliday(timetable.holidays, today)?.name ?? (week && t('rotationWeek', { week })),
+  };
+}

@@ -1,0 +1,126 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Sprout from 'lucide-react-native/icons/sprout';
+import Sun from 'lucide-react-native/icons/sun';
+import { useContext, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { AppPressable } from '../components/AppPressable';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { useTheme } from '../theme/ThemeProvider';
+import { FLOATING_SHADOW, MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
+
+const TAB_ICONS = {
+  Today: Sun,
+  Calendar: CalendarDays,
+  Study: BookOpen,
+  Wellbeing: Sprout,
+  More: LayoutGrid,
+};
+
+type TabName = keyof typeof TAB_ICONS;
+
+function TabButton({
+  name,
+  isSelected,
+  onPress,
+}: {
+  name: TabName;
+  isSelected: boolean;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <AppPressable
+      role="tab"
+      aria-selected={isSelected}
+      label={t(`tabs.${name}`)}
+      haptic="selection"
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon
+        icon={TAB_ICONS[name]}
+        size={22}
+        color={isSelected ? colors.text : undefined}
+        strokeWidth={isSelected ? 2.25 : undefined}
+      />
+      <AppText
+        variant={isSelected ? 'labelStrong' : 'label'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+      >
+        {t(`tabs.${name}`)}
+      </AppText>
+      <View style={[styles.indicator, isSelected && { backgroundColor: colors.primary }]} />
+    </AppPressable>
+  );
+}
+
+export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  // Android has no inexpensive blur, so its bar is opaque.
+  const isBlurred = Platform.OS === 'ios';
+
+  return (
+    <View
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+    >
+      <View role="tablist" style={[styles.bar, { borderColor: colors.divider }]}>
+        {isBlurred && <BlurView tint={isDark ? 'dark' : 'light'} style={styles.background} />}
+        <View
+          style={[
+            styles.background,
+            { backgroundColor: colors.surface, opacity: isBlurred ? 0.85 : 1 },
+          ]}
+        />
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as TabName}
+            isSelected={index === state.index}
+            onPress={() => navigation.navigate(route.name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: 0,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+    boxShadow: FLOATING_SHADOW,
+  },
+  background: { position: 'absolute', inset: 0, borderRadius: radius.pill, overflow: 'hidden' },
+  tab: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingTop: spacing.sm + spacing.xxs,
+    paddingBottom: spacing.sm,
+  },
+  indicator: { width: 16, height: 3, marginTop: spacing.xxs, borderRadius: radius.pill },
+});

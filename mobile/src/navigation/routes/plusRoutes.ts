@@ -1,0 +1,3 @@
+import { Paywall } from '../../features/plus/Paywall';
+
+export const plusRoutes = { Paywall };

@@ -1,0 +1,7 @@
+import { ClassEditorScreen } from '../../screens/timetable/ClassEditorScreen';
+import { EventEditorScreen } from '../../screens/timetable/EventEditorScreen';
+
+export const timetableRoutes = {
+  ClassEditor: ClassEditorScreen,
+  EventEditor: EventEditorScreen,
+};

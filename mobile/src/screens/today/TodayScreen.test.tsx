@@ -1,0 +1,133 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildTestRecord } from '../../../../dev/fixtures/testRecords';
+import { enterText, pressButton, pressControl, renderApp } from '../../../test/renderApp';
+
+const term = [buildTestRecord('semester'), buildTestRecord('subject')];
+const essay = buildTestRecord('deadline', { kind: 'assignment', title: 'Essay' });
+const yesterday = { id: '2027-03-09', date: '2027-03-09' };
+
+it('greets the student by name', async () => {
+  await renderApp();
+
+  expect(await screen.findByRole('heading', { name: 'Good morning, Mia' })).toBeOnTheScreen();
+});
+
+it('shows the empty state without classes or deadlines', async () => {
+  await renderApp();
+
+  expect(await screen.findByText('A quiet day. Add a class or deadline?')).toBeOnTheScreen();
+});
+
+it('lists classes in time order and marks the current and next one', async () => {
+  await renderApp({
+    records: [
+      ...term,
+      buildTestRecord('class', { id: 'a', startTime: '15:00', endTime: '16:00' }),
+      buildTestRecord('class', { id: 'b', startTime: '11:00', endTime: '12:00' }),
+      buildTestRecord('class', { id: 'c', startTime: '10:00', endTime: '11:00' }),
+    ],
+  });
+
+  const rows = await screen.findAllByRole('button', { name: /^Biology, \d/ });
+
+  expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
+    'Biology, 10:00–11:00, Now',
+    'Biology, 11:00–12:00, in 40 min',
+    'Biology, 15:00–16:00',
+  ]);
+});
+
+describe('deadlines', () => {
+  it('lists only those due within 7 days', async () => {
+    await renderApp({
+      records: [
+        buildTestRecord('deadline', { id: 'near', dueAt: '2027-03-17T09:00' }),
+        buildTestRecord('deadline', { id: 'far', dueAt: '2027-03-18T09:00' }),
+      ],
+    });
+
+    expect(await screen.findByText('7 days left')).toBeOnTheScreen();
+    expect(screen.queryByText('8 days left')).toBeNull();
+  });
+
+  it('updates the countdown when the app resumes on the next day', async () => {
+    const { setNow } = await renderApp({ records: [buildTestRecord('deadline')] });
+    await screen.findByText('3 days left');
+
+    await setNow('2027-03-11T08:00');
+
+    expect(await screen.findByText('2 days left')).toBeOnTheScreen();
+  });
+
+  it('shows a deadline whose subject is missing under "No subject"', async () => {
+    await renderApp({ records: [buildTestRecord('deadline')] });
+
+    expect(await screen.findByText('Exam · No subject')).toBeOnTheScreen();
+  });
+
+  it('marks an assignment done', async () => {
+    const { readRecords } = await renderApp({ records: [essay] });
+
+    await pressControl('checkbox', 'Done: Essay');
+
+    expect(await readRecords('deadline')).toMatchObject([{ status: 'done' }]);
+  });
+
+  it('reopens the assignment on Undo', async () => {
+    const { readRecords } = await renderApp({ records: [essay] });
+    await pressControl('checkbox', 'Done: Essay');
+
+    await pressButton('Undo');
+
+    expect(await readRecords('deadline')).toMatchObject([{ status: 'open' }]);
+  });
+
+  it('keeps a passed assignment behind one collapsed row', async () => {
+    await renderApp({ records: [essay], now: '2027-03-15T08:00' });
+    await screen.findByText('1 earlier assignment');
+    expect(screen.queryByText('Essay')).toBeNull();
+
+    await pressButton('1 earlier assignment');
+
+    expect(screen.getByRole('button', { name: /^Essay.*Passed$/ })).toBeOnTheScreen();
+  });
+});
+
+describe('daily focus', () => {
+  it('stores one record for the date, however often it is edited', async () => {
+    const { readRecords } = await renderApp();
+
+    await enterText('What matters today?', 'Read');
+    await enterText('What matters today?', 'Read chapter 8 ');
+
+    expect(await readRecords('dailyFocus')).toEqual([
+      { id: '2027-03-10', date: '2027-03-10', text: 'Read chapter 8', done: false },
+    ]);
+  });
+
+  it("carries yesterday's unfinished focus over only on request", async () => {
+    await renderApp({ records: [buildTestRecord('dailyFocus', yesterday)] });
+    expect(await screen.findByLabelText('What matters today?')).toHaveDisplayValue('');
+
+    await pressButton(/^Keep yesterday's\?/);
+
+    await waitFor(() =>
+      expect(screen.getByLabelText('What matters today?')).toHaveDisplayValue('Read chapter 7'),
+    );
+  });
+
+  it('does not offer a focus that was finished yesterday', async () => {
+    await renderApp({ records: [buildTestRecord('dailyFocus', { ...yesterday, done: true })] });
+    await screen.findByLabelText('What matters today?');
+
+    expect(screen.queryByText("Keep yesterday's?")).toBeNull();
+  });
+
+  it('names the limit when the text is too long', async () => {
+    await renderApp();
+
+    await enterText('What matters today?', 'a'.repeat(121));
+
+    expect(screen.getByText(/room for 120 characters/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { joinDetails, joinSpoken } from '../../components/joinText';
+import { TabScreen } from '../../components/layout/TabScreen';
+import { getDayPeriod } from '../../domain/time/getDayPeriod';
+import { getDatePart, getTimePart } from '../../domain/time/localTime';
+import { useAccount } from '../../features/account/useAccount';
+import { ExpiredTokenNotice } from '../../features/auth/ExpiredTokenNotice';
+import { DailyFocusCard } from '../../features/today/DailyFocusCard';
+import { TodaySchedule } from '../../features/today/TodaySchedule';
+import { UpcomingDeadlines } from '../../features/today/UpcomingDeadlines';
+import { useTodayOverview } from '../../features/today/useTodayOverview';
+import { useFormatter } from '../../i18n/LocaleProvider';
+import { useNow } from '../../services/useClock';
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation(['today', 'deadlines']);
+  const navigation = useNavigation();
+  const { formatDate } = useFormatter();
+  const [firstName] = useAccount().displayName.split(' ');
+  const now = useNow();
+  const overview = useTodayOverview();
+  const addDeadline = (): void => navigation.navigate('DeadlineEditor', {});
+
+  return (
+    <TabScreen
+      caption={joinDetails(formatDate(getDatePart(now)), overview?.periodLabel)}
+      title={joinSpoken(t(`greeting.${getDayPeriod(getTimePart(now))}`), firstName)}
+      actions={
+        <IconButton
+          variant="primary"
+          icon={Plus}
+          label={t('deadlines:editor.newTitle')}
+          onPress={addDeadline}
+        />
+      }
+    >
+      {overview && (
+        <>
+          <ExpiredTokenNotice />
+          <DailyFocusCard key={overview.dailyFocus.focus.date} {...overview.dailyFocus} />
+          <TodaySchedule schedule={overview.schedule} />
+          <UpcomingDeadlines deadlines={overview.deadlines} />
+          {overview.schedule.length + overview.deadlines.length === 0 && (
+            <EmptyState
+              title={t('empty.title')}
+              actions={[
+                {
+                  label: t('empty.class'),
+                  icon: Plus,
+                  onPress: () => navigation.navigate('ClassEditor', {}),
+                },
+                { label: t('deadlines:deadline'), icon: Plus, onPress: addDeadline },
+              ]}
+            />
+          )}
+        </>
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export function WellbeingScreen(): null {
+  return null;
+}
