@@ -35,6 +35,7 @@ function createProject(displayName, { watchPlugins, ...preset }, options) {
 const screenOptions = {
   testMatch: ['**/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
 };
 
 // A .test.ts file runs once. A .test.tsx file renders screens, and runs as iOS and as Android.

@@ -42,6 +42,16 @@ export function buildTestAccount(now: Date, overrides?: Partial<Account>): Accou
   };
 }
 
+export async function advanceTimers(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Runs `action`, then lets the writes and reads that it starts reach the screen. */
+export async function performAction(action: () => unknown) {
+  await act(async () => void action());
+  await advanceTimers(1);
+}
+
 /** Launches the whole app, offline, on fake services and a real SQLite engine. */
 export async function renderApp({
   route,
@@ -65,14 +75,14 @@ export async function renderApp({
   }
 
   await launchApp();
-  if (route) await act(async () => navigationRef.navigate(...route));
+  if (route) await performAction(() => navigationRef.navigate(...route));
 
   return {
     services,
     database,
     readRecords,
     setNow: (nextNow: string) =>
-      act(async () => services.clock.setNow(parseLocalDateTime(nextNow))),
+      performAction(() => services.clock.setNow(parseLocalDateTime(nextNow))),
     /** Kills the process and launches again, at `nextNow` if it is given. */
     async relaunchApp(nextNow?: string) {
       screen.unmount();
@@ -84,7 +94,7 @@ export async function renderApp({
 
 export async function pressControl(role: string, name: string | RegExp) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
+  await performAction(() => fireEvent.press(control));
 }
 
 export function pressButton(name: string | RegExp) {
@@ -93,5 +103,5 @@ export function pressButton(name: string | RegExp) {
 
 export async function enterText(label: string | RegExp, text: string) {
   const field = await screen.findByLabelText(label);
-  await act(async () => void fireEvent.changeText(field, text));
+  await performAction(() => fireEvent.changeText(field, text));
 }

@@ -12,4 +12,5 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-configure({ asyncUtilTimeout: 15_000 });
+// Timers are fake, so this is simulated time and does not depend on the machine's speed.
+configure({ asyncUtilTimeout: 3000 });
