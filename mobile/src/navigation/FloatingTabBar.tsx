@@ -14,6 +14,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { AppPressable } from '../components/AppPressable';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { RunningTimerBar } from '../features/focus/RunningTimerBar';
 import { useTheme } from '../theme/ThemeProvider';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 
@@ -76,6 +77,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
+      <RunningTimerBar />
       <View role="tablist" style={[styles.bar, { borderColor: colors.divider }]}>
         {isBlurred && <BlurView tint={isDark ? 'dark' : 'light'} style={styles.background} />}
         <View

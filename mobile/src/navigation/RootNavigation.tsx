@@ -12,10 +12,22 @@ import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { useAppSelector } from '../store/hooks';
 import { useTheme } from '../theme/ThemeProvider';
 import { navigationRef } from './navigationRef';
+import { everydayRoutes } from './routes/everydayRoutes';
+import { flashcardRoutes } from './routes/flashcardRoutes';
+import { focusRoutes } from './routes/focusRoutes';
+import { gameRoutes } from './routes/gameRoutes';
+import { gradeRoutes } from './routes/gradeRoutes';
+import { houseRoutes } from './routes/houseRoutes';
+import { importRoutes } from './routes/importRoutes';
 import { plannerRoutes } from './routes/plannerRoutes';
 import { plusRoutes } from './routes/plusRoutes';
+import { relaxationRoutes } from './routes/relaxationRoutes';
+import { reminderRoutes } from './routes/reminderRoutes';
+import { revisionRoutes } from './routes/revisionRoutes';
+import { roomRoutes } from './routes/roomRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 import { timetableRoutes } from './routes/timetableRoutes';
+import { wellbeingRoutes } from './routes/wellbeingRoutes';
 import { TabNavigator } from './TabNavigator';
 
 type NavigationTheme = Theme & { isReducedMotion?: boolean };
@@ -45,10 +57,22 @@ const RootStack = createNativeStackNavigator({
       screens: {
         Setup: { if: useNeedsSetup, screen: SetupScreen },
         Tabs: TabNavigator,
+        ...everydayRoutes,
+        ...flashcardRoutes,
+        ...focusRoutes,
+        ...gameRoutes,
+        ...gradeRoutes,
+        ...houseRoutes,
+        ...importRoutes,
         ...plannerRoutes,
         ...plusRoutes,
+        ...relaxationRoutes,
+        ...reminderRoutes,
+        ...revisionRoutes,
+        ...roomRoutes,
         ...settingsRoutes,
         ...timetableRoutes,
+        ...wellbeingRoutes,
       },
     },
     Shared: { screens: { LoginCode: LoginCodeScreen } },

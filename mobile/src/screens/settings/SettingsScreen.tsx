@@ -7,6 +7,9 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { ProfileRow } from '../../features/account/ProfileRow';
+import { ExportSection } from '../../features/export/ExportSection';
+import { CurrencyRow } from '../../features/money/CurrencyRow';
+import { RemindersRow } from '../../features/reminders/RemindersRow';
 import { AccountSection } from '../../features/settings/AccountSection';
 import { AppearanceSection } from '../../features/settings/AppearanceSection';
 import { useLanguagePicker } from '../../features/settings/useLanguagePicker';
@@ -28,8 +31,11 @@ export function SettingsScreen(): ReactElement {
             leading={<IconTile icon={Globe} tint="neutral" />}
             onPress={pickLanguage}
           />
+          <RemindersRow />
+          <CurrencyRow />
         </ListCard>
       </Section>
+      <ExportSection />
       <AccountSection />
     </StackScreen>
   );

@@ -4,6 +4,7 @@ import { addDaysToDate } from '../../domain/time/localDate';
 import { useInitialRecord } from '../../features/data/useInitialRecord';
 import { DeadlineEditor } from '../../features/deadlines/DeadlineEditor';
 import type { DeadlineDefaults } from '../../features/deadlines/useDeadlineEditor';
+import { DeadlineStudyBlocks } from '../../features/revision/DeadlineStudyBlocks';
 import { useSchedule } from '../../features/schedule/useSchedule';
 import { useToday } from '../../services/useClock';
 
@@ -20,5 +21,9 @@ export function DeadlineEditorScreen({ route }: DeadlineEditorScreenProps): Reac
   const deadline = useInitialRecord('deadline', deadlineId);
 
   if (deadline === undefined || !schedule) return null;
-  return <DeadlineEditor deadline={deadline} defaults={defaults} schedule={schedule} />;
+  return (
+    <DeadlineEditor deadline={deadline} defaults={defaults} schedule={schedule}>
+      {deadline && <DeadlineStudyBlocks deadline={deadline} />}
+    </DeadlineEditor>
+  );
 }

@@ -16,6 +16,8 @@ import { CollapsedDeadlineList } from '../../features/deadlines/CollapsedDeadlin
 import { DeadlineRow } from '../../features/deadlines/DeadlineRow';
 import { NextExamCard } from '../../features/deadlines/NextExamCard';
 import { useSubjectDeadlines } from '../../features/deadlines/useDeadlines';
+import { SubjectGrades } from '../../features/grades/SubjectGrades';
+import { ExamProgress } from '../../features/revision/ExamProgress';
 import { useSubjectLookup, useSubjects } from '../../features/subjects/SubjectsProvider';
 import { SubjectClasses } from '../../features/timetable/SubjectClasses';
 import { useNow } from '../../services/useClock';
@@ -59,7 +61,11 @@ export function SubjectScreen({
         </>
       }
     >
-      {nextExam && <NextExamCard exam={nextExam} />}
+      {nextExam && (
+        <NextExamCard exam={nextExam}>
+          <ExamProgress exam={nextExam} />
+        </NextExamCard>
+      )}
       {deadlines && (
         <Section title={t('deadlines:deadlines')}>
           {outstandingDeadlines.length === 0 ? (
@@ -84,7 +90,12 @@ export function SubjectScreen({
           />
         </Section>
       )}
-      {deadlines && subjectId !== null && <SubjectClasses subjectId={subjectId} />}
+      {deadlines && subjectId !== null && (
+        <>
+          <SubjectClasses subjectId={subjectId} />
+          <SubjectGrades subjectId={subjectId} />
+        </>
+      )}
     </StackScreen>
   );
 }

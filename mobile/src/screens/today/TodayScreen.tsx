@@ -10,6 +10,10 @@ import { getDayPeriod } from '../../domain/time/getDayPeriod';
 import { getDatePart, getTimePart } from '../../domain/time/localTime';
 import { useAccount } from '../../features/account/useAccount';
 import { ExpiredTokenNotice } from '../../features/auth/ExpiredTokenNotice';
+import { TodayHabits } from '../../features/habits/TodayHabits';
+import { MoodCard } from '../../features/mood/MoodCard';
+import { ReminderNotices } from '../../features/reminders/ReminderNotices';
+import { TodayStudyBlocks } from '../../features/revision/TodayStudyBlocks';
 import { DailyFocusCard } from '../../features/today/DailyFocusCard';
 import { TodaySchedule } from '../../features/today/TodaySchedule';
 import { UpcomingDeadlines } from '../../features/today/UpcomingDeadlines';
@@ -43,6 +47,7 @@ export function TodayScreen(): ReactElement {
         <>
           <ExpiredTokenNotice />
           <DailyFocusCard key={overview.dailyFocus.focus.date} {...overview.dailyFocus} />
+          <ReminderNotices />
           <TodaySchedule schedule={overview.schedule} />
           <UpcomingDeadlines deadlines={overview.deadlines} />
           {overview.schedule.length + overview.deadlines.length === 0 && (
@@ -58,6 +63,9 @@ export function TodayScreen(): ReactElement {
               ]}
             />
           )}
+          <TodayStudyBlocks />
+          <TodayHabits />
+          <MoodCard />
         </>
       )}
     </TabScreen>

@@ -1,0 +1,3 @@
+export function AvatarUploader(): null {
+  return null;
+}

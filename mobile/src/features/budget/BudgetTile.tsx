@@ -1,0 +1,3 @@
+export function BudgetTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FlashcardsTile(): null {
+  return null;
+}

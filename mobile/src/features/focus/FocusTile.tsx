@@ -1,0 +1,3 @@
+export function FocusTile(): null {
+  return null;
+}

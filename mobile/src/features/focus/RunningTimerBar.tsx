@@ -1,0 +1,3 @@
+export function RunningTimerBar(): null {
+  return null;
+}

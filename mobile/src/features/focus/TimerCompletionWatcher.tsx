@@ -1,0 +1,3 @@
+export function TimerCompletionWatcher(): null {
+  return null;
+}

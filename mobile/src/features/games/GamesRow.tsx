@@ -1,0 +1,3 @@
+export function GamesRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GradesTile(): null {
+  return null;
+}

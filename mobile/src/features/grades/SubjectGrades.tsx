@@ -1,0 +1,5 @@
+import type { Deadline } from '../../domain/records/records';
+
+export function SubjectGrades(_props: { subjectId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UngradedExamPrompt(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TodayHabits(): null {
+  return null;
+}

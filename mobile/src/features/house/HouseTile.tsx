@@ -1,0 +1,3 @@
+export function HouseTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MealsTile(): null {
+  return null;
+}

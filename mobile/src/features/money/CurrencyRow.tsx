@@ -1,0 +1,3 @@
+export function CurrencyRow(): null {
+  return null;
+}

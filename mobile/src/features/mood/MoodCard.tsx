@@ -1,0 +1,3 @@
+export function MoodCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MovementTile(): null {
+  return null;
+}

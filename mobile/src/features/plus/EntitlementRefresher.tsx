@@ -1,0 +1,3 @@
+export function EntitlementRefresher(): null {
+  return null;
+}

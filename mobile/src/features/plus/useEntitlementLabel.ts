@@ -1,0 +1,3 @@
+export function useEntitlementLabel(): string {
+  return '';
+}

@@ -1,0 +1,3 @@
+export function ReminderNotices(): null {
+  return null;
+}

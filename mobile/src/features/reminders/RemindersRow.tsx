@@ -1,0 +1,3 @@
+export function RemindersRow(): null {
+  return null;
+}

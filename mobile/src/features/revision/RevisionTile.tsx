@@ -1,0 +1,3 @@
+export function RevisionTile(): null {
+  return null;
+}

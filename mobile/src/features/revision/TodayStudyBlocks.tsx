@@ -1,0 +1,3 @@
+export function TodayStudyBlocks(): null {
+  return null;
+}

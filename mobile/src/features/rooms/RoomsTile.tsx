@@ -1,0 +1,3 @@
+export function RoomsTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShoppingTile(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export const revisionRoutes = { TestWeek: (): null => null };
