@@ -41,6 +41,7 @@ const screenOptions = {
 // A .test.ts file runs once. A .test.tsx file renders screens, and runs as iOS and as Android.
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createProject('logic', iosPreset, {

@@ -30,7 +30,7 @@ export function TabScreen({
       <Row gap="sm" style={styles.header}>
         <Column isFlexible>
           <AppText variant="caption">{upperFirst(caption) || ' '}</AppText>
-          <AppText variant="headline" role="heading" numberOfLines={2}>
+          <AppText variant="headline" role="heading">
             {upperFirst(title)}
           </AppText>
         </Column>

@@ -29,7 +29,7 @@ it('reaches deadlines without a subject through "No subject"', async () => {
 
   await pressButton(/^No subject,/);
 
-  expect(await screen.findByRole('button', { name: /^Genetics/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Genetics,/ })).toBeOnTheScreen();
 });
 
 it('preselects an unused color and a fitting icon for a new subject', async () => {
