@@ -1,1 +1,3 @@
-export const focusRoutes = {};
+import { FocusScreen } from '../../screens/focus/FocusScreen';
+
+export const focusRoutes = { Focus: FocusScreen };

@@ -1,3 +1,9 @@
-import { Paywall } from '../../features/plus/Paywall';
+import { LegalDocumentScreen } from '../../screens/plus/LegalDocumentScreen';
+import { PaywallScreen } from '../../screens/plus/PaywallScreen';
+import { SubscriptionScreen } from '../../screens/plus/SubscriptionScreen';
 
-export const plusRoutes = { Paywall };
+export const plusRoutes = {
+  LegalDocument: LegalDocumentScreen,
+  Paywall: PaywallScreen,
+  Subscription: SubscriptionScreen,
+};

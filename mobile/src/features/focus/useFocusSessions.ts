@@ -1,0 +1,27 @@
+import { and, desc, gte, lt } from 'drizzle-orm';
+import { focusSessions } from '../../database/tables/study.tables';
+import type { FocusSession } from '../../domain/records/records';
+import { addDaysToDate, type DateRange, type LocalDate } from '../../domain/time/localDate';
+import { combineDateTime, parseLocalDateTime, START_OF_DAY } from '../../domain/time/localTime';
+import { useDatabaseQuery } from '../data/useDatabaseQuery';
+
+function toStartInstant(date: LocalDate): string {
+  return parseLocalDateTime(combineDateTime(date, START_OF_DAY)).toISOString();
+}
+
+/** The sessions that started on a local date in `range`, newest first. */
+export function useFocusSessions(range: DateRange): FocusSession[] | undefined {
+  const startInstant = toStartInstant(range.start);
+  const endInstant = toStartInstant(addDaysToDate(range.end, 1));
+  const { startedAt } = focusSessions;
+  return useDatabaseQuery({
+    key: ['focusSessions', startInstant, endInstant],
+    dependsOn: ['focusSession'],
+    read: (orm) =>
+      orm
+        .select()
+        .from(focusSessions)
+        .where(and(gte(startedAt, startInstant), lt(startedAt, endInstant)))
+        .orderBy(desc(startedAt)),
+  });
+}
