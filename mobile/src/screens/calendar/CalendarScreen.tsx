@@ -1,3 +1,37 @@
-export function CalendarScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { CalendarFrame } from '../../features/calendar/CalendarFrame';
+import { CalendarToolbar } from '../../features/calendar/CalendarToolbar';
+import { PeriodView } from '../../features/calendar/PeriodView';
+import { SwipePager } from '../../features/calendar/SwipePager';
+import { TodayButton } from '../../features/calendar/TodayButton';
+import { useAddMenu } from '../../features/calendar/useAddMenu';
+import { useCalendar } from '../../features/calendar/useCalendar';
+
+export function CalendarScreen(): ReactElement {
+  const {
+    page,
+    period,
+    selectedDate,
+    isTodayVisible,
+    setView,
+    showDate,
+    showToday,
+    showAdjacentPeriod,
+  } = useCalendar();
+  const openAddMenu = useAddMenu();
+
+  return (
+    <CalendarFrame
+      period={period}
+      rotationWeek={page?.rotationWeek ?? null}
+      onPage={showAdjacentPeriod}
+      onAdd={() => void openAddMenu(selectedDate)}
+    >
+      <CalendarToolbar view={period.view} onChangeView={setView} />
+      <SwipePager onPage={showAdjacentPeriod}>
+        {page && <PeriodView page={page} selectedDate={selectedDate} onShowDate={showDate} />}
+      </SwipePager>
+      {!isTodayVisible && <TodayButton onPress={showToday} />}
+    </CalendarFrame>
+  );
 }

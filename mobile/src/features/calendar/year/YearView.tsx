@@ -1,0 +1,49 @@
+import chunk from 'lodash/chunk';
+import groupBy from 'lodash/groupBy';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Stack';
+import type { CalendarDay } from '../../../domain/calendar/calendarDays';
+import type { LocalDate } from '../../../domain/time/localDate';
+import { spacing } from '../../../theme/tokens';
+import { useIsNarrowWindow } from '../calendarLayout';
+import { CalendarScrollView } from '../CalendarScrollView';
+import { MiniMonth } from './MiniMonth';
+import { YearLegend } from './YearLegend';
+
+/** Between two months, and between a month and the edge of the card. */
+const MONTH_GAP = spacing.sm + spacing.xxs;
+
+type YearViewProps = { days: CalendarDay[]; onSelectDate: (date: LocalDate) => void };
+
+export function YearView({ days, onSelectDate }: YearViewProps): ReactElement {
+  const columnCount = useIsNarrowWindow() ? 2 : 3;
+  const cardWidth = useWindowDimensions().width - 2 * spacing.xl;
+  const monthWidth = (cardWidth - (columnCount + 1) * MONTH_GAP) / columnCount;
+  const months = Object.values(groupBy(days, ({ date }) => date.slice(0, 7)));
+
+  return (
+    <CalendarScrollView>
+      <Card style={styles.card}>
+        {chunk(months, columnCount).map((rowMonths, rowIndex) => (
+          <Row key={rowIndex} align="stretch" justify="space-between">
+            {rowMonths.map((monthDays, index) => (
+              <MiniMonth
+                key={index}
+                days={monthDays}
+                width={monthWidth}
+                onSelectDate={onSelectDate}
+              />
+            ))}
+          </Row>
+        ))}
+      </Card>
+      <YearLegend />
+    </CalendarScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md, gap: spacing.sm },
+});
