@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { useContentPadding } from '../../components/layout/ScreenScrollView';
+import { ListCardItem } from '../../components/ListCard';
+import { SectionHeader } from '../../components/Section';
+import { Column } from '../../components/Stack';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import type { DeckSummary } from '../../domain/flashcards/reviewLoad';
+import type { Card } from '../../domain/records/records';
+import { useFormatter } from '../../i18n/LocaleProvider';
+import { CardRow } from './CardRow';
+import { CardSearchField } from './CardSearchField';
+import { ReviewLoadCard } from './ReviewLoadCard';
+import { useCardPages } from './useFlashcards';
+
+export function CardList({ summary }: { summary: DeckSummary }): ReactElement {
+  const deckId = summary.deck.id;
+  const { t } = useTranslation('flashcards');
+  const { formatNumber } = useFormatter();
+  const navigation = useNavigation();
+  const listRef = useRef<FlashListRef<Card>>(null);
+  const [searchText, setSearchText] = useState('');
+  const { cards, loadNextPage } = useCardPages(deckId, searchText);
+  const hasNoMatch = cards?.length === 0;
+  useAnnouncement(hasNoMatch ? t('cards.noMatchTitle') : null);
+
+  function searchCards(nextSearchText: string): void {
+    setSearchText(nextSearchText);
+    listRef.current?.scrollToTop({ animated: false });
+  }
+
+  const header = (
+    <Column gap="md">
+      <ReviewLoadCard
+        summaries={[summary]}
+        onStart={() => navigation.navigate('CardReview', { deckId })}
+      />
+      <SectionHeader title={t('cards.heading')} detail={formatNumber(summary.cardCount)} />
+    </Column>
+  );
+  const noMatchState = (
+    <EmptyState icon={Search} title={t('cards.noMatchTitle')} message={t('cards.noMatchMessage')} />
+  );
+
+  return (
+    <>
+      <CardSearchField value={searchText} onChange={searchCards} />
+      <FlashList
+        ref={listRef}
+        data={cards}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <ListCardItem isFirst={index === 0} isLast={item === cards?.at(-1)}>
+            <CardRow card={item} />
+          </ListCardItem>
+        )}
+        ListHeaderComponent={searchText === '' ? header : null}
+        ListEmptyComponent={hasNoMatch ? noMatchState : null}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={2}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={useContentPadding()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ProgressBar } from '../../components/chart/ProgressBar';
+import { IconButton } from '../../components/IconButton';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { Column, Row } from '../../components/Stack';
+import type { DeckSummary } from '../../domain/flashcards/reviewLoad';
+import type { Card } from '../../domain/records/records';
+import { spacing } from '../../theme/tokens';
+import { RATING_BUTTON_HEIGHT, RatingButtons } from './RatingButtons';
+import { ReviewCard } from './ReviewCard';
+import { ReviewEnd } from './ReviewEnd';
+import { useReview } from './useReview';
+
+type CardReviewProps = { queue: Card[]; summaries: DeckSummary[]; onContinue: () => void };
+
+export function CardReview({ queue, summaries, onContinue }: CardReviewProps): ReactElement {
+  const { t } = useTranslation(['flashcards', 'common']);
+  const navigation = useNavigation();
+  const review = useReview(queue);
+  const { card, completedCount, isAnswerVisible } = review;
+  const position = completedCount + 1;
+  const deckName = summaries.find(({ deck }) => deck.id === card?.deckId)?.deck.name;
+
+  function renderControls(): ReactElement {
+    if (!card) return <Button label={t('common:actions.done')} onPress={navigation.goBack} />;
+    if (isAnswerVisible) return <RatingButtons card={card} onRate={review.rateCard} />;
+    return <Button label={t('review.showAnswer')} onPress={review.showAnswer} />;
+  }
+
+  return (
+    <StackScreen
+      title={deckName ?? t('title')}
+      dismissAction="close"
+      isScrollable={false}
+      actions={
+        <IconButton
+          icon={Undo2}
+          label={t('review.undo')}
+          isDisabled={!review.canUndo}
+          onPress={review.undoRating}
+        />
+      }
+      footer={
+        <Column justify="center" style={styles.controls}>
+          {renderControls()}
+        </Column>
+      }
+    >
+      {card && (
+        <Row gap="md" style={styles.progress}>
+          <Column isFlexible>
+            <ProgressBar progress={position / queue.length} />
+          </Column>
+          <AppText variant="caption">
+            {t('review.progress', { position, total: queue.length })}
+          </AppText>
+        </Row>
+      )}
+      {/* The key resets the scroll offset for each card. */}
+      <ScrollView
+        key={card?.id}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        {card && (
+          <ReviewCard
+            card={card}
+            isAnswerVisible={isAnswerVisible}
+            hasNextCard={position < queue.length}
+            onPress={review.showAnswer}
+          />
+        )}
+        {/* Until the last answer is stored, `summaries` still counts its card as due. */}
+        {!card && !review.isSaving && (
+          <ReviewEnd summaries={summaries} reviewedCount={completedCount} onContinue={onContinue} />
+        )}
+      </ScrollView>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  content: { flexGrow: 1, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  controls: { minHeight: RATING_BUTTON_HEIGHT },
+});

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useContentPadding } from '../../components/layout/ScreenScrollView';
+import { ListCardItem } from '../../components/ListCard';
+import { SectionHeader } from '../../components/Section';
+import { Column } from '../../components/Stack';
+import type { DeckSummary } from '../../domain/flashcards/reviewLoad';
+import { DeckRow } from './DeckRow';
+import { ReviewLoadCard } from './ReviewLoadCard';
+
+export function DeckList({ summaries }: { summaries: DeckSummary[] }): ReactElement {
+  const { t } = useTranslation('flashcards');
+  const navigation = useNavigation();
+
+  return (
+    <FlashList
+      data={summaries}
+      keyExtractor={({ deck }) => deck.id}
+      renderItem={({ item, index }) => (
+        <ListCardItem isFirst={index === 0} isLast={index === summaries.length - 1}>
+          <DeckRow summary={item} />
+        </ListCardItem>
+      )}
+      ListHeaderComponent={
+        <Column gap="md">
+          {summaries.some(({ cardCount }) => cardCount > 0) && (
+            <ReviewLoadCard
+              summaries={summaries}
+              onStart={() => navigation.navigate('CardReview', {})}
+            />
+          )}
+          <SectionHeader title={t('decks.heading')} />
+        </Column>
+      }
+      contentContainerStyle={useContentPadding()}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { PressableCard } from '../../components/Card';
+import { joinSpoken } from '../../components/joinText';
+import { Ring } from '../../components/Ring';
+import { Row } from '../../components/Stack';
+import { calculateIntervalDays, RATINGS, type Rating } from '../../domain/flashcards/scheduleCard';
+import type { Card } from '../../domain/records/records';
+import { useTheme } from '../../theme/ThemeProvider';
+import { radius, spacing } from '../../theme/tokens';
+
+export const RATING_BUTTON_HEIGHT = 64;
+const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
+
+type RatingButtonsProps = { card: Card; onRate: (rating: Rating) => void };
+
+export function RatingButtons({ card, onRate }: RatingButtonsProps): ReactElement {
+  const { t } = useTranslation('flashcards');
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <Row gap="sm" align="stretch" isWrapping>
+      {RATINGS.map((rating) => {
+        const label = t(`review.rating.${rating}`);
+        const intervalText = t('count.days', { count: calculateIntervalDays(card, rating) });
+        const isPrimary = rating === 'good';
+        const textColor = isPrimary ? colors.onPrimary : undefined;
+        return (
+          <PressableCard
+            key={rating}
+            label={joinSpoken(label, intervalText)}
+            haptic="selection"
+            onPress={() => onRate(rating)}
+            style={[
+              styles.button,
+              fontScale > MAX_SINGLE_ROW_FONT_SCALE && styles.halfWidth,
+              isPrimary && { backgroundColor: colors.primary, borderColor: colors.primary },
+            ]}
+          >
+            {isPrimary && <Ring innerRadius={radius.card} />}
+            <AppText variant="bodyStrong" align="center" color={textColor}>
+              {label}
+            </AppText>
+            <AppText variant="caption" align="center" color={textColor}>
+              {intervalText}
+            </AppText>
+          </PressableCard>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    flexBasis: 0,
+    justifyContent: 'center',
+    gap: 0,
+    minHeight: RATING_BUTTON_HEIGHT,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.sm,
+  },
+  halfWidth: { flexBasis: '40%' },
+});
