@@ -1,3 +1,72 @@
-export function TodayHabits(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { PressableCard } from '../../components/Card';
+import { CheckboxMark } from '../../components/form/Checkbox';
+import { joinSpoken } from '../../components/joinText';
+import { Section } from '../../components/Section';
+import { Column } from '../../components/Stack';
+import { TileGrid } from '../../components/Tile';
+import type { HabitProgress } from '../../domain/habits/habitProgress';
+import { useToday } from '../../services/useClock';
+import { spacing } from '../../theme/tokens';
+import { useSetHabitLog, useWeeklyProgress } from './useHabits';
+import { useWeeklyCountLabel } from './useWeeklyCountLabel';
+
+const MIN_TILE_WIDTH = 150;
+
+function HabitTile({ progress }: { progress: HabitProgress }): ReactElement {
+  const { habit, isLoggedToday } = progress;
+  const { fontScale } = useWindowDimensions();
+  const today = useToday();
+  const setHabitLog = useSetHabitLog(habit.id);
+  const countLabel = useWeeklyCountLabel(progress);
+
+  return (
+    <PressableCard
+      role="checkbox"
+      aria-checked={isLoggedToday}
+      label={joinSpoken(habit.name, countLabel)}
+      haptic={isLoggedToday ? 'selection' : 'success'}
+      onPress={() => setHabitLog(today, !isLoggedToday)}
+      style={[styles.tile, { minWidth: MIN_TILE_WIDTH * Math.min(fontScale, 1.5) }]}
+    >
+      <CheckboxMark isChecked={isLoggedToday} />
+      <Column isFlexible>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {habit.name}
+        </AppText>
+        <AppText variant="caption">{countLabel}</AppText>
+      </Column>
+    </PressableCard>
+  );
 }
+
+export function TodayHabits(): ReactElement | null {
+  const { t } = useTranslation('habits');
+  const weeklyProgress = useWeeklyProgress();
+
+  if (!weeklyProgress?.length) return null;
+  return (
+    <Section title={t('todayTitle')}>
+      <TileGrid>
+        {weeklyProgress.map((progress) => (
+          <HabitTile key={progress.habit.id} progress={progress} />
+        ))}
+      </TileGrid>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.sm + spacing.xxs,
+  },
+});

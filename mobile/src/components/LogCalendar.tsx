@@ -1,0 +1,89 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getDayOfMonth, type LocalDate } from '../domain/time/localDate';
+import { useFormatter } from '../i18n/LocaleProvider';
+import { useToday } from '../services/useClock';
+import { useTheme, type ThemeTintName } from '../theme/ThemeProvider';
+import { radius, spacing } from '../theme/tokens';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { joinSpoken } from './joinText';
+import { MonthGrid } from './MonthGrid';
+import { PeriodPager } from './PeriodPager';
+import type { PastPeriod } from './usePastPeriod';
+
+export type DayMarker = { icon: LucideIcon; tint: ThemeTintName; spokenLabel?: string };
+
+type LogCalendarProps = {
+  month: PastPeriod;
+  /** A `checkbox` day is checked while it has a marker. */
+  dayRole: 'button' | 'checkbox';
+  getMarker: (date: LocalDate) => DayMarker | undefined;
+  onDayPress: (date: LocalDate) => void;
+};
+
+/** A month of a daily log. Days up to today can be pressed, and a day without an entry is plain. */
+export function LogCalendar({
+  month,
+  dayRole,
+  getMarker,
+  onDayPress,
+}: LogCalendarProps): ReactElement {
+  const { colors, tints } = useTheme();
+  const { formatDate } = useFormatter();
+  const today = useToday();
+
+  function renderDay(date: LocalDate): ReactElement {
+    const marker = getMarker(date);
+    const tint = marker && tints[marker.tint];
+    return (
+      <AppPressable
+        role={dayRole}
+        aria-checked={dayRole === 'checkbox' ? marker !== undefined : undefined}
+        label={joinSpoken(formatDate(date), marker?.spokenLabel)}
+        disabled={date > today}
+        haptic="selection"
+        onPress={() => onDayPress(date)}
+        style={[
+          styles.day,
+          { backgroundColor: tint?.container },
+          date === today && { borderColor: tint?.content ?? colors.primary },
+          date > today && styles.disabled,
+        ]}
+      >
+        <AppText
+          variant={marker ? 'labelStrong' : 'caption'}
+          color={tint?.content ?? colors.text}
+          maxFontSizeMultiplier={1.4}
+        >
+          {getDayOfMonth(date)}
+        </AppText>
+        {marker && <Icon icon={marker.icon} size={18} color={tint?.content} strokeWidth={2} />}
+      </AppPressable>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <PeriodPager {...month.pagerProps} />
+      <MonthGrid date={month.range.start} renderDay={renderDay} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.sm, gap: spacing.xs },
+  day: {
+    height: 48,
+    margin: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  disabled: { opacity: 0.35 },
+});

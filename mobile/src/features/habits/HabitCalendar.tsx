@@ -1,0 +1,30 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { LogCalendar, type DayMarker } from '../../components/LogCalendar';
+import { usePastPeriod } from '../../components/usePastPeriod';
+import { useHabitLogs, useSetHabitLog } from './useHabits';
+
+const LOG_MARKER: DayMarker = { icon: Check, tint: 'primary' };
+
+export function HabitCalendar({ habitId }: { habitId: string }): ReactElement {
+  const { t } = useTranslation('habits');
+  const month = usePastPeriod('month');
+  const setHabitLog = useSetHabitLog(habitId);
+  const loggedDates = new Set(useHabitLogs(month.range, habitId)?.map(({ date }) => date));
+
+  return (
+    <>
+      <LogCalendar
+        month={month}
+        dayRole="checkbox"
+        getMarker={(date) => (loggedDates.has(date) ? LOG_MARKER : undefined)}
+        onDayPress={(date) => setHabitLog(date, !loggedDates.has(date))}
+      />
+      <AppText variant="caption" align="center">
+        {t('calendarHint')}
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ProgressBar } from '../../components/chart/ProgressBar';
+import { Icon } from '../../components/Icon';
+import { Section } from '../../components/Section';
+import { Column, Row } from '../../components/Stack';
+import { countMoodLevels } from '../../domain/mood/moodLevels';
+import type { Mood } from '../../domain/records/records';
+import { useTheme } from '../../theme/ThemeProvider';
+import { MOOD_APPEARANCE } from './moodAppearance';
+
+/** The number of days at each level. It doubles as the legend of the calendar. */
+export function MoodDistribution({ moods }: { moods: Mood[] }): ReactElement {
+  const { t } = useTranslation(['mood', 'wellbeing']);
+  const { tints } = useTheme();
+  const levelCounts = countMoodLevels(moods).reverse();
+
+  return (
+    <Section title={t('calendar.distribution')}>
+      <Card>
+        {levelCounts.map(({ level, count }) => {
+          const { icon, tint } = MOOD_APPEARANCE[level];
+          return (
+            <Row key={level} accessible gap="sm">
+              <Icon icon={icon} size={18} color={tints[tint].content} />
+              <AppText variant="captionStrong" style={styles.label}>
+                {t(`levels.${level}`)}
+              </AppText>
+              <Column isFlexible>
+                <ProgressBar progress={count / moods.length} color={tints[tint].content} />
+              </Column>
+              <AppText variant="caption" align="right" style={styles.count}>
+                {t('wellbeing:dayCount', { count })}
+              </AppText>
+            </Row>
+          );
+        })}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { minWidth: 64 },
+  count: { minWidth: 54 },
+});

@@ -1,0 +1,3 @@
+export function RelaxationCards(): null {
+  return null;
+}

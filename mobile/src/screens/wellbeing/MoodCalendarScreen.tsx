@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { usePastPeriod } from '../../components/usePastPeriod';
+import { MOOD_APPEARANCE } from '../../features/mood/moodAppearance';
+import { MoodCalendar } from '../../features/mood/MoodCalendar';
+import { MoodDistribution } from '../../features/mood/MoodDistribution';
+import { MoodNotes } from '../../features/mood/MoodNotes';
+import { useMoods } from '../../features/mood/useMoods';
+
+export function MoodCalendarScreen(): ReactElement {
+  const { t } = useTranslation('mood');
+  const month = usePastPeriod('month');
+  const moods = useMoods(month.range);
+
+  return (
+    <StackScreen title={t('calendar.title')}>
+      {moods && (
+        <>
+          <MoodCalendar month={month} moods={moods} />
+          {moods.length === 0 ? (
+            <EmptyState {...MOOD_APPEARANCE.okay} title={t('calendar.empty')} />
+          ) : (
+            <MoodDistribution moods={moods} />
+          )}
+          <MoodNotes moods={moods} />
+        </>
+      )}
+    </StackScreen>
+  );
+}

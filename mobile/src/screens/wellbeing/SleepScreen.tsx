@@ -1,0 +1,37 @@
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { PeriodPager } from '../../components/PeriodPager';
+import { usePastPeriod } from '../../components/usePastPeriod';
+import { SleepAverageCard } from '../../features/sleep/SleepAverageCard';
+import { SleepChart } from '../../features/sleep/SleepChart';
+import { SleepList } from '../../features/sleep/SleepList';
+import { useSleeps } from '../../features/sleep/useSleeps';
+
+export function SleepScreen(): ReactElement {
+  const { t } = useTranslation('sleep');
+  const { range, pagerProps } = usePastPeriod('week');
+  const sleeps = useSleeps(range);
+
+  return (
+    <StackScreen title={t('title')}>
+      <PeriodPager {...pagerProps} />
+      {sleeps && (
+        <>
+          <SleepAverageCard sleeps={sleeps} />
+          <Card>
+            {sleeps.length === 0 ? (
+              <EmptyState icon={MoonStar} tint="blue" title={t('empty')} />
+            ) : (
+              <SleepChart range={range} sleeps={sleeps} size="large" />
+            )}
+          </Card>
+          <SleepList range={range} sleeps={sleeps} />
+        </>
+      )}
+    </StackScreen>
+  );
+}
