@@ -9,7 +9,10 @@ function toStartInstant(date: LocalDate): string {
   return parseLocalDateTime(combineDateTime(date, START_OF_DAY)).toISOString();
 }
 
-/** The sessions that started on a local date in `range`, newest first. */
+/**
+ * The sessions that started on a local date in `range`, newest first. When `range` changes, the
+ * previous result stays until the next one has loaded.
+ */
 export function useFocusSessions(range: DateRange): FocusSession[] | undefined {
   const startInstant = toStartInstant(range.start);
   const endInstant = toStartInstant(addDaysToDate(range.end, 1));
@@ -23,5 +26,6 @@ export function useFocusSessions(range: DateRange): FocusSession[] | undefined {
         .from(focusSessions)
         .where(and(gte(startedAt, startInstant), lt(startedAt, endInstant)))
         .orderBy(desc(startedAt)),
+    keepsPreviousResult: true,
   });
 }

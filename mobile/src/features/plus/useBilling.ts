@@ -32,6 +32,7 @@ type StoreTransaction = {
   isRestoring: boolean;
   /** Explains why the last transaction granted no entitlement. */
   outcomeMessage: string | undefined;
+  clearOutcome: () => void;
 };
 
 async function runTransaction(
@@ -72,6 +73,7 @@ export function useStoreTransaction(): StoreTransaction {
 
   const {
     mutate,
+    reset,
     data: result,
     isError,
   } = useMutation({
@@ -102,5 +104,6 @@ export function useStoreTransaction(): StoreTransaction {
     isPurchasing: useIsTransactionPending('purchase'),
     isRestoring: useIsTransactionPending('restore'),
     outcomeMessage: getOutcomeMessage(),
+    clearOutcome: reset,
   };
 }

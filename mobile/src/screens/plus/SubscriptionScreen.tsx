@@ -22,7 +22,12 @@ export function SubscriptionScreen(): ReactElement {
   const navigation = useNavigation();
   const { source } = useEntitlement();
   const openPaywall = useOpenPaywall();
-  const { restorePurchases, isRestoring, outcomeMessage } = useStoreTransaction();
+  const { restorePurchases, isRestoring, outcomeMessage, clearOutcome } = useStoreTransaction();
+
+  function openPlans(): void {
+    clearOutcome();
+    openPaywall();
+  }
 
   return (
     <StackScreen
@@ -33,7 +38,7 @@ export function SubscriptionScreen(): ReactElement {
           {source === 'store' ? (
             <ManageSubscriptionButton />
           ) : (
-            <Button label={t('subscription.seePlans')} onPress={openPaywall} />
+            <Button label={t('subscription.seePlans')} onPress={openPlans} />
           )}
         </>
       }

@@ -1,0 +1,77 @@
+import clamp from 'lodash/clamp';
+import type { FocusSession } from '../records/records';
+import { padTwoDigits } from '../time/localDate';
+import { MILLISECONDS_PER_MINUTE } from '../time/localTime';
+
+export const MIN_TIMER_MINUTES = 15;
+export const MAX_TIMER_MINUTES = 90;
+export const MILLISECONDS_PER_SECOND = 1000;
+export const SECONDS_PER_MINUTE = 60;
+
+export type TimerSettings = {
+  minutes: number;
+  subjectId: string | null;
+  /** The block that completing the timer marks done, with the title of its deadline. */
+  studyBlock: { id: string; title: string } | null;
+};
+
+/** Holds instants and no counter, so it stays correct while the process is suspended or killed. */
+export type Timer = TimerSettings & {
+  /** Fixed at the start, so that logging the timer twice writes one record. */
+  sessionId: string;
+  startedAtMs: number;
+  endsAtMs: number;
+  pausedAtMs: number | null;
+};
+
+export function createTimer(settings: TimerSettings, sessionId: string, now: Date): Timer {
+  const minutes = clamp(settings.minutes, MIN_TIMER_MINUTES, MAX_TIMER_MINUTES);
+  return {
+    ...settings,
+    minutes,
+    sessionId,
+    startedAtMs: now.getTime(),
+    endsAtMs: now.getTime() + minutes * MILLISECONDS_PER_MINUTE,
+    pausedAtMs: null,
+  };
+}
+
+export function isTimerPaused(timer: Timer): boolean {
+  return timer.pausedAtMs !== null;
+}
+
+/** Resuming moves the end by the duration of the pause. */
+export function toggleTimerPause(timer: Timer, now: Date): Timer {
+  if (timer.pausedAtMs === null) return { ...timer, pausedAtMs: now.getTime() };
+  const pauseDurationMs = now.getTime() - timer.pausedAtMs;
+  return { ...timer, endsAtMs: timer.endsAtMs + pauseDurationMs, pausedAtMs: null };
+}
+
+/** Rounded up, and never above the timer's length, even if the device clock was set back. */
+export function calculateRemainingSeconds(timer: Timer, now: Date): number {
+  const remainingMs = timer.endsAtMs - (timer.pausedAtMs ?? now.getTime());
+  const durationMs = timer.minutes * MILLISECONDS_PER_MINUTE;
+  return Math.ceil(clamp(remainingMs, 0, durationMs) / MILLISECONDS_PER_SECOND);
+}
+
+/** The session that ending the timer at `now` logs, or `null` before its first full minute. */
+export function buildFocusSession(timer: Timer, now: Date): FocusSession | null {
+  const remainingSeconds = calculateRemainingSeconds(timer, now);
+  const minutes = timer.minutes - Math.ceil(remainingSeconds / SECONDS_PER_MINUTE);
+  if (minutes === 0) return null;
+  return {
+    id: timer.sessionId,
+    subjectId: timer.subjectId,
+    startedAt: new Date(timer.startedAtMs).toISOString(),
+    minutes,
+    completed: remainingSeconds === 0,
+  };
+}
+
+/** The two-digit minutes and seconds of a countdown: `['18', '06']`. */
+export function formatCountdownParts(totalSeconds: number): [string, string] {
+  return [
+    padTwoDigits(Math.floor(totalSeconds / SECONDS_PER_MINUTE)),
+    padTwoDigits(totalSeconds % SECONDS_PER_MINUTE),
+  ];
+}

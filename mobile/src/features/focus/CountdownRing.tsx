@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ProgressRing } from '../../components/chart/ProgressRing';
+import { Row } from '../../components/Stack';
+import { isTimerPaused, type Timer } from '../../domain/focus/timer';
+import { useTheme } from '../../theme/ThemeProvider';
+import { useCountdown } from './useCountdown';
+
+const MAX_RING_SIZE = 320;
+const RING_TO_WINDOW_RATIO = 0.74;
+const FONT_TO_RING_RATIO = 0.22;
+
+export function CountdownRing({ timer }: { timer: Timer }): ReactElement {
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const { minutesText, secondsText, remainingFraction, statusText, spokenLabel } =
+    useCountdown(timer);
+  const size = Math.min(Math.round(width * RING_TO_WINDOW_RATIO), MAX_RING_SIZE);
+  const fontSize = Math.round(size * FONT_TO_RING_RATIO);
+  const digitStyle = { fontSize, lineHeight: fontSize * 1.15 };
+
+  return (
+    <View accessible role="timer" aria-label={spokenLabel}>
+      <ProgressRing
+        progress={remainingFraction}
+        size={size}
+        thickness={10}
+        color={isTimerPaused(timer) ? colors.outline : undefined}
+      >
+        {/* The serif font has no tabular figures. Equal halves keep the colon in one position. */}
+        <Row style={styles.countdown}>
+          <AppText variant="display" align="right" style={[digitStyle, styles.half]}>
+            {minutesText}
+          </AppText>
+          <AppText variant="display" style={digitStyle}>
+            :
+          </AppText>
+          <AppText variant="display" style={[digitStyle, styles.half]}>
+            {secondsText}
+          </AppText>
+        </Row>
+        <AppText color={colors.textSecondary} maxFontSizeMultiplier={1.4}>
+          {statusText}
+        </AppText>
+      </ProgressRing>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { alignSelf: 'stretch' },
+  half: { flex: 1 },
+});
