@@ -11,6 +11,7 @@ type PeriodPagerProps = {
   title: string;
   period: 'week' | 'month';
   onPage: (offset: -1 | 1) => void;
+  isPreviousDisabled?: boolean;
   isNextDisabled?: boolean;
 };
 
@@ -18,6 +19,7 @@ export function PeriodPager({
   title,
   period,
   onPage,
+  isPreviousDisabled,
   isNextDisabled,
 }: PeriodPagerProps): ReactElement {
   const { t } = useTranslation();
@@ -28,6 +30,7 @@ export function PeriodPager({
         icon={ChevronLeft}
         label={t(`paging.previous.${period}`)}
         onPress={() => onPage(-1)}
+        isDisabled={isPreviousDisabled}
       />
       <Column isFlexible>
         <AppText variant="bodyStrong" align="center" role="heading" aria-live="polite">

@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import upperFirst from 'lodash/upperFirst';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { spacing, typography } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Column, Row } from '../Stack';
 import { ScreenFrame } from './ScreenFrame';
@@ -11,6 +11,8 @@ import { BottomInsetContext, ScreenScrollView } from './ScreenScrollView';
 type TabScreenProps = {
   caption: string;
   title: string;
+  /** Sets the title smaller at the same header height, for a long one beside several actions. */
+  isTitleCompact?: boolean;
   actions?: ReactNode;
   /** When false, the children bring their own list and pad it with `useContentPadding`. */
   isScrollable?: boolean;
@@ -20,6 +22,7 @@ type TabScreenProps = {
 export function TabScreen({
   caption,
   title,
+  isTitleCompact,
   actions,
   isScrollable = true,
   children,
@@ -30,7 +33,11 @@ export function TabScreen({
       <Row gap="sm" style={styles.header}>
         <Column isFlexible>
           <AppText variant="caption">{upperFirst(caption) || ' '}</AppText>
-          <AppText variant="headline" role="heading">
+          <AppText
+            variant={isTitleCompact ? 'title' : 'headline'}
+            role="heading"
+            style={styles.title}
+          >
             {upperFirst(title)}
           </AppText>
         </Column>
@@ -44,5 +51,6 @@ export function TabScreen({
 }
 
 const styles = StyleSheet.create({
+  title: { lineHeight: typography.headline.lineHeight },
   header: { paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
 });

@@ -1,4 +1,12 @@
-import { createContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import uniqueId from 'lodash/uniqueId';
+import {
+  createContext,
+  Fragment,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useRequiredContext } from '../useRequiredContext';
 import { ConfirmationSheet, type ConfirmationRequest } from './ConfirmationSheet';
 import { DatePickerSheet, type DateRequest } from './DatePickerSheet';
@@ -22,12 +30,12 @@ function createPrompts(setSheet: (sheet: ReactElement | null) => void): Prompts 
     renderSheet: (onAnswer: (answer: Answer) => void) => ReactElement,
   ): Promise<Answer> {
     return new Promise((resolve) => {
-      setSheet(
-        renderSheet((answer) => {
-          setSheet(null);
-          resolve(answer);
-        }),
-      );
+      const sheet = renderSheet((answer) => {
+        setSheet(null);
+        resolve(answer);
+      });
+      // The key stops a sheet from inheriting the state of one that closed in the same render.
+      setSheet(<Fragment key={uniqueId()}>{sheet}</Fragment>);
     });
   }
 
