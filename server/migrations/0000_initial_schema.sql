@@ -34,6 +34,12 @@ CREATE TABLE "houses" (
 	CONSTRAINT "houses_join_code_unique" UNIQUE("join_code")
 );
 --> statement-breakpoint
+CREATE TABLE "join_counters" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"hour_ends_at" timestamp with time zone NOT NULL,
+	"attempt_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "login_states" (
 	"email" text PRIMARY KEY NOT NULL,
 	"locale" text NOT NULL,
@@ -45,6 +51,13 @@ CREATE TABLE "login_states" (
 	"day_ends_at" timestamp with time zone NOT NULL,
 	"daily_send_count" integer NOT NULL,
 	"daily_failure_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"account_id" uuid NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "media_account_id_unique" UNIQUE("account_id")
 );
 --> statement-breakpoint
 CREATE TABLE "records" (
@@ -69,6 +82,8 @@ ALTER TABLE "house_members" ADD CONSTRAINT "house_members_account_id_accounts_id
 ALTER TABLE "house_members" ADD CONSTRAINT "house_members_house_id_houses_id_fk" FOREIGN KEY ("house_id") REFERENCES "public"."houses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "houses" ADD CONSTRAINT "houses_id_scopes_id_fk" FOREIGN KEY ("id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "houses" ADD CONSTRAINT "houses_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "join_counters" ADD CONSTRAINT "join_counters_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_sessions_account_id_index" ON "auth_sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "house_members_house_id_index" ON "house_members" USING btree ("house_id");--> statement-breakpoint

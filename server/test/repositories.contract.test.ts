@@ -24,6 +24,12 @@ async function createSession(repositories, accountId: string) {
   return id;
 }
 
+async function createMediaFile(repositories, accountId: string) {
+  const file = { id: randomUUID(), accountId, content: Buffer.from([0, 127, 255]) };
+  await repositories.media.create(file);
+  return file;
+}
+
 function createRecord(scopeId: string, revision: number, overrides = {}) {
   return {
     scopeId,
@@ -174,6 +180,53 @@ describe.each(['PostgreSQL', 'in-memory'])('%s repositories', (implementation) =
       ownerId: account.id,
       members: [{ id: account.id }, { id: member.id }],
     });
+  });
+
+  it('find a house by its current join code only', async ({ repositories, account }) => {
+    const { houses } = repositories;
+    const id = await createTestHouse(repositories, [account.id]);
+    const house = await houses.findByMemberId(account.id);
+
+    await houses.update(id, { joinCode: 'K7M4QX' });
+
+    expect(await houses.findByJoinCode('K7M4QX')).toEqual({ ...house, joinCode: 'K7M4QX' });
+    expect(await houses.findByJoinCode(house.joinCode)).toBeUndefined();
+  });
+
+  it('replace the join counter of an account', async ({ repositories, account }) => {
+    const counter = { accountId: account.id, hourEndsAt: LATER_TIME, attemptCount: 2 };
+    await repositories.joinCounters.save({ ...counter, attemptCount: 1 });
+
+    await repositories.joinCounters.save(counter);
+
+    expect(await repositories.joinCounters.findByAccountId(account.id)).toEqual(counter);
+  });
+
+  it('store the bytes of a media file', async ({ repositories, account }) => {
+    const file = await createMediaFile(repositories, account.id);
+
+    expect(await repositories.media.findById(file.id)).toEqual(file);
+  });
+
+  it('delete the media of one account', async ({ repositories, account }) => {
+    const file = await createMediaFile(repositories, account.id);
+    const otherFile = await createMediaFile(repositories, (await createAccount(repositories)).id);
+
+    await repositories.media.deleteByAccountId(account.id);
+
+    expect(await repositories.media.findById(file.id)).toBeUndefined();
+    expect(await repositories.media.findById(otherFile.id)).toEqual(otherFile);
+  });
+
+  it('delete an account with its media and join counter', async ({ repositories, account }) => {
+    const { accounts, joinCounters, media } = repositories;
+    const file = await createMediaFile(repositories, account.id);
+    await joinCounters.save({ accountId: account.id, hourEndsAt: LATER_TIME, attemptCount: 1 });
+
+    await accounts.delete(account.id);
+
+    expect(await media.findById(file.id)).toBeUndefined();
+    expect(await joinCounters.findByAccountId(account.id)).toBeUndefined();
   });
 
   it('remove one member', async ({ repositories, account }) => {

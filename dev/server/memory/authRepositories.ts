@@ -19,6 +19,8 @@ export function createAccountRepository(store: MemoryStore): AccountRepository {
       store.accounts.delete(id);
       store.scopes.delete(id);
       store.memberships.delete(id);
+      store.joinCounters.delete(id);
+      deleteRows(store.media, (file) => file.accountId === id);
       deleteRows(store.sessions, (session) => session.accountId === id);
     },
   };

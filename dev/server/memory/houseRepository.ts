@@ -1,5 +1,8 @@
-import type { HouseRepository } from '../../../server/src/repositories/types.js';
-import type { HouseMember } from '../../../server/src/validations/house.schemas.js';
+import type {
+  HouseRepository,
+  JoinCounterRepository,
+} from '../../../server/src/repositories/types.js';
+import type { House, HouseMember } from '../../../server/src/validations/house.schemas.js';
 import { deleteRows, getRow, updateRow, type MemoryStore } from './store.js';
 
 function listMembers(store: MemoryStore, houseId: string): HouseMember[] {
@@ -15,6 +18,10 @@ function listMembers(store: MemoryStore, houseId: string): HouseMember[] {
     );
 }
 
+function getHouse(store: MemoryStore, id: string): House {
+  return { id, ...getRow(store.houses, id), members: listMembers(store, id) };
+}
+
 export function createHouseRepository(store: MemoryStore): HouseRepository {
   return {
     async create(id, settings) {
@@ -22,9 +29,12 @@ export function createHouseRepository(store: MemoryStore): HouseRepository {
       store.houses.set(id, settings);
     },
     async findByMemberId(accountId) {
-      const id = store.memberships.get(accountId)?.houseId;
-      if (!id) return undefined;
-      return { id, ...getRow(store.houses, id), members: listMembers(store, id) };
+      const membership = store.memberships.get(accountId);
+      return membership && getHouse(store, membership.houseId);
+    },
+    async findByJoinCode(joinCode) {
+      const [id] = [...store.houses].find(([, house]) => house.joinCode === joinCode) ?? [];
+      return id ? getHouse(store, id) : undefined;
     },
     update: async (id, patch) => updateRow(store.houses, id, patch),
     hasMember: async (houseId, accountId) => store.memberships.get(accountId)?.houseId === houseId,
@@ -38,6 +48,15 @@ export function createHouseRepository(store: MemoryStore): HouseRepository {
       store.houses.delete(id);
       store.scopes.delete(id);
       deleteRows(store.memberships, ({ houseId }) => houseId === id);
+    },
+  };
+}
+
+export function createJoinCounterRepository({ joinCounters }: MemoryStore): JoinCounterRepository {
+  return {
+    findByAccountId: async (accountId) => joinCounters.get(accountId),
+    async save(counter) {
+      joinCounters.set(counter.accountId, counter);
     },
   };
 }

@@ -4,7 +4,8 @@ import {
   createLoginStateRepository,
   createSessionRepository,
 } from './authRepositories.js';
-import { createHouseRepository } from './houseRepository.js';
+import { createHouseRepository, createJoinCounterRepository } from './houseRepository.js';
+import { createMediaRepository } from './mediaRepository.js';
 import { createMemoryStore } from './store.js';
 import { createRecordRepository, createScopeRepository } from './syncRepositories.js';
 
@@ -16,6 +17,8 @@ export function createMemoryRepositories(): Repositories {
     sessions: createSessionRepository(store),
     loginStates: createLoginStateRepository(store),
     houses: createHouseRepository(store),
+    joinCounters: createJoinCounterRepository(store),
+    media: createMediaRepository(store),
     scopes: createScopeRepository(store),
     records: createRecordRepository(store),
   };

@@ -1,7 +1,9 @@
 import type {
   AuthSession,
   HouseSettings,
+  JoinCounter,
   LoginState,
+  MediaFile,
   StoredRecord,
 } from '../../../server/src/repositories/types.js';
 import type { Account } from '../../../server/src/validations/account.schemas.js';
@@ -14,6 +16,9 @@ export interface MemoryStore {
   houses: Map<string, HouseSettings>;
   /** By account id. */
   memberships: Map<string, { houseId: string; joinedAt: string }>;
+  /** By account id. */
+  joinCounters: Map<string, JoinCounter>;
+  media: Map<string, MediaFile>;
   scopes: Map<string, { revision: number; records: Map<string, StoredRecord> }>;
 }
 
@@ -24,6 +29,8 @@ export function createMemoryStore(): MemoryStore {
     loginStates: new Map(),
     houses: new Map(),
     memberships: new Map(),
+    joinCounters: new Map(),
+    media: new Map(),
     scopes: new Map(),
   };
 }

@@ -7,9 +7,13 @@ const MAX_DETAIL_LENGTH = 200;
 export const STATUS_BY_ERROR_CODE: Record<ErrorCode, number> = {
   validation_error: 400,
   invalid_code: 400,
+  invalid_image: 400,
   unauthorized: 401,
   account_deleted: 401,
+  forbidden: 403,
   not_found: 404,
+  already_in_house: 409,
+  house_full: 409,
   payload_too_large: 413,
   rate_limited: 429,
   internal_error: 500,

@@ -38,6 +38,19 @@ export interface LoginState {
   dailyFailureCount: number;
 }
 
+/** The attempts of an account to join a house, within one hour. */
+export interface JoinCounter {
+  accountId: string;
+  hourEndsAt: Date;
+  attemptCount: number;
+}
+
+export interface MediaFile {
+  id: string;
+  accountId: string;
+  content: Buffer;
+}
+
 export interface StoredRecord extends MergedRecord {
   /** Unique within the scope. */
   revision: number;
@@ -63,7 +76,7 @@ export interface AccountRepository {
   findByEmail(email: string): Promise<Account | undefined>;
   lockById(id: string): Promise<Account | undefined>;
   update(id: string, patch: AccountPatch): Promise<void>;
-  /** Deletes the account with its scope, records and sessions. */
+  /** Deletes the account with its scope and every row that belongs to either. */
   delete(id: string): Promise<void>;
 }
 
@@ -91,12 +104,26 @@ export interface HouseRepository {
   /** Inserts the house and its scope. */
   create(id: string, settings: HouseSettings): Promise<void>;
   findByMemberId(accountId: string): Promise<House | undefined>;
+  findByJoinCode(joinCode: string): Promise<House | undefined>;
   update(id: string, patch: Partial<HouseSettings>): Promise<void>;
   hasMember(houseId: string, accountId: string): Promise<boolean>;
   addMember(houseId: string, accountId: string, joinedAt: Date): Promise<void>;
   removeMember(accountId: string): Promise<void>;
   /** Deletes the house with its scope, records and memberships. */
   delete(id: string): Promise<void>;
+}
+
+export interface JoinCounterRepository {
+  findByAccountId(accountId: string): Promise<JoinCounter | undefined>;
+  /** Upserts the counter. Requires the account lock. */
+  save(counter: JoinCounter): Promise<void>;
+}
+
+/** An account has at most one file: its avatar. */
+export interface MediaRepository {
+  create(file: MediaFile): Promise<void>;
+  findById(id: string): Promise<MediaFile | undefined>;
+  deleteByAccountId(accountId: string): Promise<void>;
 }
 
 export interface ScopeRepository {
@@ -119,6 +146,8 @@ export interface RepositorySet {
   sessions: SessionRepository;
   loginStates: LoginStateRepository;
   houses: HouseRepository;
+  joinCounters: JoinCounterRepository;
+  media: MediaRepository;
   scopes: ScopeRepository;
   records: RecordRepository;
 }

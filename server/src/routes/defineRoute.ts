@@ -13,9 +13,15 @@ interface RouteContract<Body, Params, Result> {
   summary: string;
   params?: ZodObject & ZodType<Params>;
   body?: ZodType<Body>;
+  /** JSON by default. A multipart body is parsed to `{ file: Buffer }`. */
+  bodyMediaType?: 'multipart/form-data';
   maxBodyBytes?: number;
   /** A route without a response schema answers 204. */
   response?: ZodType<Result>;
+  /** JSON by default. With another type, the handler returns a `Buffer`. */
+  responseMediaType?: string;
+  /** Sent with a successful response, over the default `Cache-Control: no-store`. */
+  responseHeaders?: Record<string, string>;
   /** Codes other than those of authentication, validation and the IP limit. */
   errorCodes?: ErrorCode[];
   hasIpLimit?: boolean;

@@ -12,6 +12,8 @@ import { syncChangeSchema } from '../validations/sync.schemas.js';
 import type { Route } from './defineRoute.js';
 import { routes } from './index.js';
 
+const JSON_MEDIA_TYPE = 'application/json';
+
 function createEntitiesSchema(): z.ZodType {
   const entries = entityTypes.map((entityType) => {
     const id = entityType.charAt(0).toUpperCase() + entityType.slice(1);
@@ -23,8 +25,12 @@ function createEntitiesSchema(): z.ZodType {
 
 const entitiesSchema = createEntitiesSchema();
 
-function describeResponse(description: string, schema: z.ZodType): ZodOpenApiResponseObject {
-  return { description, content: { 'application/json': { schema } } };
+function describeResponse(
+  description: string,
+  schema: z.ZodType,
+  mediaType = JSON_MEDIA_TYPE,
+): ZodOpenApiResponseObject {
+  return { description, content: { [mediaType]: { schema } } };
 }
 
 function listErrorCodes(route: Route): ErrorCode[] {
@@ -38,7 +44,7 @@ function listErrorCodes(route: Route): ErrorCode[] {
 
 function describeResponses(route: Route): Record<string, ZodOpenApiResponseObject> {
   const responses: Record<string, ZodOpenApiResponseObject> = route.response
-    ? { 200: describeResponse('OK', route.response) }
+    ? { 200: describeResponse('OK', route.response, route.responseMediaType) }
     : { 204: { description: 'No content' } };
   const errorCodes = listErrorCodes(route);
   for (const status of new Set(errorCodes.map((code) => STATUS_BY_ERROR_CODE[code]))) {
@@ -56,7 +62,7 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
     requestParams: route.params && { path: route.params },
     requestBody: route.body && {
       required: true,
-      content: { 'application/json': { schema: route.body } },
+      content: { [route.bodyMediaType ?? JSON_MEDIA_TYPE]: { schema: route.body } },
     },
     responses: describeResponses(route),
   };

@@ -1,10 +1,28 @@
-import { json, Router, type RequestHandler } from 'express';
+import { json, Router, type RequestHandler, type Response } from 'express';
 import { createAuthenticator } from '../middleware/authenticate.js';
 import { createIpRateLimiter } from '../middleware/ipRateLimit.js';
+import { createMultipartParser } from '../middleware/multipart.js';
 import type { ServiceContext } from '../services/context.js';
+import type { Route } from './defineRoute.js';
 import { routes } from './index.js';
 
 const DEFAULT_MAX_BODY_BYTES = 16 * 1024;
+
+function createBodyParser({
+  bodyMediaType,
+  maxBodyBytes = DEFAULT_MAX_BODY_BYTES,
+}: Route): RequestHandler {
+  return bodyMediaType === 'multipart/form-data'
+    ? createMultipartParser(maxBodyBytes)
+    : json({ limit: maxBodyBytes });
+}
+
+function sendResult(route: Route, response: Response, result: unknown): void {
+  response.set({ 'Cache-Control': 'no-store', ...route.responseHeaders });
+  if (!route.response) response.status(204).end();
+  else if (route.responseMediaType) response.type(route.responseMediaType).send(result);
+  else response.json(result);
+}
 
 export function createRouter(context: ServiceContext, ipRateLimit: number): Router {
   const router = Router();
@@ -15,14 +33,12 @@ export function createRouter(context: ServiceContext, ipRateLimit: number): Rout
     const middleware: RequestHandler[] = [];
     if (route.hasIpLimit) middleware.push(ipRateLimiter);
     if (!route.isPublic) middleware.push(authenticator);
-    if (route.body) middleware.push(json({ limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES }));
+    if (route.body) middleware.push(createBodyParser(route));
 
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ':$1');
     router[route.method](expressPath, ...middleware, async (request, response) => {
       const result = await route.handleRequest(context, request, response.locals.caller);
-      response.setHeader('Cache-Control', 'no-store');
-      if (route.response) response.json(result);
-      else response.status(204).end();
+      sendResult(route, response, result);
     });
   }
   return router;

@@ -39,6 +39,33 @@ export async function findOrCreateAccount(
   return account;
 }
 
+export async function lockAccount(
+  { accounts }: RepositorySet,
+  accountId: string,
+): Promise<Account> {
+  const account = await accounts.lockById(accountId);
+  if (!account) throw createAccountDeletedError(accountId);
+  return account;
+}
+
+/** A change to a field that housemates see increments the revision of the house. */
+export async function applyAccountPatch(
+  transaction: RepositorySet,
+  accountId: string,
+  patch: AccountPatch,
+): Promise<Account> {
+  const { accounts, houses, scopes } = transaction;
+  const previous = await lockAccount(transaction, accountId);
+  await accounts.update(accountId, patch);
+
+  const account = { ...previous, ...patch };
+  if (account.displayName !== previous.displayName || account.avatarUrl !== previous.avatarUrl) {
+    const house = await houses.findByMemberId(accountId);
+    if (house) await scopes.incrementRevision(house.id);
+  }
+  return account;
+}
+
 export function updateAccount(
   context: ServiceContext,
   accountId: string,
@@ -48,18 +75,9 @@ export function updateAccount(
     ? { ...input, displayName: sanitizeText(input.displayName) }
     : input;
 
-  return context.repositories.runInTransaction(async ({ accounts, houses, scopes }) => {
-    const previous = await accounts.lockById(accountId);
-    if (!previous) throw createAccountDeletedError(accountId);
-    await accounts.update(accountId, patch);
-
-    const account = { ...previous, ...patch };
-    if (account.displayName !== previous.displayName || account.avatarUrl !== previous.avatarUrl) {
-      const house = await houses.findByMemberId(accountId);
-      if (house) await scopes.incrementRevision(house.id);
-    }
-    return account;
-  });
+  return context.repositories.runInTransaction((transaction) =>
+    applyAccountPatch(transaction, accountId, patch),
+  );
 }
 
 export async function deleteAccount(

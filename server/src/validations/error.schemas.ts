@@ -4,9 +4,13 @@ const errorCodeSchema = z
   .enum([
     'validation_error',
     'invalid_code',
+    'invalid_image',
     'unauthorized',
     'account_deleted',
+    'forbidden',
     'not_found',
+    'already_in_house',
+    'house_full',
     'payload_too_large',
     'rate_limited',
     'internal_error',

@@ -1,6 +1,9 @@
 import { z } from 'zod';
+import { JOIN_CODE_LENGTH } from '../domain/joinCode.js';
 import { accountSchema, currencySchema } from './account.schemas.js';
 import { instantSchema } from './field.schemas.js';
+
+export const MAX_MEMBER_COUNT = 8;
 
 const houseMemberSchema = accountSchema
   .pick({ id: true, displayName: true, avatarUrl: true })
@@ -10,13 +13,32 @@ const houseMemberSchema = accountSchema
 export const houseSchema = z
   .strictObject({
     id: z.uuid(),
-    name: z.string().min(1).max(60),
-    joinCode: z.string().length(6),
+    name: z.string().trim().min(1).max(60),
+    joinCode: z.string().length(JOIN_CODE_LENGTH),
     ownerId: z.uuid(),
     currency: currencySchema,
-    members: z.array(houseMemberSchema).meta({ description: 'Longest-standing member first' }),
+    members: z
+      .array(houseMemberSchema)
+      .max(MAX_MEMBER_COUNT)
+      .meta({ description: 'Longest-standing member first' }),
   })
   .meta({ id: 'House' });
 
+export const houseCreationSchema = houseSchema
+  .pick({ name: true, currency: true })
+  .meta({ id: 'HouseCreation' });
+
+export const houseUpdateSchema = houseCreationSchema.partial().meta({ id: 'HouseUpdate' });
+
+export const joinRequestSchema = z
+  .strictObject({
+    joinCode: z.string().max(32).meta({ description: 'Letter case and separators are ignored' }),
+  })
+  .meta({ id: 'JoinRequest' });
+
+export const houseParamsSchema = z.strictObject({ houseId: z.uuid() });
+export const memberParamsSchema = houseParamsSchema.extend({ memberId: z.uuid() });
+
+export type HouseCreation = z.infer<typeof houseCreationSchema>;
 export type House = z.infer<typeof houseSchema>;
 export type HouseMember = z.infer<typeof houseMemberSchema>;

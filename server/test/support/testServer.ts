@@ -63,6 +63,16 @@ async function startTestServer(databaseUrl: string, { mailer, ...config }: Serve
     };
   }
 
+  /** Searches every table, and returns the matching rows as text. */
+  async function findRowsContaining(text: string) {
+    const tables = await pool.query("select tablename from pg_tables where schemaname = 'public'");
+    const query = tables.rows
+      .map(({ tablename }) => `select entry::text from ${tablename} entry`)
+      .join(' union all ');
+    const { rows } = await pool.query<{ entry: string }>(query);
+    return rows.map(({ entry }) => entry).filter((entry) => entry.includes(text));
+  }
+
   return {
     http,
     pool,
@@ -72,6 +82,7 @@ async function startTestServer(databaseUrl: string, { mailer, ...config }: Serve
     verifyCode,
     createAgent,
     signIn,
+    findRowsContaining,
     readLoginCode: logMailer.readLoginCode,
     advanceClock: (durationMs: number) => (nowMs += durationMs),
     close: () => Promise.all([once(httpServer.close(), 'close'), pool.end()]),

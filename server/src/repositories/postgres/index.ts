@@ -4,7 +4,9 @@ import type { Repositories, RepositorySet } from '../types.js';
 import { createAccountRepository } from './account.repository.js';
 import { isUnavailableError, type Database } from './database.js';
 import { createHouseRepository } from './house.repository.js';
+import { createJoinCounterRepository } from './joinCounter.repository.js';
 import { createLoginStateRepository } from './loginState.repository.js';
+import { createMediaRepository } from './media.repository.js';
 import { createRecordRepository } from './record.repository.js';
 import { createScopeRepository } from './scope.repository.js';
 import { createSessionRepository } from './session.repository.js';
@@ -15,6 +17,8 @@ function createRepositorySet(database: Database): RepositorySet {
     sessions: createSessionRepository(database),
     loginStates: createLoginStateRepository(database),
     houses: createHouseRepository(database),
+    joinCounters: createJoinCounterRepository(database),
+    media: createMediaRepository(database),
     scopes: createScopeRepository(database),
     records: createRecordRepository(database),
   };

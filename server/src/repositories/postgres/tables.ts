@@ -1,6 +1,7 @@
 import {
   bigint,
   boolean,
+  customType,
   index,
   integer,
   json,
@@ -16,6 +17,8 @@ import type { EntityType } from '../../validations/entity.schemas.js';
 
 const WITH_TIMEZONE = { withTimezone: true } as const;
 const CASCADE = { onDelete: 'cascade' } as const;
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 /** One row per account and per house. Deleting it deletes everything that belongs to either. */
 export const scopes = pgTable('scopes', {
@@ -93,6 +96,23 @@ export const houseMembers = pgTable(
   },
   (table) => [index('house_members_house_id_index').on(table.houseId)],
 );
+
+export const joinCounters = pgTable('join_counters', {
+  accountId: uuid('account_id')
+    .primaryKey()
+    .references(() => accounts.id, CASCADE),
+  hourEndsAt: timestamp('hour_ends_at', WITH_TIMEZONE).notNull(),
+  attemptCount: integer('attempt_count').notNull(),
+});
+
+export const media = pgTable('media', {
+  id: uuid('id').primaryKey(),
+  accountId: uuid('account_id')
+    .notNull()
+    .unique()
+    .references(() => accounts.id, CASCADE),
+  content: bytea('content').notNull(),
+});
 
 export const records = pgTable(
   'records',

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '../domain/apiError.js';
+import { generateJoinCode } from '../domain/joinCode.js';
+import { sanitizeText } from '../domain/text.js';
+import type { HouseSettings, RepositorySet } from '../repositories/types.js';
+import type { House, HouseCreation } from '../validations/house.schemas.js';
+import { lockAccount } from './account.service.js';
+import type { ServiceContext } from './context.js';
+import {
+  addHouseMember,
+  readHouse,
+  removeHouseMember,
+  type Membership,
+} from './houseMembership.service.js';
+
+export function createAlreadyInHouseError(accountId: string): ApiError {
+  return new ApiError('already_in_house', `Account ${accountId} is already in a house`);
+}
+
+async function generateUnusedJoinCode({ houses }: RepositorySet): Promise<string> {
+  let joinCode = generateJoinCode();
+  while (await houses.findByJoinCode(joinCode)) joinCode = generateJoinCode();
+  return joinCode;
+}
+
+/** Members and settings change under the scope lock, so the result holds until the commit. */
+async function lockHouse(transaction: RepositorySet, membership: Membership): Promise<House> {
+  await transaction.scopes.lockByIds([membership.houseId]);
+  return readHouse(transaction, membership);
+}
+
+export function createHouse(
+  context: ServiceContext,
+  accountId: string,
+  { name, currency }: HouseCreation,
+): Promise<House> {
+  return context.repositories.runInTransaction(async (transaction) => {
+    const { houses } = transaction;
+    await lockAccount(transaction, accountId);
+    if (await houses.findByMemberId(accountId)) throw createAlreadyInHouseError(accountId);
+
+    const houseId = randomUUID();
+    await houses.create(houseId, {
+      name: sanitizeText(name),
+      joinCode: await generateUnusedJoinCode(transaction),
+      ownerId: accountId,
+      currency,
+    });
+    return addHouseMember(transaction, { houseId, accountId }, context.clock.now());
+  });
+}
+
+export function updateHouse(
+  context: ServiceContext,
+  membership: Membership,
+  input: Partial<HouseSettings>,
+): Promise<House> {
+  const patch = input.name ? { ...input, name: sanitizeText(input.name) } : input;
+  return context.repositories.runInTransaction(async (transaction) => {
+    const house = await lockHouse(transaction, membership);
+    await transaction.houses.update(house.id, patch);
+    await transaction.scopes.incrementRevision(house.id);
+    return { ...house, ...patch };
+  });
+}
+
+export async function regenerateJoinCode(
+  context: ServiceContext,
+  membership: Membership,
+): Promise<House> {
+  const joinCode = await generateUnusedJoinCode(context.repositories);
+  return updateHouse(context, membership, { joinCode });
+}
+
+export function leaveHouse(context: ServiceContext, membership: Membership): Promise<void> {
+  return context.repositories.runInTransaction(async (transaction) => {
+    await lockHouse(transaction, membership);
+    await removeHouseMember(transaction, membership, context.clock.now());
+  });
+}
+
+/** Also regenerates the join code, with which the removed member could otherwise return. */
+export function removeMemberAsOwner(
+  context: ServiceContext,
+  callerMembership: Membership,
+  memberId: string,
+): Promise<void> {
+  return context.repositories.runInTransaction(async (transaction) => {
+    const { id: houseId, ownerId, members } = await lockHouse(transaction, callerMembership);
+    if (ownerId !== callerMembership.accountId) {
+      throw new ApiError('forbidden', `Only the owner of house ${houseId} can remove a member`);
+    }
+    if (!members.some(({ id }) => id === memberId)) {
+      throw new ApiError('not_found', `House ${houseId} has no member ${memberId}`);
+    }
+    const joinCode = await generateUnusedJoinCode(transaction);
+    await transaction.houses.update(houseId, { joinCode });
+    await removeHouseMember(transaction, { houseId, accountId: memberId }, context.clock.now());
+  });
+}
