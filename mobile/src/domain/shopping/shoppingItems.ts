@@ -10,8 +10,15 @@ export const MAX_ITEM_LENGTH = FIELD_LIMITS.shoppingItem.text.maxLength;
 const LIST_MARKER = /^(?:[-–*•◦▪☐▢✓]\s*|\d+[.)]\s+)?(?:\[[ x]?\]\s*)?/i;
 
 /** Keeps accents, which distinguish products such as `pâte` and `pâté`. */
-function getItemKey(text: string): string {
+export function getItemKey(text: string): string {
   return text.normalize().toLowerCase();
+}
+
+/** Two devices can add the same text. Of such duplicates, the unchecked one wins. */
+export function indexItemsByKey(items: ShoppingItem[]): Map<string, ShoppingItem> {
+  return new Map(
+    sortBy(items, (item) => !item.checked).map((item) => [getItemKey(item.text), item]),
+  );
 }
 
 /** Returns one text per non-empty line, without list markers and duplicates. */
@@ -36,10 +43,7 @@ export function buildItemAdditions({
   houseId,
   generateId,
 }: ItemAdditions): Change[] {
-  // Two devices can add the same text. The unchecked duplicate is inserted last, so it wins.
-  const itemsByKey = new Map(
-    sortBy(existingItems, (item) => !item.checked).map((item) => [getItemKey(item.text), item]),
-  );
+  const itemsByKey = indexItemsByKey(existingItems);
   // The list sorts by descending id, so the first text takes the last id.
   return [...texts].reverse().flatMap((text) => {
     const item = itemsByKey.get(getItemKey(text));

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import intersection from 'lodash/intersection';
+import xor from 'lodash/xor';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { CheckboxMark } from '../../components/form/Checkbox';
+import { joinDetails } from '../../components/joinText';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { SheetFrame } from '../../components/overlay/SheetFrame';
+import { isIngredientNeeded, type Ingredient } from '../../domain/meals/ingredients';
+import { useCommitChanges } from '../data/useCommitChanges';
+import { useItemAdditions } from '../shopping/useShoppingItems';
+
+export function IngredientPicker({ ingredients }: { ingredients: Ingredient[] }): ReactElement {
+  const { t } = useTranslation(['meals', 'shopping']);
+  const navigation = useNavigation();
+  const commitChanges = useCommitChanges();
+  const buildAdditions = useItemAdditions(null);
+  const [isSaving, setIsSaving] = useState(false);
+  const [selectedTexts, setSelectedTexts] = useState(() =>
+    ingredients.filter(isIngredientNeeded).map(({ text }) => text),
+  );
+
+  async function addSelection(): Promise<void> {
+    setIsSaving(true);
+    const allTexts = ingredients.map(({ text }) => text);
+    const changes = await buildAdditions(intersection(allTexts, selectedTexts));
+    const undoMessage =
+      changes.length > 0 ? t('shopping:added', { count: changes.length }) : undefined;
+    if (await commitChanges(changes, { undoMessage })) navigation.goBack();
+    else setIsSaving(false);
+  }
+
+  if (ingredients.length === 0) {
+    return (
+      <SheetFrame title={t('ingredients.title')} onClose={navigation.goBack}>
+        <EmptyState
+          icon={ShoppingBasket}
+          tint="green"
+          title={t('ingredients.emptyTitle')}
+          message={t('ingredients.emptyMessage')}
+          actions={[{ label: t('ingredients.emptyAction'), onPress: navigation.goBack }]}
+        />
+      </SheetFrame>
+    );
+  }
+  return (
+    <SheetFrame
+      title={t('ingredients.title')}
+      onClose={navigation.goBack}
+      footer={
+        <Button
+          label={t('ingredients.add', { count: selectedTexts.length })}
+          isDisabled={selectedTexts.length === 0}
+          isLoading={isSaving}
+          onPress={addSelection}
+        />
+      }
+    >
+      <AppText variant="caption">{t('ingredients.message')}</AppText>
+      <ListCard>
+        {ingredients.map(({ text, mealTexts, item }) => (
+          <ListRow
+            key={text}
+            role="checkbox"
+            aria-checked={selectedTexts.includes(text)}
+            title={text}
+            subtitle={joinDetails(...mealTexts)}
+            badge={item && { label: t(item.checked ? 'shopping:checked' : 'ingredients.listed') }}
+            trailing={<CheckboxMark isChecked={selectedTexts.includes(text)} />}
+            onPress={() => setSelectedTexts(xor(selectedTexts, [text]))}
+          />
+        ))}
+      </ListCard>
+    </SheetFrame>
+  );
+}

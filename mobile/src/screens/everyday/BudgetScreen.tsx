@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardSectionList } from '../../components/CardSectionList';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { PagerCard } from '../../components/PagerCard';
+import { Column } from '../../components/Stack';
+import { getDefaultEntryDate } from '../../domain/budget/monthSummary';
+import { addMonthsToDate, getMonthRange } from '../../domain/time/localDate';
+import { BudgetEntryRow } from '../../features/budget/BudgetEntryRow';
+import { CategoryBreakdown } from '../../features/budget/CategoryBreakdown';
+import { MonthSummary } from '../../features/budget/MonthSummary';
+import { useBudgetMonth } from '../../features/budget/useBudgetMonth';
+import { useFormatter } from '../../i18n/LocaleProvider';
+import { useToday } from '../../services/useClock';
+
+export function BudgetScreen(): ReactElement {
+  const { t } = useTranslation('budget');
+  const navigation = useNavigation();
+  const { formatDate } = useFormatter();
+  const today = useToday();
+  const [monthOffset, setMonthOffset] = useState(0);
+  const month = getMonthRange(addMonthsToDate(today, monthOffset));
+  const budgetMonth = useBudgetMonth(month);
+  const isEmpty = budgetMonth?.entries.length === 0;
+
+  function addEntry(): void {
+    navigation.navigate('BudgetEntryEditor', { date: getDefaultEntryDate(month, today) });
+  }
+
+  return (
+    <StackScreen
+      title={t('title')}
+      isScrollable={false}
+      actions={
+        <IconButton variant="primary" icon={Plus} label={t('editor.newTitle')} onPress={addEntry} />
+      }
+    >
+      {budgetMonth && (
+        <CardSectionList
+          header={
+            <Column gap={isEmpty ? 'xxl' : 'md'}>
+              <PagerCard
+                period="month"
+                title={formatDate(budgetMonth.month.start, 'monthYear')}
+                onPage={(offset) => setMonthOffset(monthOffset + offset)}
+              >
+                <MonthSummary {...budgetMonth} />
+              </PagerCard>
+              <CategoryBreakdown breakdown={budgetMonth.spending} month={month} isIncome={false} />
+              <CategoryBreakdown breakdown={budgetMonth.income} month={month} isIncome />
+              {isEmpty && (
+                <EmptyState
+                  icon={Wallet}
+                  tint="blue"
+                  title={t('empty.title')}
+                  message={t('empty.message')}
+                  actions={[{ label: t('empty.action'), icon: Plus, onPress: addEntry }]}
+                />
+              )}
+            </Column>
+          }
+          sections={[{ key: 'entries', title: t('latest'), items: budgetMonth.entries }]}
+          renderItem={(entry) => <BudgetEntryRow entry={entry} />}
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { PagerCard } from '../../components/PagerCard';
+import { useWeekPager } from '../../components/useWeekPager';
+import { MealWeekActions } from '../../features/meals/MealWeekActions';
+import { MealWeekGrid } from '../../features/meals/MealWeekGrid';
+import { useHasMeals, useMealPlan } from '../../features/meals/useMeals';
+
+export function MealsScreen(): ReactElement {
+  const { t } = useTranslation('meals');
+  const { week, pagerProps } = useWeekPager();
+  const plan = useMealPlan(week);
+  const hasMeals = useHasMeals();
+  const [hasStartedPlanning, setHasStartedPlanning] = useState(false);
+
+  if (!plan || hasMeals === undefined) return <StackScreen title={t('title')} />;
+  return (
+    <StackScreen title={t('title')}>
+      {hasMeals || hasStartedPlanning ? (
+        <PagerCard {...pagerProps}>
+          <MealWeekGrid {...plan} />
+        </PagerCard>
+      ) : (
+        <EmptyState
+          icon={Utensils}
+          tint="orange"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          actions={[
+            { label: t('empty.action'), icon: Plus, onPress: () => setHasStartedPlanning(true) },
+          ]}
+        />
+      )}
+      {hasMeals && <MealWeekActions {...plan} />}
+    </StackScreen>
+  );
+}
