@@ -1,4 +1,5 @@
 import keyBy from 'lodash/keyBy';
+import memoize from 'lodash/memoize';
 import { buildClassExceptionId } from '../records/naturalIds';
 import type { Class, ClassException } from '../records/records';
 import {
@@ -7,6 +8,7 @@ import {
   listDates,
   type DateRange,
   type LocalDate,
+  type Weekday,
 } from '../time/localDate';
 import { moveTimeRange, type TimeRange } from '../time/timeRange';
 import { createRotationLookup } from './rotation';
@@ -22,7 +24,7 @@ export type ClassOccurrence = TimeRange & {
   status: 'scheduled' | 'moved' | 'cancelled';
 };
 
-function createOccurrence(
+export function createOccurrence(
   timetableClass: Class,
   originalDate: LocalDate,
   exception?: ClassException,
@@ -60,17 +62,20 @@ export function expandClassOccurrences(
     const semesterClasses = classes.filter(({ semesterId }) => semesterId === semester.id);
     if (semesterClasses.length === 0) continue;
     const getRotationWeek = createRotationLookup(semester, holidays);
+    const listWeekdayClasses = memoize((weekday: Weekday) =>
+      semesterClasses.filter(({ weekdays }) => weekdays.includes(weekday)),
+    );
 
     for (const date of candidateDates) {
       if (!isDateInRange(date, semester)) continue;
-      const weekday = getWeekday(date);
+      const weekdayClasses = listWeekdayClasses(getWeekday(date));
+      if (weekdayClasses.length === 0) continue;
       const rotationWeek = getRotationWeek(date);
       const isHoliday = findHoliday(holidays, date) !== undefined;
 
-      for (const timetableClass of semesterClasses) {
-        const { weekdays, rotation, startDate, endDate } = timetableClass;
-        if (!weekdays.includes(weekday) || (rotation !== 'all' && rotation !== rotationWeek))
-          continue;
+      for (const timetableClass of weekdayClasses) {
+        const { rotation, startDate, endDate } = timetableClass;
+        if (rotation !== 'all' && rotation !== rotationWeek) continue;
         if (date < (startDate ?? date) || date > (endDate ?? date)) continue;
 
         const occurrence = createOccurrence(

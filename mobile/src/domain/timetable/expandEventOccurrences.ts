@@ -10,21 +10,26 @@ import {
 } from '../time/localDate';
 import { END_OF_DAY, getDatePart, getTimePart, START_OF_DAY } from '../time/localTime';
 import type { TimeRange } from '../time/timeRange';
+import { getSpanDates } from './eventSpan';
 
 /** One day's part of an event. An event that crosses midnight has one for each of its days. */
 export type EventOccurrence = TimeRange & { event: CalendarEvent; date: LocalDate };
 
 function expandEvent(event: CalendarEvent, range: DateRange): EventOccurrence[] {
-  const firstDate = getDatePart(event.startAt);
-  // `endAt` is exclusive, so an event that ends at midnight does not touch the next day.
-  const endsAtMidnight = getTimePart(event.endAt) === START_OF_DAY && event.endAt > event.startAt;
-  const extraDayCount =
-    countDaysBetween(firstDate, getDatePart(event.endAt)) - (endsAtMidnight ? 1 : 0);
+  const { start: firstDate, end: lastDate } = getSpanDates(event);
+  const extraDayCount = countDaysBetween(firstDate, lastDate);
+  const startTime = event.isAllDay ? START_OF_DAY : getTimePart(event.startAt);
+  const fillsLastDate = event.isAllDay || getDatePart(event.endAt) > lastDate;
+  const endTime = fillsLastDate ? END_OF_DAY : getTimePart(event.endAt);
   const lastStartDate = event.recurrenceEndDate ?? firstDate;
+  const skippedWeekCount = Math.max(
+    0,
+    Math.ceil(countDaysBetween(lastDate, range.start) / DAYS_PER_WEEK),
+  );
   const occurrences: EventOccurrence[] = [];
 
   for (
-    let start = firstDate;
+    let start = addDaysToDate(firstDate, skippedWeekCount * DAYS_PER_WEEK);
     start <= lastStartDate && start <= range.end;
     start = addDaysToDate(start, DAYS_PER_WEEK)
   ) {
@@ -33,11 +38,8 @@ function expandEvent(event: CalendarEvent, range: DateRange): EventOccurrence[] 
       occurrences.push({
         event,
         date,
-        startTime: date === start && !event.isAllDay ? getTimePart(event.startAt) : START_OF_DAY,
-        endTime:
-          date === end && !event.isAllDay && !endsAtMidnight
-            ? getTimePart(event.endAt)
-            : END_OF_DAY,
+        startTime: date === start ? startTime : START_OF_DAY,
+        endTime: date === end ? endTime : END_OF_DAY,
       });
     }
   }

@@ -1,5 +1,15 @@
+import sortBy from 'lodash/sortBy';
 import type { Semester } from '../records/records';
-import { getWeekRange, type DateRange, type LocalDate, type Weekday } from '../time/localDate';
+import {
+  addDaysToDate,
+  countDaysBetween,
+  getWeekRange,
+  type DateRange,
+  type LocalDate,
+  type Weekday,
+} from '../time/localDate';
+
+const MIN_SUGGESTED_DAY_COUNT = 56;
 
 /** The usual half of a school year around `today`: September to January, or February to July. */
 export function suggestSemesterRange(today: LocalDate): DateRange {
@@ -17,4 +27,23 @@ export function createSemester(
   firstWeekday: Weekday,
 ): Semester {
   return { id, name: '', start, end, rotationAnchorDate: getWeekRange(start, firstWeekday).start };
+}
+
+/** The usual half of a school year that follows `semesters` and has not ended by `date`. */
+export function suggestNextSemesterRange(semesters: Semester[], date: LocalDate): DateRange {
+  const lastEnd = sortBy(semesters, 'end').at(-1)?.end;
+  const currentRange = suggestSemesterRange(date);
+  if (!lastEnd || lastEnd < currentRange.start) return currentRange;
+
+  const start = addDaysToDate(lastEnd, 1);
+  const range = suggestSemesterRange(start);
+  if (countDaysBetween(start, range.end) < MIN_SUGGESTED_DAY_COUNT) {
+    return suggestSemesterRange(addDaysToDate(range.end, 1));
+  }
+  return start > range.start ? { start, end: range.end } : range;
+}
+
+/** The semester that contains `date`, or else the next one to start. */
+export function findActiveSemester(semesters: Semester[], date: LocalDate): Semester | undefined {
+  return sortBy(semesters, 'start').find(({ end }) => end >= date);
 }

@@ -18,14 +18,19 @@ export function findHoliday(holidays: Holiday[], date: LocalDate): Holiday | und
   return holidays.find(({ startDate, endDate }) => startDate <= date && date <= endDate);
 }
 
+export function hasRotation(classes: Class[], semester: Semester): boolean {
+  return classes.some(
+    ({ semesterId, rotation }) => semesterId === semester.id && rotation !== 'all',
+  );
+}
+
 /** Returns `null` outside a semester, and in a semester whose classes do not rotate. */
 export function findRotationWeek(
   { semesters, holidays, classes }: Timetable,
   date: LocalDate,
 ): RotationWeek | null {
   const semester = findSemester(semesters, date);
-  const hasRotation = classes.some(
-    ({ semesterId, rotation }) => semesterId === semester?.id && rotation !== 'all',
-  );
-  return semester && hasRotation ? createRotationLookup(semester, holidays)(date) : null;
+  return semester && hasRotation(classes, semester)
+    ? createRotationLookup(semester, holidays)(date)
+    : null;
 }

@@ -1,0 +1,60 @@
+import { buildEntity } from '../../../../dev/fixtures/testRecords';
+import {
+  applyTimetableChanges,
+  buildTestTimetable,
+  generateId,
+  listMarchStarts,
+} from '../../../test/testTimetable';
+import {
+  deleteEventOccurrence,
+  editEvent,
+  listEventEditScopes,
+  selectEventOccurrence,
+} from './eventChanges';
+
+const event = buildEntity('calendarEvent', { recurrenceEndDate: '2027-03-24' });
+const timetable = buildTestTimetable({ classes: [], events: [event] });
+
+it('selects an overnight occurrence by its second date', () => {
+  const { occurrence } = selectEventOccurrence(
+    { ...event, endAt: '2027-03-11T02:00' },
+    '2027-03-18',
+  );
+
+  expect(occurrence).toMatchObject({ startAt: '2027-03-17T16:00', endAt: '2027-03-18T02:00' });
+});
+
+it.each([
+  ['2027-03-10', ['17 16:00', '24 16:00']],
+  ['2027-03-17', ['10 16:00', '24 16:00']],
+  ['2027-03-24', ['10 16:00', '17 16:00']],
+])('deletes only the occurrence of %s', (date, expectedStarts) => {
+  const changes = deleteEventOccurrence(selectEventOccurrence(event, date), generateId);
+
+  expect(listMarchStarts(applyTimetableChanges(timetable, changes))).toEqual(expectedStarts);
+});
+
+it.each([
+  ['one', ['10 16:00', '17 17:00', '24 16:00']],
+  ['following', ['10 16:00', '17 17:00', '24 17:00']],
+  ['all', ['10 17:00', '17 17:00', '24 17:00']],
+])('applies an edit to scope %s', (scope, expectedStarts) => {
+  const selection = selectEventOccurrence(event, '2027-03-17');
+  const editedEvent = { ...selection.occurrence, startAt: '2027-03-17T17:00' };
+
+  const changes = editEvent(selection, editedEvent, scope, generateId);
+
+  expect(listMarchStarts(applyTimetableChanges(timetable, changes))).toEqual(expectedStarts);
+});
+
+it.each([
+  ['2027-03-10', { title: 'Choir' }, ['one', 'all']],
+  ['2027-03-17', { title: 'Choir' }, ['one', 'following', 'all']],
+  ['2027-03-17', { recurrenceEndDate: null }, ['following', 'all']],
+])('on %s, an edit of %j has the scopes %j', (date, fields, expectedScopes) => {
+  const selection = selectEventOccurrence(event, date);
+
+  expect(listEventEditScopes(selection, { ...selection.occurrence, ...fields })).toEqual(
+    expectedScopes,
+  );
+});

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarCog from 'lucide-react-native/icons/calendar-cog';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { SemesterTimetable } from '../../features/timetable/SemesterTimetable';
+import { useTimetableRecords } from '../../features/timetable/useTimetableRecords';
+
+export function TimetableScreen(): ReactElement {
+  const { t } = useTranslation('timetable');
+  const navigation = useNavigation();
+  const records = useTimetableRecords();
+
+  return (
+    <StackScreen
+      title={t('title')}
+      actions={
+        <IconButton
+          variant="primary"
+          icon={Plus}
+          label={t('class.newTitle')}
+          onPress={() => navigation.navigate('ClassEditor', {})}
+        />
+      }
+    >
+      {records && (
+        <>
+          <SemesterTimetable {...records} />
+          <ListCard>
+            <ListRow
+              title={t('semester.overview')}
+              leading={<IconTile icon={CalendarCog} />}
+              onPress={() => navigation.navigate('Semesters')}
+            />
+          </ListCard>
+        </>
+      )}
+    </StackScreen>
+  );
+}
