@@ -1,0 +1,57 @@
+import { buildTestRecord } from '../../dev/fixtures/testRecords';
+import { REVISION_SETTINGS_ID } from '../../mobile/src/domain/records/naturalIds';
+import { findButton, findText, selectOption } from '../support/actions';
+import { dragOver, openRevisionPlan, startDrag } from '../support/revision';
+import { expect, test } from '../support/test';
+
+const block = buildTestRecord('studyBlock', { start: '2027-03-10T16:00' });
+const records = [
+  buildTestRecord('semester'),
+  buildTestRecord('subject'),
+  buildTestRecord('class', { startTime: '13:00', endTime: '14:30' }),
+  buildTestRecord('deadline', { weight: 10 }),
+  buildTestRecord('revisionSettings', { id: REVISION_SETTINGS_ID }),
+  block,
+  buildTestRecord('studyBlock', { id: 'second', start: '2027-03-12T11:00' }),
+];
+
+test('a block that is dragged to a free time snaps there', async ({ openApp }) => {
+  const page = await openApp({ records });
+  await openRevisionPlan(page);
+
+  await startDrag(page, block.id);
+  await dragOver(page, page.getByText('19:00', { exact: true }));
+  await page.mouse.up();
+
+  await expect(
+    findButton(page, 'Study block, Genetics, 18:45–19:15, Biology, Pinned'),
+  ).toBeVisible();
+});
+
+test('a block that is dropped on another day keeps its time', async ({ openApp }) => {
+  const page = await openApp({ records });
+  await openRevisionPlan(page);
+
+  await startDrag(page, block.id);
+  await dragOver(page, page.getByTestId('drop-target-2027-03-11'));
+  await page.mouse.up();
+  await selectOption(page, /^Thursday/);
+
+  await expect(
+    findButton(page, 'Study block, Genetics, 16:00–16:30, Biology, Pinned'),
+  ).toBeVisible();
+});
+
+test('a block that is dropped on a class returns', async ({ openApp }) => {
+  const page = await openApp({ records });
+  await openRevisionPlan(page);
+  const card = findButton(page, 'Study block, Genetics, 16:00–16:30, Biology');
+  const initialBox = await card.boundingBox();
+
+  await startDrag(page, block.id);
+  await dragOver(page, findText(page, 'Biology class until 14:30'));
+  await page.mouse.up();
+
+  await expect(findText(page, 'You have something on then. Try a free gap.')).toBeVisible();
+  await expect.poll(() => card.boundingBox()).toEqual(initialBox);
+});
