@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
+import { IconButton } from '../../components/IconButton';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { Column } from '../../components/Stack';
+import { spacing } from '../../theme/tokens';
+import { usePreference, type Preference } from '../preferences/usePreference';
+import { ShoppingList } from '../shopping/ShoppingList';
+import { ChoreList } from './chores/ChoreList';
+import { CostList } from './costs/CostList';
+import { DisplayNameNotice } from './DisplayNameNotice';
+import { useHouse } from './HouseProvider';
+import { MemberBar } from './MemberBar';
+
+const TABS = ['shopping', 'chores', 'costs'] as const;
+const EDITOR_ROUTES = { chores: 'ChoreEditor', costs: 'ExpenseEditor' } as const;
+
+const tabPreference: Preference<(typeof TABS)[number]> = {
+  key: 'houseTab',
+  defaultValue: 'shopping',
+};
+
+/** The house screen of a member. */
+export function HouseTabs(): ReactElement {
+  const { t } = useTranslation('house');
+  const navigation = useNavigation();
+  const { house } = useHouse();
+  const [tab, setTab] = usePreference(tabPreference);
+
+  return (
+    <StackScreen
+      title={house.name}
+      isScrollable={false}
+      actions={
+        <IconButton
+          icon={Settings}
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('HouseSettings')}
+        />
+      }
+      footer={
+        tab !== 'shopping' && (
+          <Button
+            icon={Plus}
+            label={t(`${tab}.add`)}
+            onPress={() => navigation.navigate(EDITOR_ROUTES[tab], {})}
+          />
+        )
+      }
+    >
+      <Column gap="md" style={styles.header}>
+        <MemberBar />
+        <DisplayNameNotice />
+        <SegmentedControl
+          label={t('title')}
+          options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </Column>
+      {tab === 'shopping' && <ShoppingList houseId={house.id} />}
+      {tab === 'chores' && <ChoreList />}
+      {tab === 'costs' && <CostList />}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+});

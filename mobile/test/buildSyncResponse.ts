@@ -1,0 +1,16 @@
+import type { ApiSchemas } from '../src/api/client';
+import { TEST_ACCOUNT_ID } from './createTestDatabase';
+
+/** A `POST /sync` response that accepts every change, and by default changes nothing. */
+export function buildSyncResponse(overrides?: Partial<ApiSchemas['SyncResponse']>) {
+  return Response.json({
+    records: [],
+    cursors: { [TEST_ACCOUNT_ID]: 1 },
+    rejectedChanges: [],
+    hasMore: false,
+    serverTime: '2027-03-10T09:20:00.000Z',
+    maxTimestamp: null,
+    account: { id: TEST_ACCOUNT_ID },
+    ...overrides,
+  });
+}
