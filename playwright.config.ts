@@ -7,6 +7,12 @@ const PREVIEW_PORT = 4173;
 // PREVIEW_URL points the tests at a running Metro instead of the exported preview.
 const previewUrl = process.env.PREVIEW_URL;
 
+// The headless shell draws no browser window, which makes it faster where it is installed.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ??
+  which.sync('chromium-headless-shell', { nothrow: true }) ??
+  which.sync('chromium');
+
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
@@ -21,7 +27,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: TEST_TIME_ZONE,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: chromiumPath },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: ['acceptance/*.spec.ts', 'flows/*.spec.ts'] },
