@@ -9,6 +9,17 @@ async function capturePeriod(page: Page, title: string, name: string) {
   await captureScreen(page, name);
 }
 
+/** In a browser, expo-localization reads both from `resolvedOptions`, where `firstDay` 1 is Sunday. */
+async function emulateUsCalendarSettings(page: Page) {
+  await page.addInitScript(() => {
+    const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+    Intl.DateTimeFormat.prototype.resolvedOptions = function () {
+      return { ...resolvedOptions.call(this), hourCycle: 'h12', weekInfo: { firstDay: 1 } };
+    };
+  });
+  await page.reload();
+}
+
 test('the four views of a term', async ({ openApp }) => {
   const page = await openApp({ records: sampleTerm });
   await openTab(page, 'Calendar');
@@ -81,6 +92,7 @@ test('a very full week with a 12-hour clock and Sunday first', async ({ openApp 
       ),
     ],
   });
+  await emulateUsCalendarSettings(page);
   await openTab(page, 'Calendar');
   await expect(findButton(page, /^Swim,/)).toBeVisible();
   await capturePeriod(page, 'March 7–13', 'calendar-week-full');

@@ -21,7 +21,7 @@ function listClusters<Item>(sortedIntervals: Interval<Item>[]): Interval<Item>[]
   let clusterEndMinute = 0;
   for (const interval of sortedIntervals) {
     if (interval.startMinute >= clusterEndMinute) clusters.push([]);
-    clusters[clusters.length - 1].push(interval);
+    clusters.at(-1)?.push(interval);
     clusterEndMinute = Math.max(clusterEndMinute, interval.endMinute);
   }
   return clusters;

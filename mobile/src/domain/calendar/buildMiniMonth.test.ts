@@ -9,12 +9,14 @@ const deadline = buildEntity('deadline');
 const studyBlockItem = convertStudyBlock({ ...buildEntity('studyBlock'), deadline });
 
 /** April 2027 starts on a Thursday. */
-function buildApril(contentByDay: Record<number, Partial<CalendarDay>> = {}): CalendarDay[] {
-  return listDates(getMonthRange('2027-04-01')).map((date, index) => ({
+function buildApril(contentByDay: Record<number, Partial<CalendarDay>> = {}) {
+  const firstDate = '2027-04-01';
+  const days = listDates(getMonthRange(firstDate)).map((date, index) => ({
     date,
     items: [],
     ...contentByDay[index + 1],
   }));
+  return { firstDate, days };
 }
 
 it.each([
@@ -35,9 +37,9 @@ it('puts a dot below a day with an item', () => {
 });
 
 it('replaces the dot on a day with a deadline', () => {
-  const days = buildApril({ 5: { items: [studyBlockItem, convertDeadline(deadline)] } });
+  const month = buildApril({ 5: { items: [studyBlockItem, convertDeadline(deadline)] } });
 
-  expect(buildMiniMonth(days, options).markerPaths).toMatchObject({
+  expect(buildMiniMonth(month, options).markerPaths).toMatchObject({
     deadline: 'M5 30h0.01',
     planned: '',
   });
@@ -45,9 +47,9 @@ it('replaces the dot on a day with a deadline', () => {
 
 it('starts a new holiday band in each week', () => {
   const holiday = buildEntity('holiday');
-  const days = buildApril({ 3: { holiday }, 4: { holiday }, 5: { holiday } });
+  const month = buildApril({ 3: { holiday }, 4: { holiday }, 5: { holiday } });
 
-  expect(buildMiniMonth(days, options).markerPaths.holiday).toBe('M55 10h0.01H65M5 30h0.01');
+  expect(buildMiniMonth(month, options).markerPaths.holiday).toBe('M55 10h0.01H65M5 30h0.01');
 });
 
 it('returns the center of today', () => {

@@ -5,7 +5,7 @@ import {
   type LocalDate,
   type Weekday,
 } from '../time/localDate';
-import type { CalendarDay } from './calendarDays';
+import type { CalendarMonth } from './calendarDays';
 
 /** The distance from the center of a day number to its dot, as a fraction of the cell height. */
 const DOT_OFFSET_RATIO = 0.4;
@@ -32,12 +32,12 @@ export function buildPointPath(x: number, y: number): string {
   return `M${x} ${y}h0.01`;
 }
 
-/** Lays out `days`, which must be one whole month, as seven texts and three paths. */
+/** Lays out a month as seven texts and three paths. */
 export function buildMiniMonth(
-  days: CalendarDay[],
+  { firstDate, days }: CalendarMonth,
   { firstWeekday, today, cellWidth, cellHeight }: MiniMonthOptions,
 ): MiniMonthGeometry {
-  const leadingCellCount = listWeekdays(firstWeekday).indexOf(getWeekday(days[0].date));
+  const leadingCellCount = listWeekdays(firstWeekday).indexOf(getWeekday(firstDate));
   const columns = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
     index < leadingCellCount ? [''] : [],
   );
@@ -49,7 +49,7 @@ export function buildMiniMonth(
     const columnIndex = cellIndex % DAYS_PER_WEEK;
     const x = (columnIndex + 0.5) * cellWidth;
     const y = (Math.floor(cellIndex / DAYS_PER_WEEK) + 0.5) * cellHeight;
-    columns[columnIndex].push(String(dayIndex + 1));
+    columns[columnIndex]?.push(String(dayIndex + 1));
 
     if (holiday) {
       const continuesBand = columnIndex > 0 && days[dayIndex - 1]?.holiday;
@@ -64,7 +64,7 @@ export function buildMiniMonth(
     }
   });
 
-  const height = columns[0].length * cellHeight;
+  const height = Math.ceil((leadingCellCount + days.length) / DAYS_PER_WEEK) * cellHeight;
   return {
     columnTexts: columns.map((lines) => lines.join('\n')),
     markerPaths,

@@ -33,6 +33,8 @@ export type CalendarDay = {
   items: CalendarItem[];
 };
 
+export type CalendarMonth = { firstDate: LocalDate; days: CalendarDay[] };
+
 export type ItemCounts = Record<ItemKind | 'total', number>;
 
 export type HolidaySpan = { startDate: LocalDate; dayCount: number; holiday?: Holiday };
@@ -58,6 +60,14 @@ export function buildCalendarDays(
     date,
     holiday: findHoliday(timetable.holidays, date),
     items: sortBy(itemsByDate[date], ({ startTime }) => startTime ?? ''),
+  }));
+}
+
+export function groupDaysByMonth(days: CalendarDay[]): CalendarMonth[] {
+  const daysByFirstDate = groupBy(days, ({ date }) => `${date.slice(0, 7)}-01`);
+  return Object.entries(daysByFirstDate).map(([firstDate, monthDays]) => ({
+    firstDate,
+    days: monthDays,
   }));
 }
 

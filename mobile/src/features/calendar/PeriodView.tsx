@@ -15,7 +15,7 @@ export const PeriodView = memo(function PeriodView({
   page: { view, days, isCalendarEmpty },
   selectedDate,
   onShowDate,
-}: PeriodViewProps): ReactElement {
+}: PeriodViewProps): ReactElement | undefined {
   const showDay = (date: LocalDate): void => onShowDate(date, 'day');
   const showMonth = (date: LocalDate): void => onShowDate(date, 'month');
 
@@ -25,5 +25,5 @@ export const PeriodView = memo(function PeriodView({
   }
   if (isCalendarEmpty) return <EmptyCalendar />;
   if (view === 'week') return <WeekView days={days} onSelectDate={showDay} />;
-  return <DayView day={days[0]} onSelectDate={showDay} />;
+  return days[0] && <DayView day={days[0]} onSelectDate={showDay} />;
 });

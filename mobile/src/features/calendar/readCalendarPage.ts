@@ -1,4 +1,4 @@
-import type { DataType, Orm } from '../../database/openDatabase';
+import type { Orm } from '../../database/openDatabase';
 import { entityTables } from '../../database/tables/entityTables';
 import {
   buildCalendarDays,
@@ -9,9 +9,7 @@ import type { Period } from '../../domain/calendar/period';
 import type { RotationWeek } from '../../domain/timetable/rotation';
 import { readDeadlinesInRange } from '../deadlines/useDeadlines';
 import { readStudyBlocks } from '../revision/readStudyBlocks';
-import { readTimetable, TIMETABLE_TYPES } from '../schedule/readTimetable';
-
-export const CALENDAR_TYPES: DataType[] = [...TIMETABLE_TYPES, 'deadline', 'studyBlock'];
+import { readTimetable } from '../schedule/readTimetable';
 
 const CONTENT_TYPES = ['class', 'deadline', 'calendarEvent', 'holiday'] as const;
 

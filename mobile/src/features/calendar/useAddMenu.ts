@@ -14,7 +14,7 @@ const ALL_CHOICES = [...TIMED_CHOICES, 'holiday', 'timetable'] as const;
 type Choice = (typeof ALL_CHOICES)[number];
 
 /** Returns the function that asks what to add, then opens its editor at `date` and `startTime`. */
-export function useAddMenu(): (date: LocalDate, startTime?: LocalTime) => Promise<void> {
+export function useAddMenu(): (date?: LocalDate, startTime?: LocalTime) => Promise<void> {
   const { t } = useTranslation(['calendar', 'deadlines']);
   const navigation = useNavigation();
   const { requestChoice } = usePrompts();
@@ -32,7 +32,7 @@ export function useAddMenu(): (date: LocalDate, startTime?: LocalTime) => Promis
   return async (date, startTime) => {
     const choice = await requestChoice({
       title: t('add.title'),
-      message: startTime && upperFirst(formatDateTime(combineDateTime(date, startTime))),
+      message: date && startTime && upperFirst(formatDateTime(combineDateTime(date, startTime))),
       options: (startTime ? TIMED_CHOICES : ALL_CHOICES).map(buildOption),
     });
     switch (choice) {

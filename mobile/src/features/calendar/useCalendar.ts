@@ -9,9 +9,9 @@ import {
 import { isDateInRange, type LocalDate } from '../../domain/time/localDate';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
-import { useDatabaseQuery } from '../data/useDatabaseQuery';
 import { usePreference, type Preference } from '../preferences/usePreference';
-import { CALENDAR_TYPES, readCalendarPage, type CalendarPage } from './readCalendarPage';
+import type { CalendarPage } from './readCalendarPage';
+import { useCalendarPage } from './useCalendarPage';
 
 const VIEW_PREFERENCE: Preference<CalendarView> = { key: 'calendarView', defaultValue: 'week' };
 
@@ -24,6 +24,8 @@ type Calendar = {
   period: Period;
   /** Always within `period`. */
   selectedDate: LocalDate;
+  /** Undefined while the calendar follows today, so that an editor applies its own default. */
+  newItemDate: LocalDate | undefined;
   isTodayVisible: boolean;
   setView: (view: CalendarView) => void;
   showDate: ShowDate;
@@ -40,17 +42,13 @@ export function useCalendar(): Calendar {
   const requestedDate = chosenDate ?? today;
   const requestedPeriod = { view, range: getPeriodRange(view, requestedDate, firstWeekday) };
 
-  const page = useDatabaseQuery({
-    key: ['calendarPage', requestedPeriod],
-    dependsOn: CALENDAR_TYPES,
-    keepsPreviousResult: true,
-    read: (orm) => readCalendarPage(orm, requestedPeriod),
-  });
+  const page = useCalendarPage(requestedPeriod);
   const period = page ?? requestedPeriod;
 
-  const [selectedDate, setSelectedDate] = useState(requestedDate);
-  if (selectedDate !== requestedDate && isDateInRange(requestedDate, period.range)) {
-    setSelectedDate(requestedDate);
+  // The selection moves only when the page that contains it has loaded.
+  const [loadedDate, setLoadedDate] = useState(requestedDate);
+  if (loadedDate !== requestedDate && isDateInRange(requestedDate, period.range)) {
+    setLoadedDate(requestedDate);
   }
 
   const showDate = useCallback<ShowDate>(
@@ -71,7 +69,8 @@ export function useCalendar(): Calendar {
   return {
     page,
     period,
-    selectedDate,
+    selectedDate: isDateInRange(loadedDate, period.range) ? loadedDate : period.range.start,
+    newItemDate: chosenDate ?? undefined,
     isTodayVisible: isDateInRange(today, period.range),
     setView,
     showDate,

@@ -51,13 +51,13 @@ export function useItemPresenter(): (item: CalendarItem) => ItemPresentation {
     return endTime ? formatTimeRange(startTime, endTime) : formatTime(startTime);
   }
 
-  function openEditor({ source }: CalendarItem): void {
+  function openEditor({ source, date }: CalendarItem): void {
     if (source.type === 'deadline') {
       navigation.navigate('DeadlineEditor', { deadlineId: source.deadlineId });
     } else if (source.type === 'studyBlock') {
       navigation.navigate('StudyBlockEditor', { studyBlockId: source.studyBlockId });
     } else {
-      openScheduleItem({ source });
+      openScheduleItem({ source, date });
     }
   }
 
@@ -74,7 +74,7 @@ export function useItemPresenter(): (item: CalendarItem) => ItemPresentation {
       spokenLabel: joinSpoken(title, ...qualifiers, formatDate(item.date), timeText, item.location),
       icon: STATUS_ICONS[status] ?? (kind === 'class' ? subject.icon : CALENDAR_ICONS[kind]),
       tint: status === 'cancelled' ? 'neutral' : subject.tint,
-      isStruckThrough: status === 'cancelled' || status === 'done',
+      isStruckThrough: status === 'cancelled',
       openEditor: () => openEditor(item),
     };
   };

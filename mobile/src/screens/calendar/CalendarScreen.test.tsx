@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { buildTestRecord } from '../../../../dev/fixtures/testRecords';
-import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { advanceTimers, pressButton, pressControl, renderApp } from '../../../test/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const term = [
@@ -36,10 +37,20 @@ describe('paging', () => {
     await renderCalendar();
     await screen.findByRole('button', { name: /^Biology,.* 10 March/ });
 
-    act(() => fireEvent.press(screen.getByRole('button', { name: 'Next week' })));
+    act(() => fireEvent.press(screen.getByRole('radio', { name: 'Year' })));
 
     expect(screen.getByRole('heading', { name: '8–14 March' })).toBeOnTheScreen();
-    await findHeading('15–21 March');
+    await findHeading('2027');
+    expect(screen.getByRole('button', { name: /^April 2027/ })).toBeOnTheScreen();
+  });
+
+  it('shows an adjacent page without waiting for a read', async () => {
+    await renderCalendar();
+    await screen.findByRole('button', { name: /^Biology,.* 10 March/ });
+    await advanceTimers(1);
+
+    act(() => fireEvent.press(screen.getByRole('button', { name: 'Next week' })));
+
     expect(screen.getByRole('button', { name: /^Biology,.* 17 March/ })).toBeOnTheScreen();
   });
 
@@ -105,14 +116,16 @@ describe('week view', () => {
   it('starts a new item at the pressed slot', async () => {
     await renderCalendar();
     const column = await screen.findByRole('button', { name: /^Add on Thursday/ });
+    const classBlock = screen.getByRole('button', { name: /^Biology,.* 10:00/ });
+    const locationY = StyleSheet.flatten(classBlock.props.style).top + 1;
 
-    fireEvent(column, 'pressIn', { nativeEvent: { locationY: 150 } });
+    fireEvent(column, 'pressIn', { nativeEvent: { locationY } });
     await pressButton(/^Add on Thursday/);
     await pressButton(/^Event,/);
 
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'EventEditor',
-      params: { date: '2027-03-11', startTime: '10:30' },
+      params: { date: '2027-03-11', startTime: '10:00' },
     });
   });
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AdjacentPagePreloader } from '../../features/calendar/AdjacentPagePreloader';
 import { CalendarFrame } from '../../features/calendar/CalendarFrame';
 import { CalendarToolbar } from '../../features/calendar/CalendarToolbar';
 import { PeriodView } from '../../features/calendar/PeriodView';
@@ -12,6 +13,7 @@ export function CalendarScreen(): ReactElement {
     page,
     period,
     selectedDate,
+    newItemDate,
     isTodayVisible,
     setView,
     showDate,
@@ -25,13 +27,14 @@ export function CalendarScreen(): ReactElement {
       period={period}
       rotationWeek={page?.rotationWeek ?? null}
       onPage={showAdjacentPeriod}
-      onAdd={() => void openAddMenu(selectedDate)}
+      onAdd={() => void openAddMenu(newItemDate)}
     >
       <CalendarToolbar view={period.view} onChangeView={setView} />
       <SwipePager onPage={showAdjacentPeriod}>
         {page && <PeriodView page={page} selectedDate={selectedDate} onShowDate={showDate} />}
       </SwipePager>
       {!isTodayVisible && <TodayButton onPress={showToday} />}
+      {page && <AdjacentPagePreloader period={page} />}
     </CalendarFrame>
   );
 }

@@ -25,10 +25,12 @@ export function MonthView({ days, selectedDate, onSelectDate }: MonthViewProps):
   const { formatDate } = useFormatter();
   const formatCounts = useCountFormatter();
   const today = useToday();
-  const getDay = (date: LocalDate): CalendarDay => days[getDayOfMonth(date) - 1];
+  const daysByDate = new Map(days.map((day) => [day.date, day]));
+  const selectedDay = daysByDate.get(selectedDate);
 
-  function renderDay(date: LocalDate): ReactElement {
-    const day = getDay(date);
+  function renderDay(date: LocalDate): ReactElement | null {
+    const day = daysByDate.get(date);
+    if (!day) return null;
     const counts = countItems([day]);
     return (
       <MonthCell
@@ -55,9 +57,9 @@ export function MonthView({ days, selectedDate, onSelectDate }: MonthViewProps):
         aria-label={formatDate(selectedDate, 'monthYear')}
         style={styles.card}
       >
-        <MonthGrid date={days[0].date} renderDay={renderDay} />
+        <MonthGrid date={selectedDate} renderDay={renderDay} />
       </Card>
-      <DayAgenda day={getDay(selectedDate)} />
+      {selectedDay && <DayAgenda day={selectedDay} />}
     </CalendarScrollView>
   );
 }

@@ -11,7 +11,7 @@ import { CELL_MARGIN } from './useGridMetrics';
 type AllDayChipProps = { presentation: ItemPresentation; size: 'small' | 'large' };
 
 export function AllDayChip({ presentation, size }: AllDayChipProps): ReactElement {
-  const { title, timeText, spokenLabel, icon, tint, isStruckThrough, openEditor } = presentation;
+  const { title, timeText, spokenLabel, icon, tint, openEditor } = presentation;
   const { container, content } = useTheme().tints[tint];
   const isLarge = size === 'large';
   const slop = (MIN_TOUCH_SIZE - styles[size].minHeight) / 2;
@@ -27,7 +27,7 @@ export function AllDayChip({ presentation, size }: AllDayChipProps): ReactElemen
       <GridText
         variant={isLarge ? 'captionStrong' : 'labelStrong'}
         color={content}
-        isStruckThrough={isStruckThrough}
+        isCondensed={!isLarge}
       >
         {title}
       </GridText>

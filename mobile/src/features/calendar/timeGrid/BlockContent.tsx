@@ -10,8 +10,10 @@ import type { ItemPresentation } from '../useItemPresenter';
 const MIN_TEXT_WIDTH = 28;
 const MIN_REGULAR_TEXT_WIDTH = 62;
 const MIN_WIDE_WIDTH = 140;
+const MIN_INLINE_TIME_WIDTH = 220;
 const MIN_TWO_LINE_HEIGHT = 38;
 const MIN_THREE_LINE_HEIGHT = 52;
+const MIN_FOUR_LINE_HEIGHT = 76;
 
 type BlockContentProps = {
   presentation: ItemPresentation;
@@ -22,17 +24,22 @@ type BlockContentProps = {
   height: number;
 };
 
-function WideContent({ presentation, color, height }: BlockContentProps): ReactElement {
+function WideContent({ presentation, color, width, height }: BlockContentProps): ReactElement {
   const { icon, title, timeText, details, isStruckThrough } = presentation;
   const isSingleLine = height < MIN_TWO_LINE_HEIGHT;
   return (
     <View style={[styles.wide, height < MIN_THREE_LINE_HEIGHT && styles.centered]}>
       <Row gap="sm">
         <Icon icon={icon} size={15} color={color} strokeWidth={2} />
-        <GridText variant="captionStrong" color={color} isStruckThrough={isStruckThrough}>
+        <GridText
+          variant="captionStrong"
+          numberOfLines={height < MIN_FOUR_LINE_HEIGHT ? 1 : 2}
+          color={color}
+          isStruckThrough={isStruckThrough}
+        >
           {title}
         </GridText>
-        {isSingleLine && (
+        {isSingleLine && width >= MIN_INLINE_TIME_WIDTH && (
           <GridText color={color} style={styles.inlineTime}>
             {timeText}
           </GridText>
@@ -54,11 +61,8 @@ function NarrowContent({
   width,
   height,
 }: BlockContentProps): ReactElement {
-  const textProps = {
-    color,
-    ellipsizeMode: 'clip',
-    style: width < MIN_REGULAR_TEXT_WIDTH && styles.condensed,
-  } as const;
+  const isSingleLine = height < MIN_TWO_LINE_HEIGHT;
+  const textProps = { color, isCondensed: isSingleLine || width < MIN_REGULAR_TEXT_WIDTH };
   const icon = <Icon icon={presentation.icon} size={12} color={color} strokeWidth={2} />;
   const title = (
     <GridText {...textProps} variant="labelStrong" isStruckThrough={presentation.isStruckThrough}>
@@ -68,7 +72,7 @@ function NarrowContent({
   const locationText = location !== '' && <GridText {...textProps}>{location}</GridText>;
 
   if (width < MIN_TEXT_WIDTH) return <View style={styles.iconOnly}>{icon}</View>;
-  if (height < MIN_TWO_LINE_HEIGHT) {
+  if (isSingleLine) {
     return (
       <Row gap="xxs" isFlexible style={styles.singleLine}>
         {icon}
@@ -76,7 +80,7 @@ function NarrowContent({
       </Row>
     );
   }
-  if (height < MIN_THREE_LINE_HEIGHT) {
+  if (locationText && height < MIN_THREE_LINE_HEIGHT) {
     return (
       <View style={styles.narrow}>
         {title}
@@ -108,5 +112,4 @@ const styles = StyleSheet.create({
   narrow: { paddingLeft: spacing.xs, paddingTop: spacing.xs },
   singleLine: { paddingLeft: spacing.xs },
   iconOnly: { alignItems: 'center', paddingTop: spacing.xs },
-  condensed: { fontSize: 10, letterSpacing: -0.2 },
 });

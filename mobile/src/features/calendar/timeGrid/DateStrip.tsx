@@ -11,6 +11,7 @@ import { useFormatter } from '../../../i18n/LocaleProvider';
 import { useToday } from '../../../services/useClock';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { radius, spacing } from '../../../theme/tokens';
+import { useIsNarrowWindow } from '../calendarLayout';
 import { GridText } from '../GridText';
 
 type DateStripProps = {
@@ -25,6 +26,7 @@ export function DateStrip({ dates, selectedDate, onSelectDate }: DateStripProps)
   const { colors } = useTheme();
   const { formatDate } = useFormatter();
   const today = useToday();
+  const isNarrowWindow = useIsNarrowWindow();
 
   function renderDate(date: LocalDate): ReactElement {
     const isToday = date === today;
@@ -40,7 +42,7 @@ export function DateStrip({ dates, selectedDate, onSelectDate }: DateStripProps)
         onPress={() => onSelectDate(date)}
         style={styles.date}
       >
-        <GridText variant="caption">{weekdayText}</GridText>
+        <GridText variant={isNarrowWindow ? 'label' : 'caption'}>{weekdayText}</GridText>
         <View
           style={[
             styles.number,

@@ -5,37 +5,46 @@ import { getTimePart } from '../../../domain/time/localTime';
 import { useNow } from '../../../services/useClock';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { radius } from '../../../theme/tokens';
+import { GRID_END_PADDING } from './useGridMetrics';
 
-const DOT_SIZE = 8;
+const DOT_SIZE = 10;
+const LINE_HEIGHT = 2;
 
 type NowLineProps = { scale: TimeScale; todayIndex: number; columnWidth: number };
 
-/** A faint line across the grid that is solid, with a dot, in today's column. */
+/**
+ * A line across the grid with a dot at today's column. Render it before the columns: only the dot
+ * belongs above the blocks, since a line over a title reads as a cancellation.
+ */
 export function NowLine({ scale, todayIndex, columnWidth }: NowLineProps): ReactElement | null {
   const backgroundColor = useTheme().colors.primary;
-  const offset = getTimeOffset(scale, getTimePart(useNow()));
-  const left = todayIndex * columnWidth;
+  const top = getTimeOffset(scale, getTimePart(useNow()));
 
-  if (offset < 0) return null;
+  if (top < 0) return null;
   return (
-    <View testID="now-line" style={[styles.container, { top: offset - DOT_SIZE / 2 }]}>
-      <View style={[styles.gridLine, { backgroundColor }]} />
-      <View style={[styles.todayLine, { backgroundColor, left, width: columnWidth }]} />
-      <View style={[styles.dot, { backgroundColor, left: left - DOT_SIZE / 2 }]} />
-    </View>
+    <>
+      <View testID="now-line" style={[styles.line, { top, backgroundColor }]} />
+      <View style={[styles.dot, { top, left: todayIndex * columnWidth, backgroundColor }]} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
+  line: {
     position: 'absolute',
-    left: 0,
-    right: 0,
+    left: -DOT_SIZE / 2,
+    right: -GRID_END_PADDING,
+    height: LINE_HEIGHT,
+    marginTop: -LINE_HEIGHT / 2,
+    opacity: 0.6,
+  },
+  dot: {
+    position: 'absolute',
+    zIndex: 1,
+    width: DOT_SIZE,
     height: DOT_SIZE,
-    justifyContent: 'center',
+    margin: -DOT_SIZE / 2,
+    borderRadius: radius.pill,
     pointerEvents: 'none',
   },
-  gridLine: { height: 1, opacity: 0.3 },
-  todayLine: { position: 'absolute', height: 2, opacity: 0.6 },
-  dot: { position: 'absolute', width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill },
 });

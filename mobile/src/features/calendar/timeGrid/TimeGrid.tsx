@@ -60,6 +60,9 @@ export function TimeGrid({ days, minHourHeight }: TimeGridProps): ReactElement {
       <View style={{ height }}>
         <HourLines {...scale} gutterWidth={gutterWidth} />
         <View style={[styles.columns, { marginLeft: gutterWidth }]}>
+          {todayIndex !== -1 && (
+            <NowLine scale={scale} todayIndex={todayIndex} columnWidth={columnWidth} />
+          )}
           {/* Index keys let the next page update these views instead of mounting new ones. */}
           {days.map((day, index) => (
             <DayColumn
@@ -70,9 +73,6 @@ export function TimeGrid({ days, minHourHeight }: TimeGridProps): ReactElement {
               fontScale={fontScale}
             />
           ))}
-          {todayIndex !== -1 && (
-            <NowLine scale={scale} todayIndex={todayIndex} columnWidth={columnWidth} />
-          )}
           {items.length === 0 && (
             <Card
               style={[styles.hint, { top: LEADING_HOUR_COUNT * scale.hourHeight + spacing.xs }]}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppPressable } from '../../../components/AppPressable';
 import { joinSpoken } from '../../../components/joinText';
 import { Row } from '../../../components/Stack';
-import { countItems, type CalendarDay } from '../../../domain/calendar/calendarDays';
+import { countItems, type CalendarMonth } from '../../../domain/calendar/calendarDays';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { useFormatter } from '../../../i18n/LocaleProvider';
 import { useToday } from '../../../services/useClock';
@@ -18,17 +18,17 @@ import { useCountFormatter } from '../useCountFormatter';
 import { MiniMonthGrid } from './MiniMonthGrid';
 
 type MiniMonthProps = {
-  days: CalendarDay[];
+  month: CalendarMonth;
   width: number;
   onSelectDate: (date: LocalDate) => void;
 };
 
-export function MiniMonth({ days, width, onSelectDate }: MiniMonthProps): ReactElement {
+export function MiniMonth({ month, width, onSelectDate }: MiniMonthProps): ReactElement {
   const { colors } = useTheme();
   const { formatDate } = useFormatter();
   const formatCounts = useCountFormatter();
   const today = useToday();
-  const firstDate = days[0].date;
+  const { firstDate, days } = month;
   const isCurrentMonth = days.some(({ date }) => date === today);
   const counts = countItems(days);
   const deadlineCount = counts.exam + counts.assignment;
@@ -53,7 +53,7 @@ export function MiniMonth({ days, width, onSelectDate }: MiniMonthProps): ReactE
           <CountLabel count={deadlineCount} icon={CALENDAR_ICONS.exam} color={colors.primary} />
         )}
       </Row>
-      <MiniMonthGrid days={days} width={width} today={today} />
+      <MiniMonthGrid month={month} width={width} today={today} />
     </AppPressable>
   );
 }

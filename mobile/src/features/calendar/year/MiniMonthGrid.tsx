@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { buildMiniMonth } from '../../../domain/calendar/buildMiniMonth';
-import type { CalendarDay } from '../../../domain/calendar/calendarDays';
+import type { CalendarMonth } from '../../../domain/calendar/calendarDays';
 import { DAYS_PER_WEEK, getDayOfMonth, type LocalDate } from '../../../domain/time/localDate';
 import { useFormatter } from '../../../i18n/LocaleProvider';
 import { useTheme } from '../../../theme/ThemeProvider';
@@ -13,13 +13,13 @@ const CELL_HEIGHT = 18;
 const TODAY_SIZE = 16;
 const FONT_SIZE = 8.5;
 
-type MiniMonthGridProps = { days: CalendarDay[]; width: number; today: LocalDate };
+type MiniMonthGridProps = { month: CalendarMonth; width: number; today: LocalDate };
 
 /** One SVG and one text per weekday, where a view per day would make a year slow to render. */
-export function MiniMonthGrid({ days, width, today }: MiniMonthGridProps): ReactElement {
+export function MiniMonthGrid({ month, width, today }: MiniMonthGridProps): ReactElement {
   const { colors } = useTheme();
   const { firstWeekday } = useFormatter();
-  const { columnTexts, markerPaths, todayCenter, height } = buildMiniMonth(days, {
+  const { columnTexts, markerPaths, todayCenter, height } = buildMiniMonth(month, {
     firstWeekday,
     today,
     cellWidth: width / DAYS_PER_WEEK,

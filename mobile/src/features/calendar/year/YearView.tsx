@@ -1,10 +1,9 @@
 import chunk from 'lodash/chunk';
-import groupBy from 'lodash/groupBy';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Stack';
-import type { CalendarDay } from '../../../domain/calendar/calendarDays';
+import { groupDaysByMonth, type CalendarDay } from '../../../domain/calendar/calendarDays';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { spacing } from '../../../theme/tokens';
 import { useIsNarrowWindow } from '../calendarLayout';
@@ -21,20 +20,14 @@ export function YearView({ days, onSelectDate }: YearViewProps): ReactElement {
   const columnCount = useIsNarrowWindow() ? 2 : 3;
   const cardWidth = useWindowDimensions().width - 2 * spacing.xl;
   const monthWidth = (cardWidth - (columnCount + 1) * MONTH_GAP) / columnCount;
-  const months = Object.values(groupBy(days, ({ date }) => date.slice(0, 7)));
 
   return (
     <CalendarScrollView>
       <Card style={styles.card}>
-        {chunk(months, columnCount).map((rowMonths, rowIndex) => (
+        {chunk(groupDaysByMonth(days), columnCount).map((rowMonths, rowIndex) => (
           <Row key={rowIndex} align="stretch" justify="space-between">
-            {rowMonths.map((monthDays, index) => (
-              <MiniMonth
-                key={index}
-                days={monthDays}
-                width={monthWidth}
-                onSelectDate={onSelectDate}
-              />
+            {rowMonths.map((month, index) => (
+              <MiniMonth key={index} month={month} width={monthWidth} onSelectDate={onSelectDate} />
             ))}
           </Row>
         ))}
