@@ -1,3 +1,27 @@
-export function GradesTile(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Tile } from '../../components/Tile';
+import { calculateOverallAverage } from '../../domain/grades/averages';
+import { useFormatter } from '../../i18n/LocaleProvider';
+import { useGradeSummaries } from './useGrades';
+
+export function GradesTile(): ReactElement {
+  const { t } = useTranslation('grades');
+  const { formatNumber } = useFormatter();
+  const navigation = useNavigation();
+  const summaries = useGradeSummaries();
+  const average = calculateOverallAverage(summaries ?? []);
+  const subtitle =
+    average === null ? t('addFirst') : t('averageValue', { score: formatNumber(average) });
+
+  return (
+    <Tile
+      icon={ChartLine}
+      title={t('title')}
+      subtitle={summaries && subtitle}
+      onPress={() => navigation.navigate('Grades')}
+    />
+  );
 }

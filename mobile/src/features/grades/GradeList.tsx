@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconTile } from '../../components/IconTile';
+import { joinDetails, joinSpoken } from '../../components/joinText';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import type { Grade } from '../../domain/records/records';
+import { useFormatter } from '../../i18n/LocaleProvider';
+import { useToday } from '../../services/useClock';
+import { useSubjectLookup } from '../subjects/SubjectsProvider';
+
+const PAGE_SIZE = 12;
+
+function GradeRow({ grade }: { grade: Grade }): ReactElement {
+  const { t } = useTranslation('grades');
+  const { formatDate, formatNumber } = useFormatter();
+  const navigation = useNavigation();
+  const getSubject = useSubjectLookup();
+  const currentYear = useToday().slice(0, 4);
+  const { icon, tint } = getSubject(grade.subjectId);
+  const title = grade.title || t('untitled');
+  const scoreText = formatNumber(grade.score);
+  const details = joinDetails(
+    formatDate(grade.date, grade.date.startsWith(currentYear) ? 'dayMonth' : 'shortDayMonthYear'),
+    t('weightValue', { weight: formatNumber(grade.weight) }),
+  );
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={details}
+      leading={<IconTile icon={icon} tint={tint} />}
+      trailing={<AppText variant="title">{scoreText}</AppText>}
+      spokenLabel={joinSpoken(title, scoreText, details)}
+      onPress={() => navigation.navigate('GradeEditor', { gradeId: grade.id })}
+    />
+  );
+}
+
+/** Takes `grades` oldest first and shows them newest first, a page at a time. */
+export function GradeList({ grades }: { grades: Grade[] }): ReactElement {
+  const { t } = useTranslation(['grades', 'common']);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const visibleGrades = grades.slice(-visibleCount).reverse();
+
+  return (
+    <Section title={t('results')}>
+      <ListCard>
+        {visibleGrades.map((grade) => (
+          <GradeRow key={grade.id} grade={grade} />
+        ))}
+      </ListCard>
+      {grades.length > visibleCount && (
+        <Button
+          variant="text"
+          label={t('common:actions.showMore')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Section>
+  );
+}

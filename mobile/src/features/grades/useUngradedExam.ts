@@ -1,0 +1,54 @@
+import { and, between, desc, eq, notExists } from 'drizzle-orm';
+import type { Orm } from '../../database/openDatabase';
+import { deadlines } from '../../database/tables/planner.tables';
+import { grades } from '../../database/tables/study.tables';
+import { DEFAULT_EXAM_MINUTES } from '../../domain/deadlines/createDeadline';
+import type { Deadline } from '../../domain/records/records';
+import { addDaysToDate, type LocalDate } from '../../domain/time/localDate';
+import { addMinutesToDateTime, type LocalDateTime } from '../../domain/time/localTime';
+import { useNow, useToday } from '../../services/useClock';
+import { useDatabaseQuery } from '../data/useDatabaseQuery';
+import { usePreference, type Preference } from '../preferences/usePreference';
+
+const RECENT_DAY_COUNT = 21;
+const MAX_DISMISSED_ID_COUNT = 100;
+const DISMISSED_EXAM_IDS: Preference<string[]> = { key: 'dismissedGradePrompts', defaultValue: [] };
+
+async function readRecentUngradedExams(orm: Orm, today: LocalDate): Promise<Deadline[]> {
+  return orm
+    .select()
+    .from(deadlines)
+    .where(
+      and(
+        between(deadlines.dueAt, addDaysToDate(today, -RECENT_DAY_COUNT), addDaysToDate(today, 1)),
+        eq(deadlines.kind, 'exam'),
+        notExists(orm.select().from(grades).where(eq(grades.deadlineId, deadlines.id))),
+      ),
+    )
+    .orderBy(desc(deadlines.dueAt));
+}
+
+function getExamEnd({ dueAt, hasDueTime, durationMinutes }: Deadline): LocalDateTime {
+  return hasDueTime ? addMinutesToDateTime(dueAt, durationMinutes ?? DEFAULT_EXAM_MINUTES) : dueAt;
+}
+
+/** The latest recent exam that has ended, has no linked grade and was not dismissed. */
+export function useUngradedExam(): {
+  exam: Deadline | undefined;
+  dismissExam: (examId: string) => void;
+} {
+  const today = useToday();
+  const now = useNow();
+  const [dismissedIds, setDismissedIds] = usePreference(DISMISSED_EXAM_IDS);
+  const exams = useDatabaseQuery({
+    key: ['ungradedExams', today],
+    dependsOn: ['deadline', 'grade'],
+    read: (orm) => readRecentUngradedExams(orm, today),
+  });
+
+  return {
+    exam: exams?.find((exam) => getExamEnd(exam) <= now && !dismissedIds.includes(exam.id)),
+    dismissExam: (examId) =>
+      setDismissedIds([...dismissedIds, examId].slice(-MAX_DISMISSED_ID_COUNT)),
+  };
+}

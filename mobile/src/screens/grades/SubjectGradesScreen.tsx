@@ -1,0 +1,53 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { useOutstandingDeadlines } from '../../features/deadlines/useDeadlines';
+import { GradeList } from '../../features/grades/GradeList';
+import { SubjectProgress } from '../../features/grades/SubjectProgress';
+import { useSubjectGrades } from '../../features/grades/useGrades';
+import { useSubjectLookup, useSubjects } from '../../features/subjects/SubjectsProvider';
+
+type SubjectGradesScreenProps = StaticScreenProps<{ subjectId: string | null }>;
+
+export function SubjectGradesScreen({ route }: SubjectGradesScreenProps): ReactElement {
+  const { subjectId } = route.params;
+  const { t } = useTranslation('grades');
+  const navigation = useNavigation();
+  const getSubject = useSubjectLookup();
+  const { name, icon, tint } = getSubject(subjectId);
+  const subject = useSubjects().find(({ id }) => id === subjectId);
+  const grades = useSubjectGrades(subjectId);
+  const deadlines = useOutstandingDeadlines();
+  const addGrade = (): void => navigation.navigate('GradeEditor', { subjectId: subject?.id });
+
+  return (
+    <StackScreen
+      title={subject ? t('subjectTitle', { name }) : name}
+      actions={
+        <IconButton variant="primary" icon={Plus} label={t('editor.newTitle')} onPress={addGrade} />
+      }
+    >
+      {grades && deadlines && (
+        <>
+          {subject && (
+            <SubjectProgress subject={subject} grades={grades} outstandingDeadlines={deadlines} />
+          )}
+          {grades.length > 0 ? (
+            <GradeList grades={grades} />
+          ) : (
+            <EmptyState
+              icon={icon}
+              tint={tint}
+              title={t('noGrades')}
+              actions={[{ label: t('addFirst'), icon: Plus, onPress: addGrade }]}
+            />
+          )}
+        </>
+      )}
+    </StackScreen>
+  );
+}
