@@ -5,7 +5,7 @@ const INITIAL_EASE = 2.5;
 
 export type CardText = Pick<Card, 'front' | 'back'>;
 
-/** Trims both sides and composes their accents, which `buildSearchPattern` relies on. */
+/** Trims both sides and composes their accents, which `buildSearchPatterns` relies on. */
 export function normalizeCardText({ front, back }: CardText): CardText {
   return { front: front.trim().normalize('NFC'), back: back.trim().normalize('NFC') };
 }

@@ -25,7 +25,7 @@ export function CardList({ summary }: { summary: DeckSummary }): ReactElement {
   const listRef = useRef<FlashListRef<Card>>(null);
   const [searchText, setSearchText] = useState('');
   const { cards, loadNextPage } = useCardPages(deckId, searchText);
-  const hasNoMatch = cards?.length === 0;
+  const hasNoMatch = searchText !== '' && cards?.length === 0;
   useAnnouncement(hasNoMatch ? t('cards.noMatchTitle') : null);
 
   function searchCards(nextSearchText: string): void {

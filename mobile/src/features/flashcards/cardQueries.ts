@@ -1,8 +1,8 @@
-import { and, count, desc, eq, isNotNull, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, isNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Orm } from '../../database/openDatabase';
 import { isOneOf } from '../../database/rows';
 import { cards, decks } from '../../database/tables/study.tables';
-import { buildSearchPattern } from '../../domain/flashcards/buildSearchPattern';
+import { buildSearchPatterns } from '../../domain/flashcards/buildSearchPatterns';
 import { countAvailableNewCards, type DeckSummary } from '../../domain/flashcards/reviewLoad';
 import type { Card } from '../../domain/records/records';
 import type { LocalDate } from '../../domain/time/localDate';
@@ -21,9 +21,10 @@ function countCardsWhere(condition: SQL | undefined): SQL<number> {
   return sql`count(${cards.deckId}) filter (where ${condition})`;
 }
 
-function containsText(searchText: string): SQL {
-  const pattern = buildSearchPattern(searchText);
-  return sql`(${cards.front} glob ${pattern} or ${cards.back} glob ${pattern})`;
+function containsText(searchText: string): SQL | undefined {
+  const { prefilter, exact } = buildSearchPatterns(searchText);
+  const sides = [cards.front, cards.back];
+  return or(...sides.map((side) => sql`(${side} glob ${prefilter} and ${side} glob ${exact})`));
 }
 
 /** Without `deckId`, every deck, in order of creation. The counts come from an index alone. */

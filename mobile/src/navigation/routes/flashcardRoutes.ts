@@ -11,5 +11,7 @@ export const flashcardRoutes = {
   Deck: withPlusGuard(DeckScreen, ['deck']),
   CardReview: withPlusGuard(CardReviewScreen),
   DeckEditor: { screen: withPlusGuard(DeckEditorScreen), options: sheetOptions },
-  CardEditor: { screen: withPlusGuard(CardEditorScreen), options: sheetOptions },
+  NewCard: { screen: withPlusGuard(CardEditorScreen), options: sheetOptions },
+  // The list truncates long text, so an existing card also opens without Plus, read-only.
+  CardEditor: { screen: withPlusGuard(CardEditorScreen, ['card']), options: sheetOptions },
 };

@@ -18,7 +18,7 @@ export function DeckScreen({ route }: StaticScreenProps<{ deckId: string }>): Re
   const summaries = useDeckSummaries(deckId);
   const summary = summaries?.[0];
   const isEmpty = summary?.cardCount === 0;
-  const addCard = (): void => navigation.navigate('CardEditor', { deckId });
+  const addCard = (): void => navigation.navigate('NewCard', { deckId });
 
   useGoBackWhen(summaries?.length === 0);
 

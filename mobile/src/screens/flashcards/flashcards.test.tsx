@@ -157,9 +157,21 @@ describe('a deck', () => {
     expect([await readRecords('deck'), await readRecords('card')]).toEqual([[], []]);
   });
 
-  it('stays readable after Plus has ended', async () => {
+  it('opens a card after Plus has ended', async () => {
     await renderApp({ route, records, account: EXPIRED_TRIAL });
 
-    expect(await screen.findByText('pupil')).toBeOnTheScreen();
+    await pressButton(/^chat,/);
+
+    expect(await screen.findByDisplayValue('cat')).toBeOnTheScreen();
+  });
+
+  it('stores no edit after Plus has ended', async () => {
+    const { readRecords } = await renderApp({ route, records, account: EXPIRED_TRIAL });
+
+    await pressButton(/^chat,/);
+    await enterText('Front', 'le chat');
+    await pressButton('Save');
+
+    expect(await readRecords('card')).toMatchObject([firstCard.fields, secondCard.fields]);
   });
 });

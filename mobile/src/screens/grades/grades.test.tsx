@@ -147,7 +147,7 @@ describe('the overview', () => {
 });
 
 describe('the prompt after an exam', () => {
-  const promptTitle = 'How did Genetics go?';
+  const promptTitle = 'Genetics: how did it go?';
   const passedExam = buildTestRecord('deadline', { dueAt: '2027-03-08T09:00', weight: 30 });
 
   async function openStudyTab() {
