@@ -189,3 +189,14 @@ test('read-only everyday tools', async ({ openApp }) => {
   await captureTool(page, 'Budget', 'Where it went', 'budget-read-only');
   await captureTool(page, 'Movement', 'A restful week', 'movement-read-only');
 });
+
+test('everyday tools on a narrow phone', async ({ openApp }) => {
+  const page = await openApp({
+    records: sampleTerm,
+    contextOptions: { viewport: { width: 320, height: 844 } },
+  });
+
+  await captureTool(page, 'Meals', 'Hummus wrap', 'meals-narrow');
+  await captureTool(page, 'Budget', 'Where it went', 'budget-narrow');
+  await captureTool(page, 'Movement', 'across 3 days', 'movement-narrow');
+});

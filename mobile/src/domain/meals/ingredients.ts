@@ -14,7 +14,7 @@ export type Ingredient = {
   item: ShoppingItem | undefined;
 };
 
-/** Each distinct ingredient of `meals`, with those of upcoming meals first. */
+/** Each distinct ingredient of `meals`, with the needed ones first. */
 export function listIngredients(
   meals: Meal[],
   items: ShoppingItem[],
@@ -33,7 +33,7 @@ export function listIngredients(
       });
     }
   }
-  return sortBy([...ingredientsByKey.values()], ({ isUpcoming }) => !isUpcoming);
+  return sortBy([...ingredientsByKey.values()], (ingredient) => !isIngredientNeeded(ingredient));
 }
 
 export function isIngredientNeeded({ isUpcoming, item }: Ingredient): boolean {

@@ -16,6 +16,28 @@ import { isIngredientNeeded, type Ingredient } from '../../domain/meals/ingredie
 import { useCommitChanges } from '../data/useCommitChanges';
 import { useItemAdditions } from '../shopping/useShoppingItems';
 
+type IngredientRowProps = { ingredient: Ingredient; isSelected: boolean; onToggle: () => void };
+
+function IngredientRow({ ingredient, isSelected, onToggle }: IngredientRowProps): ReactElement {
+  const { t } = useTranslation(['meals', 'shopping']);
+  const { text, mealTexts, item } = ingredient;
+  const textProps = { title: text, subtitle: joinDetails(...mealTexts) };
+
+  if (item && !item.checked) {
+    return <ListRow {...textProps} badge={{ label: t('ingredients.listed') }} />;
+  }
+  return (
+    <ListRow
+      {...textProps}
+      role="checkbox"
+      aria-checked={isSelected}
+      badge={item && { label: t('shopping:checked') }}
+      trailing={<CheckboxMark isChecked={isSelected} />}
+      onPress={onToggle}
+    />
+  );
+}
+
 export function IngredientPicker({ ingredients }: { ingredients: Ingredient[] }): ReactElement {
   const { t } = useTranslation(['meals', 'shopping']);
   const navigation = useNavigation();
@@ -64,16 +86,12 @@ export function IngredientPicker({ ingredients }: { ingredients: Ingredient[] })
     >
       <AppText variant="caption">{t('ingredients.message')}</AppText>
       <ListCard>
-        {ingredients.map(({ text, mealTexts, item }) => (
-          <ListRow
-            key={text}
-            role="checkbox"
-            aria-checked={selectedTexts.includes(text)}
-            title={text}
-            subtitle={joinDetails(...mealTexts)}
-            badge={item && { label: t(item.checked ? 'shopping:checked' : 'ingredients.listed') }}
-            trailing={<CheckboxMark isChecked={selectedTexts.includes(text)} />}
-            onPress={() => setSelectedTexts(xor(selectedTexts, [text]))}
+        {ingredients.map((ingredient) => (
+          <IngredientRow
+            key={ingredient.text}
+            ingredient={ingredient}
+            isSelected={selectedTexts.includes(ingredient.text)}
+            onToggle={() => setSelectedTexts(xor(selectedTexts, [ingredient.text]))}
           />
         ))}
       </ListCard>

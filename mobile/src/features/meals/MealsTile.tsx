@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import truncate from 'lodash/truncate';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,9 @@ import { findNextMeal } from '../../domain/meals/mealPlan';
 import { addDaysToDate } from '../../domain/time/localDate';
 import { useNow, useToday } from '../../services/useClock';
 import { useMealPlan, type MealPlan } from './useMeals';
+
+/** What fits the tile's two lines after the slot name. */
+const MAX_TEXT_LENGTH = 22;
 
 export function MealsTile(): ReactElement {
   const { t } = useTranslation('meals');
@@ -18,7 +22,8 @@ export function MealsTile(): ReactElement {
   function getSubtitle({ meals }: MealPlan): string {
     const meal = findNextMeal(meals, now);
     if (!meal) return t('tile.empty');
-    return t(meal.date === today ? `tile.${meal.slot}` : 'tile.tomorrow', { text: meal.text });
+    const text = truncate(meal.text, { length: MAX_TEXT_LENGTH, separator: ' ', omission: '…' });
+    return t(meal.date === today ? `tile.${meal.slot}` : 'tile.tomorrow', { text });
   }
 
   return (

@@ -21,7 +21,10 @@ export const everydayRoutes = {
   BudgetLimitEditor: { screen: withPlusGuard(BudgetLimitEditorScreen), options: sheetOptions },
   Meals: withPlusGuard(MealsScreen, ['meal']),
   MealEditor: { screen: withPlusGuard(MealEditorScreen), options: sheetOptions },
-  MealIngredients: { screen: withPlusGuard(MealIngredientsScreen), options: sheetOptions },
+  MealIngredients: {
+    screen: withPlusGuard(MealIngredientsScreen, ['meal']),
+    options: sheetOptions,
+  },
   Movement: withPlusGuard(MovementScreen, ['movement']),
   MovementEditor: { screen: withPlusGuard(MovementEditorScreen), options: sheetOptions },
 };

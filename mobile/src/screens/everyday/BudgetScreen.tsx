@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardSectionList } from '../../components/CardSectionList';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,22 +9,19 @@ import { IconButton } from '../../components/IconButton';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { PagerCard } from '../../components/PagerCard';
 import { Column } from '../../components/Stack';
+import { usePastPeriod } from '../../components/usePastPeriod';
 import { getDefaultEntryDate } from '../../domain/budget/monthSummary';
-import { addMonthsToDate, getMonthRange } from '../../domain/time/localDate';
 import { BudgetEntryRow } from '../../features/budget/BudgetEntryRow';
 import { CategoryBreakdown } from '../../features/budget/CategoryBreakdown';
 import { MonthSummary } from '../../features/budget/MonthSummary';
 import { useBudgetMonth } from '../../features/budget/useBudgetMonth';
-import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
 
 export function BudgetScreen(): ReactElement {
   const { t } = useTranslation('budget');
   const navigation = useNavigation();
-  const { formatDate } = useFormatter();
   const today = useToday();
-  const [monthOffset, setMonthOffset] = useState(0);
-  const month = getMonthRange(addMonthsToDate(today, monthOffset));
+  const { range: month, pagerProps } = usePastPeriod('month');
   const budgetMonth = useBudgetMonth(month);
   const isEmpty = budgetMonth?.entries.length === 0;
 
@@ -44,11 +41,7 @@ export function BudgetScreen(): ReactElement {
         <CardSectionList
           header={
             <Column gap={isEmpty ? 'xxl' : 'md'}>
-              <PagerCard
-                period="month"
-                title={formatDate(budgetMonth.month.start, 'monthYear')}
-                onPage={(offset) => setMonthOffset(monthOffset + offset)}
-              >
+              <PagerCard {...pagerProps} isNextDisabled={false}>
                 <MonthSummary {...budgetMonth} />
               </PagerCard>
               <CategoryBreakdown breakdown={budgetMonth.spending} month={month} isIncome={false} />

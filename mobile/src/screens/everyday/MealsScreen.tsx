@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { PagerCard } from '../../components/PagerCard';
-import { useWeekPager } from '../../components/useWeekPager';
+import { usePastPeriod } from '../../components/usePastPeriod';
 import { MealWeekActions } from '../../features/meals/MealWeekActions';
 import { MealWeekGrid } from '../../features/meals/MealWeekGrid';
 import { useHasMeals, useMealPlan } from '../../features/meals/useMeals';
 
 export function MealsScreen(): ReactElement {
   const { t } = useTranslation('meals');
-  const { week, pagerProps } = useWeekPager();
+  const { range: week, pagerProps } = usePastPeriod('week');
   const plan = useMealPlan(week);
   const hasMeals = useHasMeals();
   const [hasStartedPlanning, setHasStartedPlanning] = useState(false);
@@ -21,7 +21,7 @@ export function MealsScreen(): ReactElement {
   return (
     <StackScreen title={t('title')}>
       {hasMeals || hasStartedPlanning ? (
-        <PagerCard {...pagerProps}>
+        <PagerCard {...pagerProps} isNextDisabled={false}>
           <MealWeekGrid {...plan} />
         </PagerCard>
       ) : (

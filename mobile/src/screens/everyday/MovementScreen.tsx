@@ -6,7 +6,7 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { PagerCard } from '../../components/PagerCard';
 import { Column } from '../../components/Stack';
-import { useWeekPager } from '../../components/useWeekPager';
+import { usePastPeriod } from '../../components/usePastPeriod';
 import { MovementHistory } from '../../features/movement/MovementHistory';
 import { MovementKindGrid } from '../../features/movement/MovementKindGrid';
 import { MovementWeekChart } from '../../features/movement/MovementWeekChart';
@@ -14,7 +14,7 @@ import { useMovementHistory, useMovementWeek } from '../../features/movement/use
 
 export function MovementScreen(): ReactElement {
   const { t } = useTranslation('movement');
-  const { week, isCurrentWeek, pagerProps } = useWeekPager();
+  const { range: week, pagerProps } = usePastPeriod('week');
   const movementWeek = useMovementWeek(week);
   const { weeks, loadMore } = useMovementHistory();
 
@@ -37,7 +37,7 @@ export function MovementScreen(): ReactElement {
           onEndReached={loadMore}
           header={
             <Column gap="md">
-              <PagerCard {...pagerProps} isNextDisabled={isCurrentWeek}>
+              <PagerCard {...pagerProps}>
                 <MovementWeekChart {...movementWeek} />
               </PagerCard>
               <MovementKindGrid />
