@@ -71,12 +71,19 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   // Android has no inexpensive blur, so its bar is opaque.
   const isBlurred = Platform.OS === 'ios';
+  const paddingBottom = Math.max(insets.bottom, spacing.md);
 
   return (
     <View
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+      style={[styles.container, { paddingBottom }]}
     >
+      <View
+        style={[
+          styles.mask,
+          { backgroundColor: colors.background, height: paddingBottom + spacing.xxl },
+        ]}
+      />
       <RunningTimerBar />
       <View role="tablist" style={[styles.bar, { borderColor: colors.divider }]}>
         {isBlurred && <BlurView tint={isDark ? 'dark' : 'light'} style={styles.background} />}
@@ -102,12 +109,15 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: 0,
+    right: 0,
+    paddingHorizontal: spacing.lg,
     bottom: 0,
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  // Hides the content that scrolls between the bar and the bottom edge.
+  mask: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   bar: {
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LocalDate } from '../../domain/time/localDate';
 import type { LocalTime } from '../../domain/time/localTime';
+import type { DateStyle } from '../../i18n/createFormatter';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
@@ -32,6 +33,7 @@ type DateFieldProps = {
   value: LocalDate;
   minDate?: LocalDate;
   maxDate?: LocalDate;
+  dateStyle?: DateStyle;
   onChange: (date: LocalDate) => void;
 };
 
@@ -40,6 +42,7 @@ export function DateField({
   value,
   minDate,
   maxDate,
+  dateStyle = 'shortDayMonthYear',
   onChange,
 }: DateFieldProps): ReactElement {
   const { formatDate } = useFormatter();
@@ -50,13 +53,7 @@ export function DateField({
     if (date) onChange(date);
   }
 
-  return (
-    <PickerField
-      label={label}
-      valueText={formatDate(value, 'shortDayMonthYear')}
-      onPress={pickDate}
-    />
-  );
+  return <PickerField label={label} valueText={formatDate(value, dateStyle)} onPress={pickDate} />;
 }
 
 type TimeFieldProps = { label: string; value: LocalTime; onChange: (time: LocalTime) => void };

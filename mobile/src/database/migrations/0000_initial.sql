@@ -98,6 +98,7 @@ CREATE TABLE `calendarEvents` (
 	`location` text NOT NULL,
 	`subjectId` text,
 	`recurrenceEndDate` text,
+	`seriesId` text,
 	`importSource` text
 );
 --> statement-breakpoint
@@ -128,7 +129,8 @@ CREATE TABLE `classes` (
 	`room` text NOT NULL,
 	`rotation` text NOT NULL,
 	`startDate` text,
-	`endDate` text
+	`endDate` text,
+	`seriesId` text
 );
 --> statement-breakpoint
 CREATE INDEX `classes_semesterId` ON `classes` (`semesterId`);--> statement-breakpoint

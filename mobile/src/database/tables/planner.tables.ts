@@ -37,6 +37,7 @@ export const classes = sqliteTable(
     rotation: text({ enum: ['all', 'A', 'B'] }).notNull(),
     startDate: text(),
     endDate: text(),
+    seriesId: text(),
   },
   (table) => [index('classes_semesterId').on(table.semesterId)],
 );
@@ -71,6 +72,7 @@ export const calendarEvents = sqliteTable(
     location: text().notNull(),
     subjectId: text(),
     recurrenceEndDate: text(),
+    seriesId: text(),
     importSource: text(),
   },
   (table) => [

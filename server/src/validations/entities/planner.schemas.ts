@@ -43,6 +43,7 @@ export const plannerSchemas = {
     rotation: z.enum(['all', 'A', 'B']),
     startDate: localDateSchema.nullish(),
     endDate: localDateSchema.nullish(),
+    seriesId: recordIdSchema.nullish(),
   }),
   classException: z.strictObject({
     classId: recordIdSchema,
@@ -61,6 +62,7 @@ export const plannerSchemas = {
     location: roomNameSchema,
     subjectId: recordIdSchema.nullish(),
     recurrenceEndDate: localDateSchema.nullish(),
+    seriesId: recordIdSchema.nullish(),
     importSource: importSourceSchema.nullish(),
   }),
   deadline: z.strictObject({
