@@ -60,6 +60,20 @@ test('Focus timer', async ({ openApp }) => {
   await captureScreen(page, 'focus-completed');
 });
 
+test('Focus timer for a study block', async ({ openApp }) => {
+  const page = await openApp({ records: sampleTerm, parameters: { notifications: 'granted' } });
+  await openTab(page, 'Study');
+  await pressButton(page, /^Revision,/);
+  await pressButton(page, 'Start the next block');
+  await expect(page.getByRole('timer')).toBeVisible();
+  await setNow(page, '2027-03-10T10:32');
+  await captureScreen(page, 'focus-block-running');
+
+  await setNow(page, '2027-03-10T11:00');
+  await expect(findText(page, 'Study block done')).toBeVisible();
+  await captureScreen(page, 'focus-block-completed');
+});
+
 test('Focus without sessions or notifications', async ({ openApp }) => {
   const page = await openApp({ parameters: { notifications: 'denied' } });
   await openFocus(page);

@@ -10,7 +10,10 @@ export type FocusTotal = {
 };
 
 /** Subjects are ordered by their minutes in the whole range, most first, also within each day. */
-export type FocusSummary = FocusTotal & { days: (FocusTotal & { date: LocalDate })[] };
+export type FocusSummary = FocusTotal & {
+  sessionCount: number;
+  days: (FocusTotal & { date: LocalDate })[];
+};
 
 function sumBySubject(sessions: FocusSession[], subjectIds: (string | null)[]): FocusTotal {
   const subjects = subjectIds
@@ -45,6 +48,7 @@ export function summarizeFocusSessions(
   return {
     minutes: total.minutes,
     subjects,
+    sessionCount: sessions.length,
     days: listDates(range).map((date) => ({
       date,
       ...sumBySubject(sessionsByDate[date] ?? [], orderedSubjectIds),

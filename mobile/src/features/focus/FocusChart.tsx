@@ -28,7 +28,9 @@ export function FocusChart({ summary }: { summary: FocusSummary }): ReactElement
     <>
       <Row gap="sm" align="baseline" justify="space-between" isWrapping>
         <AppText variant="headline">{formatDuration(summary.minutes)}</AppText>
-        <AppText variant="caption">{t('history.chartUnit')}</AppText>
+        <AppText variant="caption">
+          {t('history.sessionCount', { count: summary.sessionCount })}
+        </AppText>
       </Row>
       <BarChart
         summary={joinSpoken(t('history.title'), ...spokenDays)}

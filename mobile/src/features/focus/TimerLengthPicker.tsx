@@ -2,13 +2,14 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ProgressRing } from '../../components/chart/ProgressRing';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Stack';
 import { MAX_TIMER_MINUTES, MIN_TIMER_MINUTES } from '../../domain/focus/timer';
+import { spacing } from '../../theme/tokens';
 
 const STEP_MINUTES = 5;
 const PRESET_MINUTES = [15, 25, 45, 60, 90];
@@ -29,7 +30,7 @@ export function TimerLengthPicker({ minutes, onChange }: TimerLengthPickerProps)
   }
 
   return (
-    <Column gap="xl">
+    <Column gap="xl" style={styles.picker}>
       <Row justify="space-evenly">
         <IconButton
           icon={Minus}
@@ -59,3 +60,7 @@ export function TimerLengthPicker({ minutes, onChange }: TimerLengthPickerProps)
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  picker: { paddingTop: spacing.sm },
+});

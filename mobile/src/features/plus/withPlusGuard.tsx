@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { Activity, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { ScreenBannerContext } from '../../components/layout/StackScreen';
 import type { Orm } from '../../database/openDatabase';
 import { entityTables } from '../../database/tables/entityTables';
@@ -26,7 +26,7 @@ function PlusGuard({
 }: {
   dataTypes: StoredType[];
   children: ReactNode;
-}): ReactElement | null {
+}): ReactElement {
   const { plus } = useEntitlement();
   const openPaywall = useOpenPaywall();
   const hasData = useDatabaseQuery({
@@ -34,15 +34,25 @@ function PlusGuard({
     dependsOn: dataTypes,
     read: (orm) => readHasData(orm, dataTypes),
   });
+  const isAccessible = plus || hasData === true;
+  // A screen that locks while it is open is hidden, not unmounted, so that unsaved input survives
+  // until a purchase or renewal.
+  const [wasAccessible, setWasAccessible] = useState(isAccessible);
+  if (isAccessible && !wasAccessible) setWasAccessible(true);
 
-  if (!plus && hasData === undefined) return null;
-  if (!plus && !hasData) return <Paywall />;
   return (
-    <BlockedWriteContext value={plus ? null : openPaywall}>
-      <ScreenBannerContext value={plus ? null : <ExpiredEntitlementBanner />}>
-        {children}
-      </ScreenBannerContext>
-    </BlockedWriteContext>
+    <>
+      {!plus && hasData === false && <Paywall />}
+      {wasAccessible && (
+        <Activity mode={isAccessible ? 'visible' : 'hidden'}>
+          <BlockedWriteContext value={plus ? null : openPaywall}>
+            <ScreenBannerContext value={plus ? null : <ExpiredEntitlementBanner />}>
+              {children}
+            </ScreenBannerContext>
+          </BlockedWriteContext>
+        </Activity>
+      )}
+    </>
   );
 }
 

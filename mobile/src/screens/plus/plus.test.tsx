@@ -5,6 +5,7 @@ import { buildTestRecord } from '../../../../dev/fixtures/testRecords';
 import { SLOW_PURCHASE_DELAY_MS } from '../../../../dev/mobile/fakes/billing';
 import {
   advanceTimers,
+  enterText,
   EXPIRED_TRIAL,
   performAction,
   pressButton,
@@ -132,6 +133,16 @@ describe('a purchase', () => {
     await pressButton('Continue with yearly');
 
     expect(await findHeading('Shopping')).toBeOnTheScreen();
+  });
+
+  it('returns to an editor that locked while open, with its unsaved text', async () => {
+    const { setNow } = await renderApp({ route: ['DeckEditor', {}] });
+    await enterText('Name', 'Irregular verbs');
+    await setNow('2027-03-17T10:20');
+
+    await pressButton('Continue with yearly');
+
+    expect(await screen.findByDisplayValue('Irregular verbs')).toBeOnTheScreen();
   });
 
   it('returns to a read-only screen, which then accepts writes', async () => {
