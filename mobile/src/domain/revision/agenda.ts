@@ -52,17 +52,21 @@ export function calculateDraggedStart(
   rowIndex: number,
   translationY: number,
 ): number {
-  const { start, end, height } = rows[rowIndex];
+  const row = rows[rowIndex];
+  if (!row) throw new RangeError(`rowIndex must be below ${rows.length}, received ${rowIndex}`);
+  const { start, end, height } = row;
   const centerY = sumBy(rows.slice(0, rowIndex), 'height') + height / 2 + translationY;
   return calculateMinuteAtOffset(rows, centerY) - (end - start) / 2;
 }
 
 function calculateMinuteAtOffset(rows: MeasuredRow[], offsetY: number): number {
-  if (offsetY < 0) return rows[0].start + offsetY;
   let remainingY = offsetY;
+  let lastEnd = 0;
   for (const { start, end, height } of rows) {
+    if (remainingY < 0) return start + remainingY;
     if (remainingY < height) return start + ((end - start) * remainingY) / height;
     remainingY -= height;
+    lastEnd = end;
   }
-  return rows[rows.length - 1].end + remainingY;
+  return lastEnd + remainingY;
 }

@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
+import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
-import times from 'lodash/times';
 import type { Deadline, StudyBlock } from '../records/records';
 import { combineDateTime, fromMinuteOfDay } from '../time/localTime';
 import { calculateCapacity, findBestStart, reserveInterval, type PlanDay } from './planDays';
@@ -57,9 +57,8 @@ function fillDay(allocation: Allocation, day: PlanDay, shareMinutes: number): vo
 function fillDaysEvenly(allocation: Allocation, days: PlanDay[]): void {
   const blockCount = Math.floor(allocation.remainingMinutes / DEFAULT_BLOCK_MINUTES);
   const dayCount = clamp(blockCount, 1, days.length);
-  const spacedDays = times(
-    dayCount,
-    (index) => days[Math.ceil(((index + 1) * days.length) / dayCount) - 1],
+  const spacedDays = range(1, dayCount + 1).flatMap(
+    (ordinal) => days[Math.ceil((ordinal * days.length) / dayCount) - 1] ?? [],
   );
   // The tightest days come first, so that the others absorb what those cannot hold.
   sortBy(spacedDays, (day) => calculateCapacity(day, allocation.deadline)).forEach((day, index) =>

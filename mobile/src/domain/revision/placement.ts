@@ -83,7 +83,7 @@ export function moveToTime(
   const checkPlacement = createPlacementCheck(input, block, getDatePart(block.start));
   const snappedMinute = Math.round(startMinute / SNAP_MINUTES) * SNAP_MINUTES;
   const placements = SNAP_OFFSETS.map((offset) => checkPlacement(snappedMinute + offset));
-  return findFreePlacement(placements) ?? placements[0];
+  return findFreePlacement(placements) ?? checkPlacement(snappedMinute);
 }
 
 /** Moves `block` to the free time of `date` that is nearest to its current time of day. */

@@ -18,7 +18,7 @@ function createNextRow({ date, time }: ExamRow): ExamRow {
 }
 
 export function appendRow(rows: ExamRow[]): ExamRow[] {
-  return [...rows, createNextRow(rows[rows.length - 1])];
+  return [...rows, ...rows.slice(-1).map(createNextRow)];
 }
 
 export function createInitialRows(today: LocalDate): ExamRow[] {
@@ -30,13 +30,14 @@ export function createInitialRows(today: LocalDate): ExamRow[] {
 
 /** The untouched blank rows directly below `rowIndex` continue from its new values. */
 export function updateRow(rows: ExamRow[], rowIndex: number, fields: Partial<ExamRow>): ExamRow[] {
-  const nextRows = [...rows];
-  nextRows[rowIndex] = { ...rows[rowIndex], ...fields };
-  for (let index = rowIndex + 1; index < rows.length; index++) {
-    if (!isEqual(rows[index], createNextRow(rows[index - 1]))) break;
-    nextRows[index] = createNextRow(nextRows[index - 1]);
-  }
-  return nextRows;
+  const [row, rowBelow] = rows.slice(rowIndex);
+  if (!row) return rows;
+  const updatedRow = { ...row, ...fields };
+  const nextRows = rows.map((other, index) => (index === rowIndex ? updatedRow : other));
+  const isRowBelowUntouched = isEqual(rowBelow, createNextRow(row));
+  return isRowBelowUntouched
+    ? updateRow(nextRows, rowIndex + 1, createNextRow(updatedRow))
+    : nextRows;
 }
 
 function getExamEnd({ dueAt, durationMinutes }: Deadline): LocalDateTime {

@@ -22,7 +22,7 @@ type LoadChartProps = {
   onSelectDate: (date: LocalDate) => void;
 };
 
-/** The minutes of each date, stacked by deadline. Each bar selects its date. */
+/** The minutes of each date, stacked by subject. Each bar selects its date. */
 export function LoadChart({
   data,
   dates,
@@ -44,13 +44,14 @@ export function LoadChart({
 
   function buildBar(date: LocalDate): Bar {
     const blocks = sortBy(blocksByDate[date], ({ deadline }) => deadline.dueAt);
+    const blocksBySubjectId = groupBy(blocks, ({ deadline }) => deadline.subjectId ?? '');
     return {
       label: formatDate(date, 'shortWeekday'),
       valueLabel: blocks.length > 0 ? String(sumMinutes(date)) : getRestLabel(date),
       isCurrent: date === selectedDate,
-      segments: Object.values(groupBy(blocks, 'deadlineId')).map((deadlineBlocks) => ({
-        value: sumBy(deadlineBlocks, 'minutes'),
-        tint: getSubject(deadlineBlocks[0].deadline.subjectId).tint,
+      segments: Object.entries(blocksBySubjectId).map(([subjectId, subjectBlocks]) => ({
+        value: sumBy(subjectBlocks, 'minutes'),
+        tint: getSubject(subjectId).tint,
       })),
     };
   }

@@ -6,8 +6,13 @@ import { Card } from '../../components/Card';
 import { PeriodPager } from '../../components/PeriodPager';
 import { Row } from '../../components/Stack';
 import type { PlanSummary } from '../../domain/revision/planStatus';
-import { listPageDates } from '../../domain/revision/planWeek';
-import { addDaysToDate, DAYS_PER_WEEK, type LocalDate } from '../../domain/time/localDate';
+import { getPageRange } from '../../domain/revision/planWeek';
+import {
+  addDaysToDate,
+  DAYS_PER_WEEK,
+  listDates,
+  type LocalDate,
+} from '../../domain/time/localDate';
 import { getDatePart } from '../../domain/time/localTime';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { spacing } from '../../theme/tokens';
@@ -30,8 +35,7 @@ export const PlanOverview = memo(function PlanOverview({
   const { t } = useTranslation('revision');
   const { formatDateRange, formatDuration } = useFormatter();
   const today = getDatePart(data.now);
-  const dates = listPageDates(selectedDate, today);
-  const range = { start: dates[0], end: dates[dates.length - 1] };
+  const range = getPageRange(selectedDate, today);
   const hasPreviousPage = range.start > today;
   const hasNextPage = summary.progressList.some(
     ({ deadline }) => getDatePart(deadline.dueAt) > range.end,
@@ -49,7 +53,7 @@ export const PlanOverview = memo(function PlanOverview({
       </Row>
       <LoadChart
         data={data}
-        dates={dates}
+        dates={listDates(range)}
         selectedDate={selectedDate}
         onSelectDate={onSelectDate}
       />

@@ -67,6 +67,7 @@ export function StudyBlockEditor(options: StudyBlockEditorOptions): ReactElement
         <DateField
           label={t('common:time.date')}
           value={date}
+          dateStyle="shortWeekdayDayMonth"
           minDate={getDatePart(data.now)}
           maxDate={getDatePart(deadline.dueAt)}
           onChange={(nextDate) =>
