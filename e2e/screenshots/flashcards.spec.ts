@@ -78,4 +78,12 @@ test('many decks', async ({ openApp }) => {
   await pressButton(page, /^Flashcards/);
   await expect(findButton(page, /^Key terms 1,.*1,\d{3} cards/)).toBeVisible();
   await captureScreen(page, 'flashcards-very-full');
+
+  await pressButton(page, /^Key terms 1,/);
+  const thirdPageCard = findButton(page, /term 21\d\d,/).first();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    expect(await thirdPageCard.isVisible()).toBe(true);
+  }).toPass({ intervals: [100] });
+  await captureScreen(page, 'deck-very-full');
 });

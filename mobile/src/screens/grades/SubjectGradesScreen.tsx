@@ -11,6 +11,9 @@ import { SubjectProgress } from '../../features/grades/SubjectProgress';
 import { useSubjectGrades } from '../../features/grades/useGrades';
 import { useSubjectLookup, useSubjects } from '../../features/subjects/SubjectsProvider';
 
+/** A longer subject name needs both lines of the header. */
+const MAX_SHORT_NAME_LENGTH = 18;
+
 type SubjectGradesScreenProps = StaticScreenProps<{ subjectId: string | null }>;
 
 export function SubjectGradesScreen({ route }: SubjectGradesScreenProps): ReactElement {
@@ -26,7 +29,7 @@ export function SubjectGradesScreen({ route }: SubjectGradesScreenProps): ReactE
 
   return (
     <StackScreen
-      title={subject ? t('subjectTitle', { name }) : name}
+      title={subject && name.length <= MAX_SHORT_NAME_LENGTH ? t('subjectTitle', { name }) : name}
       actions={
         <IconButton variant="primary" icon={Plus} label={t('editor.newTitle')} onPress={addGrade} />
       }
