@@ -1,17 +1,11 @@
 import uniqueId from 'lodash/uniqueId';
 import { buildEntity } from '../../dev/fixtures/testRecords';
-import { applyChange } from '../src/domain/records/applyChange';
 import type { Change } from '../src/domain/records/changes';
 import { buildClassExceptionId } from '../src/domain/records/naturalIds';
 import type { ClassException } from '../src/domain/records/records';
+import { applyChanges } from '../src/domain/timetable/applyChanges';
 import { buildSchedule } from '../src/domain/timetable/schedule';
 import type { Timetable } from '../src/domain/timetable/timetable';
-
-const COLLECTION_NAMES = {
-  class: 'classes',
-  classException: 'exceptions',
-  calendarEvent: 'events',
-};
 
 export const MARCH = { start: '2027-03-01', end: '2027-03-31' };
 
@@ -40,18 +34,12 @@ export function buildTestException(date: string, overrides?: Partial<ClassExcept
 }
 
 export function applyTimetableChanges(timetable: Timetable, changes: Change[]): Timetable {
-  const result = { ...timetable };
-  for (const change of changes) {
-    const name = COLLECTION_NAMES[change.entityType];
-    const changeResult = applyChange(
-      change,
-      result[name].find(({ id }) => id === change.id) ?? null,
-    );
-    if (!changeResult) continue;
-    result[name] = result[name].filter(({ id }) => id !== change.id);
-    if (changeResult.nextFields) result[name].push({ ...changeResult.nextFields, id: change.id });
-  }
-  return result;
+  return {
+    ...timetable,
+    classes: applyChanges('class', timetable.classes, changes),
+    exceptions: applyChanges('classException', timetable.exceptions, changes),
+    events: applyChanges('calendarEvent', timetable.events, changes),
+  };
 }
 
 /** The day of the month and start time of each item in March 2027: `10 09:00`. */

@@ -6,7 +6,12 @@ import {
   generateId,
   listMarchStarts,
 } from '../../../test/testTimetable';
-import { editClass, listClassEditScopes, restoreOccurrence } from './classChanges';
+import {
+  editClass,
+  listClassEditScopes,
+  propagateClassEdit,
+  restoreOccurrence,
+} from './classChanges';
 
 const timetableClass = buildEntity('class', { startDate: '2027-03-10', endDate: '2027-03-24' });
 const earlierClass = { ...timetableClass, startTime: '09:00' };
@@ -96,5 +101,26 @@ describe('listClassEditScopes', () => {
       'one',
       'all',
     ]);
+  });
+});
+
+describe('propagateClassEdit', () => {
+  it.each([
+    ['one', []],
+    ['following', ['later']],
+    ['all', ['earlier', 'later']],
+  ])('with scope %s updates the parts %j', (scope, expectedIds) => {
+    const part = { ...timetableClass, seriesId: 'earlier' };
+    const classes = [
+      buildEntity('class', { id: 'earlier', endDate: '2027-03-09' }),
+      part,
+      buildEntity('class', { id: 'later', seriesId: 'earlier', startDate: '2027-03-25' }),
+      buildEntity('class', { id: 'unrelated' }),
+    ];
+    const selection = { timetableClass: part, exceptions: [], originalDate };
+
+    const changes = propagateClassEdit(selection, { ...part, room: 'C12' }, scope, classes);
+
+    expect(changes).toMatchObject(expectedIds.map((id) => ({ id, fields: { room: 'C12' } })));
   });
 });

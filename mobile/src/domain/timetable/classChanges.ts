@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import {
   deleteRecord,
@@ -11,10 +12,11 @@ import {
 import { buildClassExceptionId } from '../records/naturalIds';
 import type { Class, ClassException, Semester } from '../records/records';
 import { addDaysToDate, type LocalDate } from '../time/localDate';
-import { getClassRange } from './classes';
-import type { EditScope } from './editScope';
+import type { TimeRange } from '../time/timeRange';
+import { getClassRange, listClassExceptions } from './classes';
 import { createOccurrence, type ClassOccurrence } from './expandClassOccurrences';
 import { isSamePeriod } from './periods';
+import { getSeriesId, listOtherParts, type EditScope } from './series';
 
 /** A stored class with its exceptions, and the occurrence that the user selected. */
 export type ClassSelection = {
@@ -92,9 +94,7 @@ export function transferExceptions(exceptions: ClassException[], classId: string
 export function deleteClass(classId: string, exceptions: ClassException[]): Change[] {
   return [
     deleteRecord('class', classId),
-    ...exceptions
-      .filter((exception) => exception.classId === classId)
-      .map(({ id }) => deleteRecord('classException', id)),
+    ...listClassExceptions(exceptions, classId).map(({ id }) => deleteRecord('classException', id)),
   ];
 }
 
@@ -115,6 +115,13 @@ export function listClassEditScopes(
   ]);
 }
 
+/** Both times if either changed, because they are valid only together. */
+function pickChangedPeriod(editedClass: Class, timetableClass: Class): TimeRange | null {
+  return isSamePeriod(editedClass, timetableClass)
+    ? null
+    : pick(editedClass, 'startTime', 'endTime');
+}
+
 export function editClass(
   selection: ClassSelection,
   editedClass: Class,
@@ -127,8 +134,7 @@ export function editClass(
       return [
         saveOccurrence(timetableClass, {
           ...getSelectedOccurrence(selection),
-          ...(!isSamePeriod(editedClass, timetableClass) &&
-            pick(editedClass, 'startTime', 'endTime')),
+          ...pickChangedPeriod(editedClass, timetableClass),
           ...(editedClass.room !== timetableClass.room && { room: editedClass.room }),
         }),
       ];
@@ -137,11 +143,33 @@ export function editClass(
       const followingExceptions = exceptions.filter(({ date }) => date >= originalDate);
       return [
         updateRecord('class', timetableClass.id, { endDate: addDaysToDate(originalDate, -1) }),
-        putRecord('class', { ...editedClass, id, startDate: originalDate }),
+        putRecord('class', {
+          ...editedClass,
+          id,
+          seriesId: getSeriesId(timetableClass),
+          startDate: originalDate,
+        }),
         ...transferExceptions(followingExceptions, id),
       ];
     }
     case 'all':
       return [saveRecord('class', editedClass, timetableClass)];
   }
+}
+
+/** Applies the edited fields to the other parts of the class's series that `scope` covers. */
+export function propagateClassEdit(
+  { timetableClass, originalDate }: ClassSelection,
+  editedClass: Class,
+  scope: EditScope,
+  classes: Class[],
+): Change[] {
+  if (scope === 'one') return [];
+  const fields = {
+    ...omit(pickChangedFields(editedClass, timetableClass), RANGE_FIELDS),
+    ...pickChangedPeriod(editedClass, timetableClass),
+  };
+  return listOtherParts(classes, timetableClass)
+    .filter(({ startDate }) => scope === 'all' || (startDate !== null && startDate > originalDate))
+    .map(({ id }) => updateRecord('class', id, fields));
 }

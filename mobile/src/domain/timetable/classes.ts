@@ -1,5 +1,5 @@
 import findLast from 'lodash/findLast';
-import type { Class, Semester } from '../records/records';
+import type { Class, ClassException, Semester } from '../records/records';
 import { intersectRanges, type DateRange, type LocalDate } from '../time/localDate';
 import { doTimeRangesOverlap } from '../time/timeRange';
 
@@ -23,6 +23,13 @@ export function listActiveClasses(classes: Class[], semester: Semester, today: L
   return classes.filter(
     ({ semesterId, endDate }) => semesterId === semester.id && (endDate ?? date) >= date,
   );
+}
+
+export function listClassExceptions(
+  exceptions: ClassException[],
+  classId: string | undefined,
+): ClassException[] {
+  return exceptions.filter((exception) => exception.classId === classId);
 }
 
 /** `classes` must be in order of creation. Returns an empty string if the subject has no room. */

@@ -9,6 +9,7 @@ import {
   deleteEventOccurrence,
   editEvent,
   listEventEditScopes,
+  propagateEventEdit,
   selectEventOccurrence,
 } from './eventChanges';
 
@@ -57,4 +58,22 @@ it.each([
   expect(listEventEditScopes(selection, { ...selection.occurrence, ...fields })).toEqual(
     expectedScopes,
   );
+});
+
+it('keeps a deleted week empty when all parts move to an earlier weekday', () => {
+  const deletion = deleteEventOccurrence(selectEventOccurrence(event, '2027-03-17'), generateId);
+  const splitTimetable = applyTimetableChanges(timetable, deletion);
+  const [firstPart, ...otherParts] = splitTimetable.events;
+  const selection = selectEventOccurrence(firstPart);
+  const editedEvent = { ...firstPart, startAt: '2027-03-09T08:00', endAt: '2027-03-09T09:00' };
+
+  const changes = [
+    ...editEvent(selection, editedEvent, 'all', generateId),
+    ...propagateEventEdit(selection, editedEvent, 'all', otherParts),
+  ];
+
+  expect(listMarchStarts(applyTimetableChanges(splitTimetable, changes))).toEqual([
+    '09 08:00',
+    '23 08:00',
+  ]);
 });

@@ -1,13 +1,24 @@
 import compact from 'lodash/compact';
-import { deleteRecord, putRecord, saveRecord, updateRecord, type Change } from '../records/changes';
+import pick from 'lodash/pick';
+import {
+  deleteRecord,
+  pickChangedFields,
+  putRecord,
+  saveRecord,
+  updateRecord,
+  type Change,
+} from '../records/changes';
 import type { CalendarEvent } from '../records/records';
 import { addDaysToDate, countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../time/localDate';
 import { addMinutesToDateTime, getDatePart, MINUTES_PER_DAY } from '../time/localTime';
-import type { EditScope } from './editScope';
 import { moveSpan } from './eventSpan';
+import { getSeriesId, type EditScope } from './series';
 
 /** A stored event, and a copy of it that has the dates of the selected week. */
 export type EventSelection = { event: CalendarEvent; occurrence: CalendarEvent };
+
+const SPAN_FIELDS = ['startAt', 'endAt', 'isAllDay'] as const;
+const DETAIL_FIELDS = ['title', 'location', 'subjectId'];
 
 function getStartDate({ startAt }: CalendarEvent): LocalDate {
   return getDatePart(startAt);
@@ -38,6 +49,10 @@ export function listEventEditScopes(
   ]);
 }
 
+function createPart(event: CalendarEvent, id: string): Change {
+  return putRecord('calendarEvent', { ...event, id, seriesId: getSeriesId(event) });
+}
+
 function truncateSeries({ event, occurrence }: EventSelection): Change {
   if (occurrence.startAt === event.startAt) return deleteRecord('calendarEvent', event.id);
   return updateRecord('calendarEvent', event.id, {
@@ -56,8 +71,20 @@ export function deleteEventOccurrence(
     recurrenceEndDate !== null && getStartDate(nextOccurrence) <= recurrenceEndDate;
   return compact([
     truncateSeries(selection),
-    hasNextOccurrence && putRecord('calendarEvent', { ...nextOccurrence, id: generateId() }),
+    hasNextOccurrence && createPart(nextOccurrence, generateId()),
   ]);
+}
+
+/** Moving a weekly event to another day also moves its end, which keeps its number of occurrences. */
+function shiftRecurrenceEnd(
+  { recurrenceEndDate }: CalendarEvent,
+  dayCount: number,
+): LocalDate | null {
+  return recurrenceEndDate && addDaysToDate(recurrenceEndDate, dayCount);
+}
+
+function countDaysBetweenStarts(first: CalendarEvent, second: CalendarEvent): number {
+  return countDaysBetween(getStartDate(first), getStartDate(second));
 }
 
 /** `editedEvent` is the selected occurrence after the edit. */
@@ -68,22 +95,48 @@ export function editEvent(
   generateId: () => string,
 ): Change[] {
   const { event, occurrence } = selection;
+  const recurrenceEndDate =
+    editedEvent.recurrenceEndDate === event.recurrenceEndDate
+      ? shiftRecurrenceEnd(event, countDaysBetweenStarts(occurrence, editedEvent))
+      : editedEvent.recurrenceEndDate;
+  const editedSeries = { ...editedEvent, recurrenceEndDate };
+
   switch (scope) {
     case 'one':
       return [
         ...deleteEventOccurrence(selection, generateId),
-        putRecord('calendarEvent', { ...editedEvent, id: generateId(), recurrenceEndDate: null }),
+        createPart({ ...editedEvent, recurrenceEndDate: null }, generateId()),
       ];
     case 'following':
-      return [
-        truncateSeries(selection),
-        putRecord('calendarEvent', { ...editedEvent, id: generateId() }),
-      ];
+      return [truncateSeries(selection), createPart(editedSeries, generateId())];
     case 'all': {
-      const dayCount = editedEvent.recurrenceEndDate
-        ? countDaysBetween(getStartDate(occurrence), getStartDate(event))
-        : 0;
-      return [saveRecord('calendarEvent', shiftEvent(editedEvent, dayCount), event)];
+      const dayCount = recurrenceEndDate ? countDaysBetweenStarts(occurrence, event) : 0;
+      return [saveRecord('calendarEvent', shiftEvent(editedSeries, dayCount), event)];
     }
   }
+}
+
+/** Applies the edited fields to the weekly records of `otherParts` that `scope` covers. */
+export function propagateEventEdit(
+  { occurrence }: EventSelection,
+  editedEvent: CalendarEvent,
+  scope: EditScope,
+  otherParts: CalendarEvent[],
+): Change[] {
+  if (scope === 'one') return [];
+  const changedFields = pickChangedFields(editedEvent, occurrence);
+  const hasNewSpan = SPAN_FIELDS.some((name) => name in changedFields);
+
+  return otherParts
+    .filter(
+      (part) => part.recurrenceEndDate && (scope === 'all' || part.startAt > occurrence.startAt),
+    )
+    .map((part) => {
+      const editedPart = shiftEvent(editedEvent, countDaysBetweenStarts(occurrence, part));
+      return updateRecord('calendarEvent', part.id, {
+        ...(pick(changedFields, DETAIL_FIELDS) as Partial<CalendarEvent>),
+        ...(hasNewSpan && pick(editedPart, SPAN_FIELDS)),
+        recurrenceEndDate: shiftRecurrenceEnd(part, countDaysBetweenStarts(part, editedPart)),
+      });
+    });
 }

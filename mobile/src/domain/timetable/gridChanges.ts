@@ -43,7 +43,13 @@ function removeFromCell(
   }
   if (!rotation) return [updateRecord('class', id, { weekdays })];
 
-  const splitClass = { ...timetableClass, id: generateId(), weekdays: [cell.weekday], rotation };
+  const splitClass = {
+    ...timetableClass,
+    id: generateId(),
+    seriesId: null,
+    weekdays: [cell.weekday],
+    rotation,
+  };
   const weekdayExceptions = exceptions.filter(
     ({ classId, date }) => classId === id && getWeekday(date) === cell.weekday,
   );
@@ -79,6 +85,7 @@ export function toggleCell(
     rotation: cell.rotation,
     startDate: null,
     endDate: null,
+    seriesId: null,
   });
   return { outcome: removals.length > 0 ? 'replaced' : 'added', changes: [...removals, addition] };
 }

@@ -35,6 +35,7 @@ export function SpanFields({ value, isAllDay, onChange }: SpanFieldsProps): Reac
     <>
       <Row gap="md" align="stretch">
         <DateField
+          dateStyle="shortWeekdayDayMonth"
           label={t('common:time.starts')}
           value={startDate}
           onChange={(date) => onChange(moveSpan(value, combineDateTime(date, startTime)))}
@@ -47,6 +48,7 @@ export function SpanFields({ value, isAllDay, onChange }: SpanFieldsProps): Reac
       </Row>
       <Row gap="md" align="stretch">
         <DateField
+          dateStyle="shortWeekdayDayMonth"
           label={t('common:time.ends')}
           value={getDatePart(endAt)}
           minDate={startDate}

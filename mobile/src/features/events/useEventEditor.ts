@@ -8,6 +8,7 @@ import {
   deleteEventOccurrence,
   editEvent,
   listEventEditScopes,
+  propagateEventEdit,
   selectEventOccurrence,
   type EventSelection,
 } from '../../domain/timetable/eventChanges';
@@ -23,6 +24,8 @@ import { useServices } from '../../services/ServicesContext';
 import { useToday } from '../../services/useClock';
 import { useEditor, type Editor } from '../data/useEditor';
 import { useScopePrompt } from '../schedule/useScopePrompt';
+import { useSession } from '../session/sessionContext';
+import { readOtherEventParts } from './readOtherEventParts';
 
 /** The span keeps its times while `isAllDay` is set, so that switching it off restores them. */
 export type EventValues = EntityFields<'calendarEvent'>;
@@ -49,6 +52,7 @@ function createEventValues(date: LocalDate, startTime?: LocalTime): EventValues 
     subjectId: null,
     recurrenceEndDate: null,
     importSource: null,
+    seriesId: null,
   };
 }
 
@@ -73,6 +77,7 @@ export function useEventEditor(
 ): EventEditorState {
   const { t } = useTranslation('events');
   const { generateId } = useServices();
+  const { database } = useSession();
   const requestScope = useScopePrompt();
   const today = useToday();
   const selection = event && selectEventOccurrence(event, defaults.date);
@@ -86,7 +91,12 @@ export function useEventEditor(
 
     const scopes = listEventEditScopes(selection, editedEvent);
     const scope = await requestScope({ action: 'save', scopes, date });
-    return scope ? editEvent(selection, editedEvent, scope, generateId) : null;
+    if (!scope) return null;
+    const otherParts = await readOtherEventParts(database.orm, selection.event);
+    return [
+      ...editEvent(selection, editedEvent, scope, generateId),
+      ...propagateEventEdit(selection, editedEvent, scope, otherParts),
+    ];
   }
 
   const editor = useEditor({
@@ -104,16 +114,17 @@ export function useEventEditor(
   }
 
   async function deleteSelection(eventSelection: EventSelection): Promise<void> {
-    const { id, recurrenceEndDate } = eventSelection.event;
+    const { recurrenceEndDate } = eventSelection.event;
     const scope = await requestScope({
       action: 'delete',
       scopes: recurrenceEndDate ? ['one', 'all'] : ['all'],
       date,
     });
     if (!scope) return;
+    const otherParts = await readOtherEventParts(database.orm, eventSelection.event);
     const changes =
       scope === 'all'
-        ? [deleteRecord('calendarEvent', id)]
+        ? [eventSelection.event, ...otherParts].map(({ id }) => deleteRecord('calendarEvent', id))
         : deleteEventOccurrence(eventSelection, generateId);
     await editor.commitAndClose(changes, t('deleted'));
   }

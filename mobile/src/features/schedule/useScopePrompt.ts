@@ -4,7 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { usePrompts } from '../../components/overlay/PromptProvider';
 import type { LocalDate } from '../../domain/time/localDate';
-import type { EditScope } from '../../domain/timetable/editScope';
+import type { EditScope } from '../../domain/timetable/series';
 import { useFormatter } from '../../i18n/LocaleProvider';
 
 const SCOPE_ICONS = { one: Calendar1, following: ChevronsRight, all: Repeat };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
@@ -9,7 +9,7 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { updateRecord } from '../../domain/records/changes';
-import { findActiveSemester } from '../../domain/timetable/semesters';
+import type { Semester } from '../../domain/records/records';
 import { hasRotation } from '../../domain/timetable/timetable';
 import { useToday } from '../../services/useClock';
 import { useCommitChanges } from '../data/useCommitChanges';
@@ -19,23 +19,25 @@ import { useSemesterPrompt } from './semesters/useSemesterPrompt';
 import { useTimetableFormatter } from './useTimetableFormatter';
 import type { TimetableRecords } from './useTimetableRecords';
 
-/** The grid of the active semester, or of the one that the user switches to. */
+type SemesterTimetableProps = {
+  records: TimetableRecords;
+  /** `undefined` while the account has no semester. */
+  semester: Semester | undefined;
+  onSwitch: (semesterId: string) => void;
+};
+
 export function SemesterTimetable({
-  semesters,
-  holidays,
-  classes,
-}: TimetableRecords): ReactElement {
+  records,
+  semester,
+  onSwitch,
+}: SemesterTimetableProps): ReactElement {
+  const { semesters, holidays, classes } = records;
   const { t } = useTranslation('timetable');
   const navigation = useNavigation();
   const { formatSemesterName, formatRangeWithYear } = useTimetableFormatter();
   const commitChanges = useCommitChanges();
   const requestSemester = useSemesterPrompt(semesters);
   const today = useToday();
-  const [selectedId, setSelectedId] = useState<string>();
-  const semester =
-    semesters.find(({ id }) => id === selectedId) ??
-    findActiveSemester(semesters, today) ??
-    semesters.at(-1);
   const addSemesterAction = {
     icon: Plus,
     label: t('semester.newTitle'),
@@ -44,7 +46,7 @@ export function SemesterTimetable({
 
   async function switchSemester(currentId: string): Promise<void> {
     const chosenSemester = await requestSemester(currentId);
-    if (chosenSemester) setSelectedId(chosenSemester.id);
+    if (chosenSemester) onSwitch(chosenSemester.id);
   }
 
   if (!semester) {
@@ -65,7 +67,7 @@ export function SemesterTimetable({
         </ListCard>
       )}
       {semester.end < today && <Notice message={t('semester.ended')} action={addSemesterAction} />}
-      <GridEditor key={semester.id} semester={semester} allClasses={classes} />
+      <GridEditor key={semester.id} semester={semester} records={records} />
       {hasRotation(classes, semester) && (
         <ListCard>
           <RotationWeekField

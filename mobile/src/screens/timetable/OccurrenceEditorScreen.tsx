@@ -2,9 +2,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useGoBackWhen } from '../../components/layout/useGoBackWhen';
 import type { LocalDate } from '../../domain/time/localDate';
+import { listClassExceptions } from '../../domain/timetable/classes';
 import { useRecord } from '../../features/data/useRecord';
 import { OccurrenceEditor } from '../../features/timetable/classEditor/OccurrenceEditor';
-import { useClassExceptions } from '../../features/timetable/useTimetableRecords';
+import { useTimetableRecords } from '../../features/timetable/useTimetableRecords';
 
 /** `date` is the occurrence's original date. */
 type OccurrenceEditorScreenProps = StaticScreenProps<{
@@ -18,10 +19,11 @@ export function OccurrenceEditorScreen({
 }: OccurrenceEditorScreenProps): ReactElement | null {
   const { classId, date, focusesRoom } = route.params;
   const timetableClass = useRecord('class', classId);
-  const exceptions = useClassExceptions(classId);
+  const records = useTimetableRecords();
   useGoBackWhen(timetableClass === null);
 
-  if (!timetableClass || !exceptions) return null;
+  if (!timetableClass || !records) return null;
+  const exceptions = listClassExceptions(records.exceptions, classId);
   return (
     <OccurrenceEditor
       selection={{ timetableClass, exceptions, originalDate: date }}

@@ -8,6 +8,7 @@ import { IconTile } from '../../components/IconTile';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { useSelectedSemester } from '../../features/timetable/semesters/useSelectedSemester';
 import { SemesterTimetable } from '../../features/timetable/SemesterTimetable';
 import { useTimetableRecords } from '../../features/timetable/useTimetableRecords';
 
@@ -15,6 +16,7 @@ export function TimetableScreen(): ReactElement {
   const { t } = useTranslation('timetable');
   const navigation = useNavigation();
   const records = useTimetableRecords();
+  const [semester, selectSemester] = useSelectedSemester(records?.semesters);
 
   return (
     <StackScreen
@@ -24,13 +26,13 @@ export function TimetableScreen(): ReactElement {
           variant="primary"
           icon={Plus}
           label={t('class.newTitle')}
-          onPress={() => navigation.navigate('ClassEditor', {})}
+          onPress={() => navigation.navigate('ClassEditor', { semesterId: semester?.id })}
         />
       }
     >
       {records && (
         <>
-          <SemesterTimetable {...records} />
+          <SemesterTimetable records={records} semester={semester} onSwitch={selectSemester} />
           <ListCard>
             <ListRow
               title={t('semester.overview')}

@@ -3,7 +3,6 @@ import { buildTestRecord } from '../../../../dev/fixtures/testRecords';
 import {
   advanceTimers,
   enterText,
-  performAction,
   pressButton,
   pressControl,
   renderApp,
@@ -57,7 +56,7 @@ describe('a new class', () => {
 
     await pressControl('checkbox', 'Wednesday');
 
-    expect(screen.getByText(/^Shares time with Biology/)).toBeOnTheScreen();
+    expect(screen.getByText('At the same time: Biology.')).toBeOnTheScreen();
   });
 
   it('continues in the next period after "Save and add another"', async () => {
@@ -160,7 +159,17 @@ describe('the grid', () => {
     expect(await screen.findByLabelText('Friday, 10:00–11:00, Biology, Lab 2')).toBeOnTheScreen();
   });
 
-  it('applies two taps within one render in series', async () => {
+  it('shows a tapped cell before its write finishes', async () => {
+    await renderApp({ records, route: ['Timetable'] });
+    await pressControl('radio', 'Biology');
+
+    fireEvent.press(screen.getByLabelText('Friday, 10:00–11:00, Free'));
+
+    expect(screen.getByLabelText(/^Friday, 10:00–11:00, Biology/)).toBeOnTheScreen();
+    await advanceTimers(10);
+  });
+
+  it('keeps a tap whose write is pending when the next tap arrives', async () => {
     const { readRecords } = await renderApp({
       records: [semester, subject, buildTestRecord('class', { weekdays: [1, 2, 3] })],
       route: ['Timetable'],
@@ -168,7 +177,7 @@ describe('the grid', () => {
     await pressControl('radio', 'Biology');
     const cells = screen.getAllByLabelText(/^(Monday|Tuesday), 10:00/);
 
-    await performAction(() => cells.forEach((cell) => fireEvent.press(cell)));
+    for (const cell of cells) fireEvent.press(cell);
     await advanceTimers(10);
 
     expect(await readRecords('class')).toMatchObject([{ weekdays: [3] }]);
@@ -278,6 +287,21 @@ describe('an event', () => {
     await pressButton('Save');
 
     expect(await readRecords('calendarEvent')).toMatchObject([expectedFields]);
+  });
+
+  it('deletes every part of its series with "All"', async () => {
+    const { readRecords } = await renderApp({
+      records: [
+        buildTestRecord('calendarEvent', { id: 'first', recurrenceEndDate: '2027-03-16' }),
+        buildTestRecord('calendarEvent', { seriesId: 'first', recurrenceEndDate: '2027-06-25' }),
+      ],
+      route: ['EventEditor', { eventId: 'calendarEvent' }],
+    });
+
+    await pressButton('Delete');
+    await pressButton(/^All,/);
+
+    expect(await readRecords('calendarEvent')).toEqual([]);
   });
 
   it('deletes only the week that was opened', async () => {

@@ -8,7 +8,6 @@ import { Section } from '../../../components/Section';
 import type { DateRange } from '../../../domain/time/localDate';
 import { getClassRange } from '../../../domain/timetable/classes';
 import { RotationWeekField } from '../semesters/RotationWeekField';
-import { SemesterDateFields } from '../semesters/SemesterDateFields';
 import { useSemesterPrompt } from '../semesters/useSemesterPrompt';
 import { useTimetableFormatter } from '../useTimetableFormatter';
 import type { TimetableRecords } from '../useTimetableRecords';
@@ -17,20 +16,21 @@ import type { ClassValues } from './classValues';
 type ClassDateFieldsProps = {
   records: TimetableRecords;
   values: ClassValues;
+  isNewSemester: boolean;
   onChange: (values: Partial<ClassValues>) => void;
 };
 
-/** The semester of a class, entered in place if it is not stored yet, and the class's own dates. */
+/** The semester of a class, its rotation week and the class's own dates. */
 export function ClassDateFields({
   records: { semesters, holidays },
   values,
+  isNewSemester,
   onChange,
 }: ClassDateFieldsProps): ReactElement {
   const { t } = useTranslation('timetable');
   const { formatSemesterName, formatRangeWithYear } = useTimetableFormatter();
   const requestSemester = useSemesterPrompt(semesters);
   const { semester } = values;
-  const isNewSemester = !semesters.some(({ id }) => id === semester.id);
   const hasOwnRange = values.startDate !== null || values.endDate !== null;
 
   function changeOwnRange(range: DateRange | null): void {
@@ -43,14 +43,7 @@ export function ClassDateFields({
   }
 
   return (
-    <Section title={t('semester.semester')}>
-      {isNewSemester && (
-        <SemesterDateFields
-          semester={semester}
-          isNew
-          onChange={(nextSemester) => onChange({ semester: nextSemester })}
-        />
-      )}
+    <Section title={t('class.dates')}>
       <ListCard>
         {!isNewSemester && (
           <ListRow

@@ -13,6 +13,7 @@ import { useAnnouncement } from '../../../components/useAnnouncement';
 import { FIELD_LIMITS } from '../../../domain/records/fieldRules.generated';
 import { useSubjectLookup } from '../../subjects/SubjectsProvider';
 import { RotationControl } from '../RotationControl';
+import { SemesterDateFields } from '../semesters/SemesterDateFields';
 import { ClassDateFields } from './ClassDateFields';
 import { ClassSummary } from './ClassSummary';
 import { NO_SUBJECT_ID, toClass } from './classValues';
@@ -30,6 +31,7 @@ export function ClassEditor(options: ClassEditorOptions): ReactElement {
   const { values, setValues, form } = editor;
   const { isSubmitted } = form.formState;
   const hasWeekday = values.weekdays.length > 0;
+  const isNewSemester = !records.semesters.some(({ id }) => id === values.semester.id);
   const savedMessage =
     savedSubjectIds.length > 0
       ? t('class.added', { name: getSubject(savedSubjectIds.at(-1)).name })
@@ -56,6 +58,15 @@ export function ClassEditor(options: ClassEditorOptions): ReactElement {
     >
       {savedMessage && <Notice icon={Check} tint="primary" message={savedMessage} />}
       {selection && <OccurrenceCard selection={selection} />}
+      {isNewSemester && (
+        <Section title={t('semester.semester')}>
+          <SemesterDateFields
+            semester={values.semester}
+            isNew
+            onChange={(semester) => setValues({ semester })}
+          />
+        </Section>
+      )}
       <SubjectField value={values.subjectId} onChange={actions.changeSubject} />
       {isSubmitted && values.subjectId === NO_SUBJECT_ID && (
         <ValidationMessage message={t('class.subjectRequired')} />
@@ -93,7 +104,12 @@ export function ClassEditor(options: ClassEditorOptions): ReactElement {
           />
         )}
       </Section>
-      <ClassDateFields records={records} values={values} onChange={setValues} />
+      <ClassDateFields
+        records={records}
+        isNewSemester={isNewSemester}
+        values={values}
+        onChange={setValues}
+      />
       {timetableClass && (
         <ExceptionList
           timetableClass={timetableClass}

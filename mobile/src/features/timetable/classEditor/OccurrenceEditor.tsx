@@ -41,6 +41,7 @@ export function OccurrenceEditor({ selection, focusesRoom }: OccurrenceEditorPro
   return (
     <EditorLayout title={t('occurrence.title')} editor={editor}>
       <DateField
+        dateStyle="shortWeekdayDayMonth"
         label={t('common:time.date')}
         value={editor.values.date}
         onChange={(date) => editor.setValues({ date })}

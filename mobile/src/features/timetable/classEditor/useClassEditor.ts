@@ -10,12 +10,14 @@ import {
   deleteClass,
   editClass,
   listClassEditScopes,
+  propagateClassEdit,
   type ClassSelection,
 } from '../../../domain/timetable/classChanges';
 import { findLastRoom, listActiveClasses } from '../../../domain/timetable/classes';
 import type { GridCell } from '../../../domain/timetable/gridChanges';
 import { listPeriods, suggestNextPeriod, suggestPeriod } from '../../../domain/timetable/periods';
 import { findActiveSemester } from '../../../domain/timetable/semesters';
+import { listOtherParts } from '../../../domain/timetable/series';
 import { useServices } from '../../../services/ServicesContext';
 import { useToday } from '../../../services/useClock';
 import { useEditor, type Editor } from '../../data/useEditor';
@@ -61,7 +63,7 @@ type ClassEditorState = {
 export function useClassEditor({
   timetableClass,
   exceptions,
-  records: { semesters, classes },
+  records: { semesters, classes, exceptions: allExceptions },
   defaults,
 }: ClassEditorOptions): ClassEditorState {
   const { t } = useTranslation('timetable');
@@ -97,6 +99,7 @@ export function useClassEditor({
       room: findLastRoom(classes, subjectId),
       startDate: null,
       endDate: null,
+      seriesId: null,
     };
   }
 
@@ -114,7 +117,12 @@ export function useClassEditor({
 
     const scopes = listClassEditScopes(selection, editedClass, values.semester);
     const scope = await requestScope({ action: 'save', scopes, date });
-    return scope ? [semesterChange, ...editClass(selection, editedClass, scope, generateId)] : null;
+    if (!scope) return null;
+    return [
+      semesterChange,
+      ...editClass(selection, editedClass, scope, generateId),
+      ...propagateClassEdit(selection, editedClass, scope, classes),
+    ];
   }
 
   const editor = useEditor({ defaultValues: buildDefaultValues(), buildChanges });
@@ -151,7 +159,10 @@ export function useClassEditor({
       date,
     });
     if (scope === 'all') {
-      await editor.commitAndClose(deleteClass(classId, exceptions), t('class.deleted'));
+      const otherParts = selection ? listOtherParts(classes, selection.timetableClass) : [];
+      const classIds = [classId, ...otherParts.map(({ id }) => id)];
+      const changes = classIds.flatMap((id) => deleteClass(id, allExceptions));
+      await editor.commitAndClose(changes, t('class.deleted'));
     } else if (scope === 'one' && selection) {
       await editor.commitAndClose([cancelOccurrence(selection)], t('occurrence.cancelled'));
     }

@@ -2,9 +2,10 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Hint } from '../../../components/form/Hint';
 import { TextField } from '../../../components/form/TextField';
-import { Column } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { FIELD_LIMITS } from '../../../domain/records/fieldRules.generated';
 import type { Class } from '../../../domain/records/records';
 import { findLastRoom } from '../../../domain/timetable/classes';
@@ -31,14 +32,21 @@ export function CellValueFields({ classes, value, onChange }: CellValueFieldsPro
       />
       <Column justify="center" style={styles.room}>
         {value ? (
-          <TextField
-            label={t('class.room')}
-            isLabelHidden
-            placeholder={t('grid.roomPlaceholder')}
-            maxLength={FIELD_LIMITS.class.room.maxLength}
-            value={value.room}
-            onChangeText={(room) => onChange({ ...value, room })}
-          />
+          <Row gap="md">
+            <AppText aria-hidden variant="overline">
+              {t('class.room')}
+            </AppText>
+            <Column isFlexible>
+              <TextField
+                label={t('class.room')}
+                isLabelHidden
+                placeholder={t('class.optional')}
+                maxLength={FIELD_LIMITS.class.room.maxLength}
+                value={value.room}
+                onChangeText={(room) => onChange({ ...value, room })}
+              />
+            </Column>
+          </Row>
         ) : (
           <Hint icon={Pointer} text={t('grid.hint')} />
         )}

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/AppPressable';
@@ -14,7 +14,7 @@ import { useSubjectLookup } from '../../subjects/SubjectsProvider';
 
 export const GRID_FONT_SCALE_LIMIT = 1.3;
 
-function ClassTile({
+const ClassTile = memo(function ClassTile({
   timetableClass: { subjectId, rotation, room },
 }: {
   timetableClass: Class;
@@ -47,7 +47,7 @@ function ClassTile({
       )}
     </View>
   );
-}
+});
 
 type GridCellButtonProps = {
   /** The spoken weekday and period. */

@@ -7,31 +7,30 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { Chip, ChipGroup } from '../../../components/form/Chip';
-import type { Class, Semester } from '../../../domain/records/records';
+import type { Semester } from '../../../domain/records/records';
 import { listWeekdays } from '../../../domain/time/localDate';
-import { listActiveClasses, type Rotation } from '../../../domain/timetable/classes';
+import type { Rotation } from '../../../domain/timetable/classes';
 import type { CellValue, GridCell } from '../../../domain/timetable/gridChanges';
 import { useFormatter } from '../../../i18n/LocaleProvider';
-import { useToday } from '../../../services/useClock';
 import { RotationControl } from '../RotationControl';
+import type { TimetableRecords } from '../useTimetableRecords';
 import { CellValueFields } from './CellValueFields';
 import { PeriodGrid } from './PeriodGrid';
-import { useGridChanges } from './useGridChanges';
+import { useGrid } from './useGrid';
 import { useOpenCell } from './useOpenCell';
 import { usePeriods } from './usePeriods';
 
 const FRIDAY = 5;
 
-type GridEditorProps = { semester: Semester; allClasses: Class[] };
+type GridEditorProps = { semester: Semester; records: TimetableRecords };
 
-export function GridEditor({ semester, allClasses }: GridEditorProps): ReactElement {
+export function GridEditor({ semester, records }: GridEditorProps): ReactElement {
   const { t } = useTranslation('timetable');
   const { firstWeekday } = useFormatter();
-  const classes = listActiveClasses(allClasses, semester, useToday());
   const [cellValue, setCellValue] = useState<CellValue | null>(null);
   const [rotation, setRotation] = useState<Rotation>('all');
   const [showsWeekend, setShowsWeekend] = useState(false);
-  const { toggleCell, copyWeek, movePeriod } = useGridChanges(semester);
+  const { classes, allClasses, toggleCell, copyWeek, movePeriod } = useGrid(semester, records);
   const { periods, retainPeriod, addPeriod, editPeriod } = usePeriods(classes, movePeriod);
   const openCell = useOpenCell(semester, classes);
 

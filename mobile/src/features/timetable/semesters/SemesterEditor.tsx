@@ -19,7 +19,7 @@ type SemesterEditorProps = { semester: Semester | null; records: TimetableRecord
 export function SemesterEditor({ semester, records }: SemesterEditorProps): ReactElement {
   const { t } = useTranslation('timetable');
   const newSemester = useNewSemester(records.semesters, useToday());
-  const requestDeletion = useSemesterDeletion();
+  const requestDeletion = useSemesterDeletion(records);
   const editor = useEditor<Semester>({
     defaultValues: semester ?? newSemester,
     buildChanges: (values) => [

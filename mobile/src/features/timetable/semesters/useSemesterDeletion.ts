@@ -3,19 +3,19 @@ import { usePrompts } from '../../../components/overlay/PromptProvider';
 import { deleteRecord, type Change } from '../../../domain/records/changes';
 import type { Semester } from '../../../domain/records/records';
 import { deleteClass } from '../../../domain/timetable/classChanges';
-import { useSession } from '../../session/sessionContext';
 import { useTimetableFormatter } from '../useTimetableFormatter';
-import { readSemesterClasses } from '../useTimetableRecords';
+import type { TimetableRecords } from '../useTimetableRecords';
 
 /** Returns the function that confirms a semester's deletion. It resolves with `null` if declined. */
-export function useSemesterDeletion(): (semester: Semester) => Promise<Change[] | null> {
+export function useSemesterDeletion(
+  records: TimetableRecords,
+): (semester: Semester) => Promise<Change[] | null> {
   const { t } = useTranslation(['timetable', 'subjects']);
-  const { database } = useSession();
   const { requestConfirmation } = usePrompts();
   const { formatSemesterName } = useTimetableFormatter();
 
   return async (semester) => {
-    const { classes, exceptions } = await readSemesterClasses(database.orm, semester.id);
+    const classes = records.classes.filter(({ semesterId }) => semesterId === semester.id);
     const isConfirmed =
       classes.length === 0 ||
       (await requestConfirmation({
@@ -26,7 +26,7 @@ export function useSemesterDeletion(): (semester: Semester) => Promise<Change[] 
     if (!isConfirmed) return null;
     return [
       deleteRecord('semester', semester.id),
-      ...classes.flatMap(({ id }) => deleteClass(id, exceptions)),
+      ...classes.flatMap(({ id }) => deleteClass(id, records.exceptions)),
     ];
   };
 }
