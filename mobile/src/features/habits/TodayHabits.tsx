@@ -34,7 +34,7 @@ function HabitTile({ progress }: { progress: HabitProgress }): ReactElement {
     >
       <CheckboxMark isChecked={isLoggedToday} />
       <Column isFlexible>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
           {habit.name}
         </AppText>
         <AppText variant="caption">{countLabel}</AppText>

@@ -13,7 +13,7 @@ import { useCompactDuration } from './useCompactDuration';
 const MIN_SCALE_MINUTES = 8 * MINUTES_PER_HOUR;
 
 const LAYOUTS = {
-  small: { barHeight: 56, barWidth: 16, weekdayStyle: 'narrowWeekday', hasValueLabels: false },
+  small: { barHeight: 56, barWidth: 14, weekdayStyle: 'narrowWeekday', hasValueLabels: false },
   large: { barHeight: 110, barWidth: 28, weekdayStyle: 'shortWeekday', hasValueLabels: true },
 } as const;
 

@@ -75,7 +75,7 @@ export function SleepEditor({ wakeDate, sleep, nearestSleep }: SleepEditorProps)
           </AppText>
         </Column>
       </Card>
-      <Row gap="xl" align="flex-start">
+      <Row gap="md" align="flex-start">
         <SteppedTimeField
           label={t('editor.bedTime')}
           value={values.bedTime}

@@ -22,9 +22,9 @@ import { METRIC_APPEARANCE } from './metricAppearance';
 
 const MAX_FONT_SCALE = 1.3;
 
-function CenteredCell({ children }: { children: ReactNode }): ReactElement {
+function IconCell({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Column isFlexible align="center">
+    <Column align="center" style={styles.iconCell}>
       {children}
     </Column>
   );
@@ -56,12 +56,12 @@ function DurationCell({ minutes, maxMinutes, tint }: DurationCellProps): ReactEl
 function HeaderRow(): ReactElement {
   const { tints } = useTheme();
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap="sm" style={styles.row}>
       <Column style={styles.weekday} />
       {Object.entries(METRIC_APPEARANCE).map(([metric, { icon, tint }]) => (
-        <CenteredCell key={metric}>
+        <IconCell key={metric}>
           <Icon icon={icon} size={18} color={tints[tint].content} />
-        </CenteredCell>
+        </IconCell>
       ))}
     </Row>
   );
@@ -82,7 +82,7 @@ function DayRow({ day, maxFocusMinutes, maxSleepMinutes }: DayRowProps): ReactEl
   );
 
   return (
-    <Row accessible role="img" aria-label={spokenLabel} gap="md" style={styles.row}>
+    <Row accessible role="img" aria-label={spokenLabel} gap="sm" style={styles.row}>
       <AppText
         variant="captionStrong"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -100,14 +100,12 @@ function DayRow({ day, maxFocusMinutes, maxSleepMinutes }: DayRowProps): ReactEl
         maxMinutes={maxSleepMinutes}
         tint={METRIC_APPEARANCE.sleep.tint}
       />
-      <CenteredCell>
-        {moodLevel && <IconTile {...MOOD_APPEARANCE[moodLevel]} size={34} />}
-      </CenteredCell>
-      <CenteredCell>
+      <IconCell>{moodLevel && <IconTile {...MOOD_APPEARANCE[moodLevel]} size={34} />}</IconCell>
+      <IconCell>
         {habitLogCount > 0 && (
           <Badge label={String(habitLogCount)} tint={METRIC_APPEARANCE.habits.tint} />
         )}
-      </CenteredCell>
+      </IconCell>
     </Row>
   );
 }
@@ -140,4 +138,5 @@ export function DayTable({ days }: { days: DaySummary[] }): ReactElement {
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingVertical: spacing.xs },
   weekday: { width: 44 },
+  iconCell: { width: '14%' },
 });
