@@ -44,7 +44,7 @@ test('two members who complete a repeating chore offline create one next chore',
   });
 
   for (const page of pages) {
-    await expect(findButton(page, /^Recycling,/)).toHaveText([/Jo · Wed,? 17 Mar/, /Today/]);
+    await expect(findButton(page, /^Recycling,/)).toHaveText([/(Jo|You) · Wed,? 17 Mar/, /Today/]);
   }
 });
 

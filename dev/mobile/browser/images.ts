@@ -33,6 +33,10 @@ export function createBrowserImages(generateId: () => string): Images {
         ? new File([await fetchBlob(dataUrl)], fileName, { type: 'image/jpeg' })
         : null;
     },
+    listFileNames: async () =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(KEY_PREFIX))
+        .map((key) => key.slice(KEY_PREFIX.length)),
     deleteImage: async (fileName) => localStorage.removeItem(KEY_PREFIX + fileName),
   };
 }

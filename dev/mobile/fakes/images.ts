@@ -23,6 +23,7 @@ export function createFakeImages(): FakeImages {
     },
     getUri: (fileName) => `file:///documents/${fileName}`,
     getUploadPart: async (fileName) => storedImages.get(fileName) ?? null,
+    listFileNames: async () => [...storedImages.keys()],
     deleteImage: async (fileName) => void storedImages.delete(fileName),
   };
 }

@@ -5,6 +5,7 @@ export interface Images {
   getUri(fileName: string): string;
   /** Resolves to the value to append to a `FormData`, or null when the file does not exist. */
   getUploadPart(fileName: string): Promise<Blob | null>;
+  listFileNames(): Promise<string[]>;
   /** A no-op when the file does not exist. */
   deleteImage(fileName: string): Promise<void>;
 }

@@ -4,7 +4,7 @@ it.each([
   ['Big shop', 'groceries'],
   ['Internet bill', 'internet'],
   ['Électricité', 'utilities'],
-  ['Czynsz', 'household'],
+  ['Sprzątanie', 'cleaning'],
   ['Birthday present', 'other'],
 ])('suggests for %j the category %s', (title, expectedCategory) => {
   expect(suggestExpenseCategory(title)).toBe(expectedCategory);

@@ -6,10 +6,9 @@ const CATEGORY_PATTERNS = {
   internet: /\b(internet|wi-?fi|wlan|broadband|fibr[ae]|router)/,
   cleaning: /\b(clean|toilet|laundry|soap|putz|klopapier|limp|menage|lessive|puliz|deter|sprzat)/,
   utilities:
-    /\b(bill|elec|elettr|ga[sz]\b|water\b|heating|strom|wasser|luz|luce|agua|bollett|prad)/,
+    /\b(bill|elec|elettr|ga[sz]\b|water\b|heating|strom|wasser|luz|luce|agua|bollett|prad|rent\b|miete|alquiler|loyer|affitto|czynsz|aluguel)/,
   takeaway: /\b(pizza|takea|dinner|lunch|sushi|essen|cena|diner|obiad|kolacj|jantar)/,
   groceries: /\b(shop|grocer|superm|food|einkauf|compra|courses|spesa|zakup|mercado)/,
-  household: /\b(rent|furnit|miete|mobel|alquiler|mueble|loyer|meuble|affitto|czynsz|aluguel)/,
 };
 
 export type ExpenseCategory = keyof typeof CATEGORY_PATTERNS | 'other';

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import ImageIcon from 'lucide-react-native/icons/image';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
@@ -8,9 +8,9 @@ import { Button } from '../../components/Button';
 import { ValidationMessage } from '../../components/form/ValidationMessage';
 import { Column, Row } from '../../components/Stack';
 import { useServices } from '../../services/ServicesContext';
-import { useAppSelector } from '../../store/hooks';
-import { selectLocalAvatar } from './localAvatar';
-import { useAvatarUri, useImageCleanup } from './useAvatar';
+import { useAppSelector, useAppStore } from '../../store/hooks';
+import { deleteImageIfUnused, selectLocalAvatar } from './localAvatar';
+import { useAvatarUri } from './useAvatar';
 
 /** An unsaved choice. `fileName: null` removes the avatar. */
 export type AvatarDraft = { fileName: string | null };
@@ -20,6 +20,16 @@ type AvatarFieldProps = {
   draft: AvatarDraft | null;
   onChange: (draft: AvatarDraft) => void;
 };
+
+/** Deletes the file of a draft that is replaced or closed without being saved. */
+function useDraftCleanup(fileName: string | null | undefined): void {
+  const { images } = useServices();
+  const store = useAppStore();
+  useEffect(() => {
+    if (!fileName) return;
+    return () => void deleteImageIfUnused(images, store, fileName);
+  }, [fileName, images, store]);
+}
 
 export function AvatarField({ name, draft, onChange }: AvatarFieldProps): ReactElement {
   const { t } = useTranslation('avatar');
@@ -33,7 +43,7 @@ export function AvatarField({ name, draft, onChange }: AvatarFieldProps): ReactE
       if (fileName) onChange({ fileName });
     },
   });
-  useImageCleanup(draft?.fileName);
+  useDraftCleanup(draft?.fileName);
 
   return (
     <Column gap="md">

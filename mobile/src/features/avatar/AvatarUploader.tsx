@@ -2,14 +2,22 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../components/overlay/SnackbarProvider';
+import type { Images } from '../../services/images';
 import { useServices } from '../../services/ServicesContext';
+import type { AppStore } from '../../store/createStore';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { useSession } from '../session/sessionContext';
 import { useApiClient } from '../session/useApiClient';
 import { useSyncStatus } from '../session/useSync';
-import { selectLocalAvatar } from './localAvatar';
+import { deleteImageIfUnused, selectLocalAvatar } from './localAvatar';
 import { sendPendingAvatar } from './sendPendingAvatar';
-import { useImageCleanup } from './useAvatar';
+
+/** Also deletes a draft that was left when the process ended with the editor open. */
+async function deleteUnusedImages(images: Images, store: AppStore): Promise<void> {
+  for (const fileName of await images.listFileNames()) {
+    await deleteImageIfUnused(images, store, fileName);
+  }
+}
 
 /** Tries on mount and after each completed sync, so it shares the triggers and backoff of sync. */
 function PendingAvatarSender(): null {
@@ -38,6 +46,10 @@ function PendingAvatarSender(): null {
 /** Sends a pending avatar change, and deletes the local file once it is replaced or signed out. */
 export function AvatarUploader(): ReactElement | null {
   const { fileName, isPending } = useAppSelector(selectLocalAvatar);
-  useImageCleanup(fileName);
+  const { images } = useServices();
+  const store = useAppStore();
+
+  useEffect(() => () => void deleteUnusedImages(images, store), [fileName, images, store]);
+
   return isPending ? <PendingAvatarSender key={fileName} /> : null;
 }

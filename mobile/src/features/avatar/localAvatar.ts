@@ -1,3 +1,5 @@
+import type { Images } from '../../services/images';
+import type { AppStore } from '../../store/createStore';
 import type { RootState } from '../../store/rootReducer';
 import type { Preference } from '../preferences/usePreference';
 
@@ -18,4 +20,12 @@ export const localAvatarPreference: Preference<LocalAvatar> = {
 export function selectLocalAvatar({ preferences }: RootState): LocalAvatar {
   const { key, defaultValue } = localAvatarPreference;
   return (preferences[key] as LocalAvatar | undefined) ?? defaultValue;
+}
+
+export async function deleteImageIfUnused(
+  images: Images,
+  store: AppStore,
+  fileName: string,
+): Promise<void> {
+  if (selectLocalAvatar(store.getState()).fileName !== fileName) await images.deleteImage(fileName);
 }

@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import { useAppSelector, useAppStore } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { useAccount } from '../account/useAccount';
 import { usePreference } from '../preferences/usePreference';
 import { localAvatarPreference, selectLocalAvatar } from './localAvatar';
@@ -22,17 +21,4 @@ export function useAvatarUri(): string | null {
 export function useUpdateAvatar(): (fileName: string | null) => void {
   const [, setLocalAvatar] = usePreference(localAvatarPreference);
   return (fileName) => setLocalAvatar({ fileName, isPending: true, uploadedUrl: null });
-}
-
-/** Deletes the file when `fileName` changes or the caller unmounts, unless it is the local avatar. */
-export function useImageCleanup(fileName: string | null | undefined): void {
-  const { images } = useServices();
-  const store = useAppStore();
-  useEffect(() => {
-    if (!fileName) return;
-    return () => {
-      if (selectLocalAvatar(store.getState()).fileName !== fileName)
-        void images.deleteImage(fileName);
-    };
-  }, [fileName, images, store]);
 }

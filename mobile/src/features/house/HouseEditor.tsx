@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { FIELD_LIMITS } from '../../domain/records/fieldRules.generated';
 import type { House } from '../../domain/records/records';
 import { useCurrency } from '../account/useAccount';
-import { useCurrencyPicker } from './useCurrencyPicker';
+import { useCurrencyPicker } from '../money/useCurrencyPicker';
 import { RequestEditorSheet } from './RequestEditorSheet';
 import { useHouseRequests } from './useHouseRequests';
 import { useRequestEditor } from './useRequestEditor';

@@ -14,9 +14,9 @@ import { usePreference, type Preference } from '../preferences/usePreference';
 import { ShoppingList } from '../shopping/ShoppingList';
 import { ChoreList } from './chores/ChoreList';
 import { CostList } from './costs/CostList';
-import { DisplayNameNotice } from './DisplayNameNotice';
 import { useHouse } from './HouseProvider';
 import { MemberBar } from './MemberBar';
+import { SetupNotice } from './SetupNotice';
 
 const TABS = ['shopping', 'chores', 'costs'] as const;
 const EDITOR_ROUTES = { chores: 'ChoreEditor', costs: 'ExpenseEditor' } as const;
@@ -56,7 +56,7 @@ export function HouseTabs(): ReactElement {
     >
       <Column gap="md" style={styles.header}>
         <MemberBar />
-        <DisplayNameNotice />
+        <SetupNotice />
         <SegmentedControl
           label={t('title')}
           options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}

@@ -107,7 +107,7 @@ describe('members', () => {
 
     await pressButton('Leave house');
 
-    expect(screen.getByText(/^You get back €5.00. Once you leave/)).toBeOnTheScreen();
+    expect(screen.getByText(/^You still have €5.00 to even out/)).toBeOnTheScreen();
   });
 });
 

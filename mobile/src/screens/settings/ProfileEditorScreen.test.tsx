@@ -97,6 +97,16 @@ describe('the local file', () => {
     expect(services.images.storedImages.size).toBe(0);
   });
 
+  it('of an interrupted draft is deleted on sign-out', async () => {
+    const { services } = await renderApp({ route: ['Settings'] });
+    services.images.storedImages.set('draft.jpg', new Blob(['jpeg']));
+    await screen.findByText('Not yet');
+
+    await pressButton('Sign out');
+
+    await waitFor(() => expect(services.images.storedImages.size).toBe(0));
+  });
+
   it('is deleted on sign-out', async () => {
     const { services } = await renderWithPickedPhoto();
     serveRoutes(services, ROUTES);

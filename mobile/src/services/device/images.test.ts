@@ -10,7 +10,9 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 
-const { pickSquareImage, getUri, getUploadPart, deleteImage } = createDeviceImages(() => 'id');
+const { pickSquareImage, getUri, getUploadPart, listFileNames, deleteImage } = createDeviceImages(
+  () => 'id',
+);
 const existingUris = new Set();
 
 beforeEach(() => {
@@ -105,4 +107,10 @@ it('returns no upload part for a deleted image', async () => {
 
 it('ignores the deletion of a missing image', async () => {
   await expect(deleteImage('missing.jpg')).resolves.toBeUndefined();
+});
+
+it('lists only the images of the document directory', async () => {
+  Paths.document = { list: () => [{ name: 'SQLite' }, { name: 'id.jpg' }] };
+
+  expect(await listFileNames()).toEqual(['id.jpg']);
 });

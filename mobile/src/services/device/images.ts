@@ -21,6 +21,11 @@ export function createDeviceImages(generateId: () => string): Images {
       const file = getImageFile(fileName);
       return file.exists ? file : null;
     },
+    listFileNames: async () =>
+      Paths.document
+        .list()
+        .map(({ name }) => name)
+        .filter((name) => name.endsWith('.jpg')),
     deleteImage: async (fileName) => {
       const file = getImageFile(fileName);
       if (file.exists) file.delete();

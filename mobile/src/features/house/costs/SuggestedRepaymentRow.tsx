@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
 import { joinSpoken } from '../../../components/joinText';
 import { ListRow } from '../../../components/ListRow';
@@ -9,10 +9,14 @@ import type { Transfer } from '../../../domain/house/balances';
 import { createRepayment } from '../../../domain/house/createRepayment';
 import { putRecord } from '../../../domain/records/changes';
 import { useToday } from '../../../services/useClock';
+import { spacing } from '../../../theme/tokens';
 import { useCommitChanges } from '../../data/useCommitChanges';
 import { useHouse } from '../HouseProvider';
 import { MemberAvatar } from '../MemberAvatar';
 import { useCostFormatter } from './useCostFormatter';
+
+/** Below this width, at normal text size, two names do not fit beside the button. */
+const MIN_INLINE_WIDTH = 350;
 
 type SuggestedRepaymentRowProps = { transfer: Transfer; repaymentIds: string[] };
 
@@ -26,6 +30,8 @@ export function SuggestedRepaymentRow({
   const commitChanges = useCommitChanges();
   const { formatAmount, formatTransfer } = useCostFormatter();
   const { house, accountId } = useHouse();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
   const { payerId, recipientId, amountCents } = transfer;
   const title = formatTransfer(transfer);
   const amount = formatAmount(amountCents);
@@ -40,26 +46,31 @@ export function SuggestedRepaymentRow({
     });
   }
 
-  return (
-    <ListRow
-      title={title}
-      subtitle={amount}
-      leading={<MemberAvatar memberId={payerId === accountId ? recipientId : payerId} />}
-      trailingControl={
-        <Button
-          variant="outline"
-          size="small"
-          label={t('repayment.markPaid')}
-          spokenLabel={joinSpoken(t('repayment.markPaid'), title, amount)}
-          onPress={recordRepayment}
-          style={styles.button}
-        />
-      }
-      onPress={() => navigation.navigate('RepaymentEditor', { transfer })}
+  const button = (
+    <Button
+      variant="outline"
+      size="small"
+      label={t('repayment.markPaid')}
+      spokenLabel={joinSpoken(t('repayment.markPaid'), title, amount)}
+      onPress={recordRepayment}
+      style={isStacked && styles.stackedButton}
     />
+  );
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        subtitle={amount}
+        leading={<MemberAvatar memberId={payerId === accountId ? recipientId : payerId} />}
+        trailingControl={!isStacked && button}
+        onPress={() => navigation.navigate('RepaymentEditor', { transfer })}
+      />
+      {isStacked && button}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: '42%' },
+  stackedButton: { marginBottom: spacing.md },
 });

@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import Pizza from 'lucide-react-native/icons/pizza';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import Sofa from 'lucide-react-native/icons/sofa';
 import SprayCan from 'lucide-react-native/icons/spray-can';
 import Wifi from 'lucide-react-native/icons/wifi';
 import Zap from 'lucide-react-native/icons/zap';
@@ -15,6 +14,5 @@ export const CATEGORY_STYLES: Record<ExpenseCategory, { icon: LucideIcon; tint: 
   utilities: { icon: Zap, tint: 'yellow' },
   internet: { icon: Wifi, tint: 'blue' },
   cleaning: { icon: SprayCan, tint: 'purple' },
-  household: { icon: Sofa, tint: 'teal' },
-  other: { icon: ReceiptText, tint: 'pink' },
+  other: { icon: ReceiptText, tint: 'teal' },
 };

@@ -9,7 +9,7 @@ import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Spinner } from '../../../components/Spinner';
-import { useBalanceFormatter } from '../costs/useCostFormatter';
+import { useFormatter } from '../../../i18n/LocaleProvider';
 import { useCostSummary } from '../costs/useCosts';
 import { useHouse } from '../HouseProvider';
 import { useHouseRequests } from '../useHouseRequests';
@@ -17,12 +17,13 @@ import { useConfirmedRequest } from './useConfirmedRequest';
 
 function useLeaveMessage(): string {
   const { t } = useTranslation('house');
-  const formatBalance = useBalanceFormatter();
+  const { formatMoney } = useFormatter();
   const { house, accountId } = useHouse();
   const balanceCents = useCostSummary()?.balances[accountId];
   if (house.members.length === 1) return t('leave.lastMemberMessage');
   if (!balanceCents) return t('leave.message');
-  return `${formatBalance(balanceCents, house.currency)}. ${t('leave.message')}`;
+  const amount = formatMoney(Math.abs(balanceCents), house.currency);
+  return `${t('leave.balance', { amount })} ${t('leave.message')}`;
 }
 
 export function GeneralSection(): ReactElement {
