@@ -21,7 +21,7 @@ import { useSubjectLookup } from '../subjects/SubjectsProvider';
 const FREE_HOUR_HEIGHT = 24;
 
 /** An hour line closer than this to the edge of its gap would touch the neighboring row. */
-const HOUR_LINE_MARGIN_MINUTES = 15;
+const HOUR_LINE_MARGIN_MINUTES = 30;
 
 export function calculateGapHeight({ start, end }: Interval): number {
   return ((end - start) / MINUTES_PER_HOUR) * FREE_HOUR_HEIGHT;
