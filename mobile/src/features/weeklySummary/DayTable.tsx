@@ -14,42 +14,40 @@ import { Column, Row } from '../../components/Stack';
 import type { DaySummary } from '../../domain/weeklySummary/summarizeWeek';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
-import { useTheme, type ThemeTintName } from '../../theme/ThemeProvider';
+import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { MOOD_APPEARANCE } from '../mood/moodAppearance';
 import { useCompactDuration } from '../sleep/useCompactDuration';
-import { METRIC_APPEARANCE } from './metricAppearance';
+import { METRIC_APPEARANCE, METRICS, type Metric } from './metricAppearance';
 
 const MAX_FONT_SCALE = 1.3;
 
-function IconCell({ children }: { children: ReactNode }): ReactElement {
+/** Gives the header and the day rows the same width for the column of `metric`. */
+function Cell({ metric, children }: { metric: Metric; children: ReactNode }): ReactElement {
+  const isDuration = metric === 'focus' || metric === 'sleep';
   return (
-    <Column align="center" style={styles.iconCell}>
+    <Column align="center" style={isDuration ? styles.wideCell : styles.narrowCell}>
       {children}
     </Column>
   );
 }
 
-type DurationCellProps = { minutes: number; maxMinutes: number; tint: ThemeTintName };
+type DurationCellProps = { metric: Metric; minutes: number; maxMinutes: number };
 
-function DurationCell({ minutes, maxMinutes, tint }: DurationCellProps): ReactElement {
-  const { tints } = useTheme();
+function DurationCell({ metric, minutes, maxMinutes }: DurationCellProps): ReactElement {
+  const { container, content } = useTheme().tints[METRIC_APPEARANCE[metric].tint];
   const formatCompactDuration = useCompactDuration();
   return (
-    <Column isFlexible gap="xxs">
+    <Cell metric={metric}>
       {minutes > 0 && (
-        <>
+        <Column gap="xxs" style={styles.duration}>
           <AppText variant="caption" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {formatCompactDuration(minutes)}
           </AppText>
-          <ProgressBar
-            progress={minutes / maxMinutes}
-            color={tints[tint].content}
-            trackColor={tints[tint].container}
-          />
-        </>
+          <ProgressBar progress={minutes / maxMinutes} color={content} trackColor={container} />
+        </Column>
       )}
-    </Column>
+    </Cell>
   );
 }
 
@@ -58,11 +56,14 @@ function HeaderRow(): ReactElement {
   return (
     <Row gap="sm" style={styles.row}>
       <Column style={styles.weekday} />
-      {Object.entries(METRIC_APPEARANCE).map(([metric, { icon, tint }]) => (
-        <IconCell key={metric}>
-          <Icon icon={icon} size={18} color={tints[tint].content} />
-        </IconCell>
-      ))}
+      {METRICS.map((metric) => {
+        const { icon, tint } = METRIC_APPEARANCE[metric];
+        return (
+          <Cell key={metric} metric={metric}>
+            <Icon icon={icon} size={18} color={tints[tint].content} />
+          </Cell>
+        );
+      })}
     </Row>
   );
 }
@@ -90,22 +91,16 @@ function DayRow({ day, maxFocusMinutes, maxSleepMinutes }: DayRowProps): ReactEl
       >
         {upperFirst(formatDate(date, 'shortWeekday'))}
       </AppText>
-      <DurationCell
-        minutes={focusMinutes}
-        maxMinutes={maxFocusMinutes}
-        tint={METRIC_APPEARANCE.focus.tint}
-      />
-      <DurationCell
-        minutes={sleepMinutes}
-        maxMinutes={maxSleepMinutes}
-        tint={METRIC_APPEARANCE.sleep.tint}
-      />
-      <IconCell>{moodLevel && <IconTile {...MOOD_APPEARANCE[moodLevel]} size={34} />}</IconCell>
-      <IconCell>
+      <DurationCell metric="focus" minutes={focusMinutes} maxMinutes={maxFocusMinutes} />
+      <DurationCell metric="sleep" minutes={sleepMinutes} maxMinutes={maxSleepMinutes} />
+      <Cell metric="mood">
+        {moodLevel && <IconTile {...MOOD_APPEARANCE[moodLevel]} size={34} />}
+      </Cell>
+      <Cell metric="habits">
         {habitLogCount > 0 && (
           <Badge label={String(habitLogCount)} tint={METRIC_APPEARANCE.habits.tint} />
         )}
-      </IconCell>
+      </Cell>
     </Row>
   );
 }
@@ -138,5 +133,7 @@ export function DayTable({ days }: { days: DaySummary[] }): ReactElement {
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingVertical: spacing.xs },
   weekday: { width: 44 },
-  iconCell: { width: '14%' },
+  wideCell: { flex: 3 },
+  narrowCell: { flex: 2 },
+  duration: { alignSelf: 'stretch' },
 });

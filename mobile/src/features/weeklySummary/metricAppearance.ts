@@ -4,6 +4,10 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Timer from 'lucide-react-native/icons/timer';
 
 /** In the order of the day table's columns. */
+export const METRICS = ['focus', 'sleep', 'mood', 'habits'] as const;
+
+export type Metric = (typeof METRICS)[number];
+
 export const METRIC_APPEARANCE = {
   focus: { icon: Timer, tint: 'orange' },
   sleep: { icon: Moon, tint: 'blue' },
