@@ -13,6 +13,7 @@ import { useHouse } from '../HouseProvider';
 import { CATEGORY_STYLES } from './categoryStyles';
 import type { CostEntry } from './readCosts';
 import { useCostFormatter } from './useCostFormatter';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export const CostEntryRow = memo(function CostEntryRow({
   entry,
@@ -24,6 +25,7 @@ export const CostEntryRow = memo(function CostEntryRow({
   const { formatDate } = useFormatter();
   const { formatAmount, formatTransfer } = useCostFormatter();
   const { accountId, getMemberLabel } = useHouse();
+  const isNarrow = useIsNarrowLayout();
 
   function getExpenseProps({ id, title, payerId, splitIds, category }: Expense): ListRowProps {
     return {
@@ -53,8 +55,9 @@ export const CostEntryRow = memo(function CostEntryRow({
   return (
     <ListRow
       {...rowProps}
+      subtitle={joinDetails(isNarrow && amount, rowProps.subtitle)}
       spokenLabel={joinSpoken(rowProps.title, rowProps.subtitle, amount)}
-      trailing={<AppText variant="bodyStrong">{amount}</AppText>}
+      trailing={!isNarrow && <AppText variant="bodyStrong">{amount}</AppText>}
     />
   );
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { joinSpoken } from '../../../components/joinText';
 import { ListRow } from '../../../components/ListRow';
@@ -14,9 +14,7 @@ import { useCommitChanges } from '../../data/useCommitChanges';
 import { useHouse } from '../HouseProvider';
 import { MemberAvatar } from '../MemberAvatar';
 import { useCostFormatter } from './useCostFormatter';
-
-/** Below this width, at normal text size, two names do not fit beside the button. */
-const MIN_INLINE_WIDTH = 350;
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 type SuggestedRepaymentRowProps = { transfer: Transfer; repaymentIds: string[] };
 
@@ -30,8 +28,7 @@ export function SuggestedRepaymentRow({
   const commitChanges = useCommitChanges();
   const { formatAmount, formatTransfer } = useCostFormatter();
   const { house, accountId } = useHouse();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const isStacked = useIsNarrowLayout();
   const { payerId, recipientId, amountCents } = transfer;
   const title = formatTransfer(transfer);
   const amount = formatAmount(amountCents);
