@@ -126,3 +126,19 @@ test(`a 30-lesson A/B timetable with 8 subjects takes at most ${MAX_TAP_COUNT} t
   await expectWeek(page, 'Week B', WEEK_B);
   expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
 });
+
+test('changing a period moves its classes', async ({ openApp }) => {
+  const page = await openApp({
+    records: [buildTestRecord('semester'), buildTestRecord('subject'), buildTestRecord('class')],
+  });
+  await openTab(page, 'Calendar');
+  await pressButton(page, 'Timetable');
+
+  await pressButton(page, 'Change period 10:00–11:00');
+  await pickTime(page, '10:15');
+  await pressButton(page, 'Done');
+
+  await expect(findButton(page, /^Wednesday, \d\d:/)).toHaveAccessibleName(
+    'Wednesday, 10:15–11:15, Biology',
+  );
+});
