@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -19,6 +19,8 @@ import type { BudgetMonth } from './useBudgetMonth';
 
 /** The largest number that fits inside the ring. */
 const MAX_PERCENT = 999;
+const MAX_RING_SIZE = 116;
+const RING_TO_WINDOW_RATIO = 0.3;
 
 type LimitSummaryProps = {
   limitCents: number;
@@ -31,6 +33,7 @@ function LimitSummary({ limitCents, spentCents, month, onPress }: LimitSummaryPr
   const { t } = useTranslation('budget');
   const formatAmount = useAmountFormatter();
   const today = useToday();
+  const ringSize = Math.min(MAX_RING_SIZE, useWindowDimensions().width * RING_TO_WINDOW_RATIO);
   const { remainingCents, usedPercent, dailyCents } = calculateLimitStatus({
     limitCents,
     spentCents,
@@ -62,7 +65,7 @@ function LimitSummary({ limitCents, spentCents, month, onPress }: LimitSummaryPr
       onPress={onPress}
       style={styles.summary}
     >
-      <ProgressRing progress={spentCents / limitCents} size={116} thickness={10}>
+      <ProgressRing progress={spentCents / limitCents} size={ringSize} thickness={10}>
         <AppText variant="title" maxFontSizeMultiplier={1.2}>
           {percentText}
         </AppText>
