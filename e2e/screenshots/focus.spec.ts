@@ -24,7 +24,10 @@ async function scrollToHistory(page: Page) {
 }
 
 test('Focus timer', async ({ openApp }) => {
-  const page = await openApp({ records: sampleTerm });
+  const page = await openApp({
+    records: sampleTerm,
+    parameters: { notifications: 'grantOnRequest' },
+  });
   await openFocus(page);
   await selectOption(page, 'Biology');
   await captureScreen(page, 'focus-setup');

@@ -82,7 +82,7 @@ export const test = baseTest.extend<Fixtures, { server: DevServer }>({
         insets: { top: 47, bottom: 26 },
       });
       await page.goto(
-        `/?${new URLSearchParams({ apiUrl: server.apiUrl, now: TEST_NOW, ...parameters })}`,
+        `/?${new URLSearchParams({ apiUrl: server.apiUrl, now: TEST_NOW, notifications: 'granted', ...parameters })}`,
       );
       return page;
     });

@@ -1,3 +1,4 @@
+import { TileMapView } from '../../../mobile/src/components/map/TileMapView';
 import { createIdGenerator } from '../../../mobile/src/services/device/idGenerator';
 import { deviceLocalization } from '../../../mobile/src/services/device/localization';
 import { createDeviceNetwork } from '../../../mobile/src/services/device/network';
@@ -11,6 +12,7 @@ import { createFakeHaptics } from '../fakes/haptics';
 import { createFakeKeepAwake } from '../fakes/keepAwake';
 import { createFakeLocation } from '../fakes/location';
 import { createFakePush } from '../fakes/push';
+import { createFakeScreenReader } from '../fakes/screenReader';
 import { createFakeSpeech } from '../fakes/speech';
 import { createOffsetClock } from '../offsetClock';
 import { createBrowserFiles } from './files';
@@ -31,9 +33,11 @@ export function createBrowserServices(apiUrl: string, store: DevSettingsStore): 
     keepAwake: createFakeKeepAwake(),
     localization: deviceLocalization,
     location: createFakeLocation(store),
+    MapView: TileMapView,
     network: createDeviceNetwork(apiUrl),
     preferenceStorage: devicePreferenceStorage,
     push: createFakePush(store, clock),
+    screenReader: createFakeScreenReader(),
     secureStorage: browserSecureStorage,
     speech: createFakeSpeech(),
     sqlite: deviceSqlite,

@@ -1,4 +1,6 @@
+import { TileMapView } from '../../../mobile/src/components/map/TileMapView';
 import { parseLocalDateTime } from '../../../mobile/src/domain/time/localTime';
+import type { MapView } from '../../../mobile/src/services/map';
 import { createSettingsStore } from '../devSettings';
 import { createFakeAudio, type FakeAudio } from './audio';
 import { createFakeBilling, type FakeBilling } from './billing';
@@ -12,6 +14,7 @@ import { createFakeLocalization, type FakeLocalization } from './localization';
 import { createFakeLocation, type FakeLocation } from './location';
 import { createFakeNetwork, type FakeNetwork } from './network';
 import { createFakePush, type FakePush } from './push';
+import { createFakeScreenReader, type FakeScreenReader } from './screenReader';
 import { createFakeSpeech, type FakeSpeech } from './speech';
 import { createFakeStorage, type FakeStorage } from './storage';
 
@@ -27,9 +30,11 @@ export type FakeServices = {
   keepAwake: FakeKeepAwake;
   localization: FakeLocalization;
   location: FakeLocation;
+  MapView: MapView;
   network: FakeNetwork;
   preferenceStorage: FakeStorage;
   push: FakePush;
+  screenReader: FakeScreenReader;
   secureStorage: FakeStorage;
   speech: FakeSpeech;
 };
@@ -52,9 +57,11 @@ export function createFakeServices({
     keepAwake: createFakeKeepAwake(),
     localization: createFakeLocalization(),
     location: createFakeLocation(store),
+    MapView: TileMapView,
     network: createFakeNetwork(),
     preferenceStorage: createFakeStorage(),
     push: createFakePush(store, clock),
+    screenReader: createFakeScreenReader(),
     secureStorage: createFakeStorage(),
     speech: createFakeSpeech(),
   };

@@ -5,6 +5,7 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { OverlayHost } from '../components/overlay/OverlayHost';
 import { PromptProvider } from '../components/overlay/PromptProvider';
 import { SnackbarProvider } from '../components/overlay/SnackbarProvider';
+import { useTimerBarHeight } from '../features/focus/RunningTimerBar';
 import { EmailScreen } from '../screens/auth/EmailScreen';
 import { LoginCodeScreen } from '../screens/auth/LoginCodeScreen';
 import { SetupScreen } from '../screens/auth/SetupScreen';
@@ -90,6 +91,7 @@ const Navigation = createStaticNavigation(RootStack);
 
 export const RootNavigation = memo(function RootNavigation(): ReactElement {
   const { colors, isDark, isReducedMotion } = useTheme();
+  const timerBarHeight = useTimerBarHeight();
   const theme = useMemo<NavigationTheme>(
     () => ({
       ...DefaultTheme,
@@ -101,7 +103,7 @@ export const RootNavigation = memo(function RootNavigation(): ReactElement {
   );
 
   return (
-    <SnackbarProvider>
+    <SnackbarProvider extraOffset={timerBarHeight}>
       <Navigation ref={navigationRef} theme={theme} documentTitle={{ enabled: false }} />
     </SnackbarProvider>
   );

@@ -22,8 +22,9 @@ const SnackbarContext = createContext<((request: SnackbarRequest | null) => void
 function Snackbar({
   message,
   action,
+  extraOffset,
   onDismiss,
-}: SnackbarRequest & { onDismiss: () => void }): ReactElement {
+}: SnackbarRequest & { extraOffset: number; onDismiss: () => void }): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   useAnnouncement(message);
@@ -36,7 +37,7 @@ function Snackbar({
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.container, { bottom: bottom + BOTTOM_OFFSET }]}
+      style={[styles.container, { bottom: bottom + BOTTOM_OFFSET + extraOffset }]}
     >
       <View role="status" style={[styles.snackbar, { backgroundColor: colors.text }]}>
         <AppText color={colors.background} style={styles.message}>
@@ -54,7 +55,13 @@ function Snackbar({
   );
 }
 
-export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
+type SnackbarProviderProps = {
+  /** The height of what floats above the tab bar. */
+  extraOffset: number;
+  children: ReactNode;
+};
+
+export function SnackbarProvider({ extraOffset, children }: SnackbarProviderProps): ReactElement {
   const [request, setRequest] = useState<SnackbarRequest | null>(null);
 
   useEffect(() => {
@@ -69,7 +76,9 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
   return (
     <SnackbarContext value={setRequest}>
       {children}
-      {request && <Snackbar {...request} onDismiss={() => setRequest(null)} />}
+      {request && (
+        <Snackbar {...request} extraOffset={extraOffset} onDismiss={() => setRequest(null)} />
+      )}
     </SnackbarContext>
   );
 }

@@ -14,8 +14,8 @@ import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
 import { spacing } from '../../theme/tokens';
 import { useSubjectLookup } from '../subjects/SubjectsProvider';
+import { useSubjectPrompt } from '../subjects/useSubjectPrompt';
 import { GridCell } from './GridCell';
-import { useSubjectPrompt } from './useSubjectPrompt';
 
 type ExamRowFieldsProps = {
   row: ExamRow;

@@ -12,7 +12,9 @@ import { deviceLocation } from './location';
 import { createDeviceNetwork } from './network';
 import { devicePreferenceStorage } from './preferenceStorage';
 import { createDevicePush } from './push';
+import { deviceScreenReader } from './screenReader';
 import { deviceSecureStorage } from './secureStorage';
+import { selectMapView } from './selectMapView';
 import { createDeviceSpeech } from './speech';
 import { deviceSqlite } from './sqlite';
 
@@ -29,9 +31,11 @@ export function createDeviceServices(apiUrl: string): Services {
     keepAwake: deviceKeepAwake,
     localization: deviceLocalization,
     location: deviceLocation,
+    MapView: selectMapView(process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY),
     network: createDeviceNetwork(apiUrl),
     preferenceStorage: devicePreferenceStorage,
     push: createDevicePush(),
+    screenReader: deviceScreenReader,
     secureStorage: deviceSecureStorage,
     speech: createDeviceSpeech(),
     sqlite: deviceSqlite,

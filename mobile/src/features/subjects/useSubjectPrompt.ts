@@ -1,11 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { usePrompts } from '../../components/overlay/PromptProvider';
-import { useCreateSubject } from '../subjects/SubjectPicker';
-import { useSubjectLookup, useSubjects } from '../subjects/SubjectsProvider';
+import { useCreateSubject } from './SubjectPicker';
+import { useSubjectLookup, useSubjects } from './SubjectsProvider';
 
 /** Returns the function that asks for an existing or a new subject. */
-export function useSubjectPrompt(onChange: (subjectId: string) => void): () => Promise<void> {
+export function useSubjectPrompt(
+  onChange: (subjectId: string) => void,
+  selectedValue?: string,
+): () => Promise<void> {
   const { t } = useTranslation('subjects');
   const { requestChoice } = usePrompts();
   const subjects = useSubjects();
@@ -24,6 +27,7 @@ export function useSubjectPrompt(onChange: (subjectId: string) => void): () => P
         ...subjectOptions,
         { value: null, label: t('editor.newTitle'), icon: Plus, tint: 'neutral' },
       ],
+      selectedValue,
     });
     if (subjectId === null) createSubject();
     else if (subjectId) onChange(subjectId);

@@ -1,0 +1,3 @@
+export interface ScreenReader {
+  readIsEnabled(): Promise<boolean>;
+}
