@@ -30,7 +30,11 @@ export default defineConfig({
     launchOptions: { executablePath: chromiumPath },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testMatch: ['acceptance/*.spec.ts', 'flows/*.spec.ts'] },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testMatch: ['acceptance/*.spec.ts', 'flows/*.spec.ts', 'simulation/*.spec.ts'],
+    },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -17,7 +17,10 @@ export function createTestSqlite() {
         close: async () => {},
       };
     },
-    deleteDatabase: async (fileName) => void databasesByFileName.delete(fileName),
+    async deleteDatabase(fileName) {
+      databasesByFileName.get(fileName).close();
+      databasesByFileName.delete(fileName);
+    },
   };
 
   return {
