@@ -1,7 +1,7 @@
 import { buildCardHistory } from '../../dev/fixtures/history/flashcards';
-import { createRandomSource } from '../../dev/fixtures/history/randomSource';
 import { buildSubjects } from '../../dev/fixtures/sampleTerm/subjects';
 import { buildTestRecord } from '../../dev/fixtures/testRecords';
+import { createRandomSource } from '../../mobile/src/domain/random/randomSource';
 import { findButton, findField, findText, openTab, pressButton, setNow } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, sampleTerm, test } from '../support/test';
