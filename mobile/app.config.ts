@@ -6,6 +6,7 @@ const LOCALES = ['en', 'de', 'es', 'fr', 'it', 'pl', 'pt-BR'];
 const PRIMARY_COLOR = '#2F6650';
 const LIGHT_BACKGROUND_COLOR = '#F6F1E7';
 const DARK_BACKGROUND_COLOR = '#171613';
+const ANDROID_MAPS_KEY = process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY;
 
 const config: ExpoConfig = {
   name: 'Dogear',
@@ -61,6 +62,7 @@ const config: ExpoConfig = {
       },
     ],
     'expo-sqlite',
+    ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_KEY }],
   ],
 };
 

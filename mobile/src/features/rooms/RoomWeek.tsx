@@ -1,0 +1,55 @@
+import upperFirst from 'lodash/upperFirst';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ListCard } from '../../components/ListCard';
+import { Row } from '../../components/Stack';
+import { groupFreeSlots, type FreeSlot } from '../../domain/rooms/slotGroups';
+import { getWeekday, listWeekdays } from '../../domain/time/localDate';
+import { useFormatter } from '../../i18n/LocaleProvider';
+import { useToday } from '../../services/useClock';
+import { useTheme } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
+
+/** The free times of seven days, starting today. */
+export function RoomWeek({ freeSlots }: { freeSlots: FreeSlot[] }): ReactElement {
+  const { t } = useTranslation(['rooms', 'common']);
+  const { colors } = useTheme();
+  const { formatWeekday, formatTimeRange } = useFormatter();
+  const currentWeekday = getWeekday(useToday());
+  const groups = groupFreeSlots(freeSlots);
+
+  return (
+    <ListCard>
+      {listWeekdays(currentWeekday).map((weekday) => {
+        const isToday = weekday === currentWeekday;
+        const variant = isToday ? 'bodyStrong' : 'body';
+        const timesText = groups
+          .filter(({ weekdays }) => weekdays.includes(weekday))
+          .map(({ startTime, endTime }) => formatTimeRange(startTime, endTime))
+          .join(', ');
+        return (
+          <Row key={weekday} accessible gap="md" align="flex-start" style={styles.row}>
+            <AppText variant={variant}>
+              {isToday ? t('common:time.today') : upperFirst(formatWeekday(weekday))}
+            </AppText>
+            <AppText
+              variant={variant}
+              align="right"
+              color={timesText ? colors.text : colors.textSecondary}
+              style={styles.times}
+            >
+              {timesText || t('details.notFree')}
+            </AppText>
+          </Row>
+        );
+      })}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.sm + spacing.xxs },
+  times: { flex: 1 },
+});
