@@ -85,6 +85,8 @@ test('the boards and their feedback', async ({ openApp }) => {
   await switchGame(page, /^Sequence recall,/);
   await playRounds(page, 'sequenceRecall', 3);
   await captureScreen(page, 'game-sequence-recall');
+  for (const label of ['Got it', ...'11223']) await pressButton(page, label);
+  await captureScreen(page, 'game-sequence-recall-solution');
   await finishEarly(page);
   await captureScreen(page, 'game-result-first');
 });

@@ -13,7 +13,7 @@ const SEQUENCE_LENGTH = 8;
 const SHORT_MOTIFS = ['01', '001', '011', '012'];
 const ALL_MOTIFS = [...SHORT_MOTIFS, '0011', '0001', '0110', '0102', '0121', '0012', '0123'];
 
-const MIN_LEVELS = { fillCycle: 2, longMotifs: 5, sizeCycle: 8 };
+const MIN_LEVELS = { fillCycle: 3, longMotifs: 6, sizeCycle: 10 };
 
 /** Returns the attribute's value as a function of the index in the sequence. */
 function generateCycle<Value>(

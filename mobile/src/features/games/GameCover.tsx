@@ -7,25 +7,50 @@ import { Column, Row } from '../../components/Stack';
 import type { Shape } from '../../domain/games/figures';
 import type { GameId } from '../../domain/games/gameCatalog';
 import { useTheme } from '../../theme/ThemeProvider';
-import { radius } from '../../theme/tokens';
+import { radius, spacing } from '../../theme/tokens';
 import { FigureGlyph } from './FigureGlyph';
 import { GAME_TINTS } from './gameTints';
 
-type ArtworkProps = { color: string };
+/** `scale` multiplies each dimension, since iOS blurs text and SVG under a scale transform. */
+type ArtworkProps = { color: string; scale: number };
 
+const ARTWORK_SCALES = { small: 1, large: 2 };
 const GRID_CELLS = [true, false, false, false, true, true, false, false, false];
 const LETTER_ROTATIONS_DEGREES = [-7, 4, -3, 7];
 
-function GridArtwork({ color }: ArtworkProps): ReactElement {
-  const { colors } = useTheme();
+function ArtworkText({
+  text,
+  fontSize,
+  color,
+}: {
+  text: string;
+  fontSize: number;
+  color: string;
+}): ReactElement {
   return (
-    <Column gap="xs">
+    <AppText
+      variant="hero"
+      color={color}
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: fontSize * 1.3 }}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+function GridArtwork({ color, scale }: ArtworkProps): ReactElement {
+  const { colors } = useTheme();
+  const gapStyle = { gap: spacing.xs * scale };
+  const cellStyle = { width: 23 * scale, height: 23 * scale, borderRadius: 6 * scale };
+  return (
+    <Column style={gapStyle}>
       {chunk(GRID_CELLS, 3).map((cells, rowIndex) => (
-        <Row key={rowIndex} gap="xs">
+        <Row key={rowIndex} style={gapStyle}>
           {cells.map((isFilled, index) => (
             <View
               key={index}
-              style={[styles.cell, { backgroundColor: isFilled ? color : colors.surface }]}
+              style={[cellStyle, { backgroundColor: isFilled ? color : colors.surface }]}
             />
           ))}
         </Row>
@@ -34,22 +59,27 @@ function GridArtwork({ color }: ArtworkProps): ReactElement {
   );
 }
 
-function LetterArtwork({ color }: ArtworkProps): ReactElement {
+function LetterArtwork({ color, scale }: ArtworkProps): ReactElement {
   const { t } = useTranslation('games');
   const { colors } = useTheme();
+  const tileStyle = {
+    width: 28 * scale,
+    height: 35 * scale,
+    borderRadius: radius.small * scale,
+    backgroundColor: colors.surface,
+  };
   return (
-    <Row gap="xxs">
+    <Row style={{ gap: spacing.xxs * scale }}>
       {LETTER_ROTATIONS_DEGREES.map((degrees, index) => (
         <View
           key={index}
-          style={[
-            styles.letter,
-            { backgroundColor: colors.surface, transform: [{ rotate: `${degrees}deg` }] },
-          ]}
+          style={[styles.centered, tileStyle, { transform: [{ rotate: `${degrees}deg` }] }]}
         >
-          <AppText variant="title" color={color} allowFontScaling={false}>
-            {t('wordScramble.coverLetters').charAt(index)}
-          </AppText>
+          <ArtworkText
+            text={t('wordScramble.coverLetters').charAt(index)}
+            fontSize={20 * scale}
+            color={color}
+          />
         </View>
       ))}
     </Row>
@@ -60,22 +90,19 @@ function SymbolRow({
   shapes,
   text,
   color,
+  scale,
 }: ArtworkProps & { shapes?: Shape[]; text?: string }): ReactElement {
   return (
-    <Row gap="xs">
+    <Row style={{ gap: spacing.xs * scale }}>
       {shapes?.map((shape, index) => (
         <FigureGlyph
           key={index}
           figure={{ shape, fill: 'outline', size: 'large' }}
-          width={28}
+          width={28 * scale}
           color={color}
         />
       ))}
-      {text !== undefined && (
-        <AppText variant="hero" color={color} allowFontScaling={false}>
-          {text}
-        </AppText>
-      )}
+      {text !== undefined && <ArtworkText text={text} fontSize={34 * scale} color={color} />}
     </Row>
   );
 }
@@ -104,25 +131,14 @@ export function GameCover({
   const { container, content } = useTheme().tints[GAME_TINTS[gameId]];
   const Artwork = ARTWORKS[gameId];
   return (
-    <View aria-hidden style={[styles.cover, styles[size], { backgroundColor: container }]}>
-      <View style={size === 'large' && styles.largeArtwork}>
-        <Artwork color={content} />
-      </View>
+    <View aria-hidden style={[styles.centered, styles[size], { backgroundColor: container }]}>
+      <Artwork color={content} scale={ARTWORK_SCALES[size]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { alignItems: 'center', justifyContent: 'center' },
+  centered: { alignItems: 'center', justifyContent: 'center' },
   small: { height: 122, borderRadius: radius.control + 2 },
   large: { flexGrow: 1, minHeight: 180, borderRadius: radius.card },
-  largeArtwork: { transform: [{ scale: 1.9 }] },
-  cell: { width: 23, height: 23, borderRadius: 6 },
-  letter: {
-    width: 28,
-    height: 35,
-    borderRadius: radius.small,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -11,6 +11,12 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '../../../theme/tokens';
 import { AnnouncedHeading } from '../AnnouncedHeading';
 import { useGameTint } from '../gameTints';
 import { ScaleIn } from '../ScaleIn';
+
+/**
+ * A paused board is hidden but mounted, which keeps its input. Its heading mounts again on resume,
+ * which returns the screen reader's focus to the prompt.
+ */
+export const IsPausedContext = createContext(false);
 
 type BoardLayoutProps = Pick<GameState, 'phase' | 'outcome'> & {
   prompt: string;
@@ -32,6 +38,7 @@ export function BoardLayout({
 }: BoardLayoutProps): ReactElement {
   const { t } = useTranslation('games');
   const { container, content } = useGameTint();
+  const isPaused = useContext(IsPausedContext);
   const feedback =
     outcome === 'correct'
       ? { icon: Check, title: t('play.correct'), spokenDetail: '' }
@@ -41,17 +48,19 @@ export function BoardLayout({
     : { title: prompt, spokenDetail: spokenContent };
 
   return (
-    <Column gap="sm" style={styles.growing}>
-      <AnnouncedHeading label={`${title}\n${spokenDetail}`.trim()} style={styles.heading}>
-        {outcome && (
-          <ScaleIn>
-            <Icon icon={feedback.icon} color={content} strokeWidth={2.25} />
-          </ScaleIn>
-        )}
-        <AppText variant="title" align="center" style={styles.title}>
-          {title}
-        </AppText>
-      </AnnouncedHeading>
+    <Column gap="sm" style={isPaused ? styles.hidden : styles.growing}>
+      {!isPaused && (
+        <AnnouncedHeading label={`${title}\n${spokenDetail}`.trim()} style={styles.heading}>
+          {outcome && (
+            <ScaleIn>
+              <Icon icon={feedback.icon} color={content} strokeWidth={2.25} />
+            </ScaleIn>
+          )}
+          <AppText variant="title" align="center" style={styles.title}>
+            {title}
+          </AppText>
+        </AnnouncedHeading>
+      )}
       {/* While no input is possible, a screen reader moves from the heading straight to the footer. */}
       <Column gap="md" aria-hidden={phase !== 'answering'} style={styles.growing}>
         <View style={[styles.panel, { backgroundColor: container }]}>
@@ -67,6 +76,7 @@ export function BoardLayout({
 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
+  hidden: { display: 'none' },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

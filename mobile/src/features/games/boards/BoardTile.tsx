@@ -74,8 +74,10 @@ export function BoardTile({
         {figure && <FigureGlyph figure={figure} width={figureWidth} color={color} />}
       </View>
       {variantIcon && (
-        <View style={styles.variantIcon}>
-          <Icon icon={variantIcon} size={15} color={color} strokeWidth={2.5} />
+        <View
+          style={[styles.badge, { backgroundColor: colors.surface, borderColor: tint.content }]}
+        >
+          <Icon icon={variantIcon} size={14} color={tint.content} strokeWidth={2.5} />
         </View>
       )}
     </AppPressable>
@@ -93,5 +95,12 @@ const styles = StyleSheet.create({
   },
   muted: { borderStyle: 'dashed' },
   fill: { position: 'absolute', inset: -1, borderRadius: radius.control },
-  variantIcon: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  badge: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    padding: spacing.xxs,
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+  },
 });

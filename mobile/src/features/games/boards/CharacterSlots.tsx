@@ -6,11 +6,15 @@ import { AppText } from '../../../components/AppText';
 import { joinSpoken } from '../../../components/joinText';
 import { Row } from '../../../components/Stack';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { radius } from '../../../theme/tokens';
+import { radius, type TypographyVariant } from '../../../theme/tokens';
 import { useGameTint } from '../gameTints';
 import { ScaleIn } from '../ScaleIn';
 
-const MAX_LARGE_SLOT_COUNT = 6;
+/** The largest type that fits a slot on a screen 320 points wide. */
+function getTextVariant(slotCount: number): TypographyVariant {
+  if (slotCount <= 5) return 'hero';
+  return slotCount <= 7 ? 'headline' : 'title';
+}
 
 type CharacterSlotsProps = {
   caption: string;
@@ -56,7 +60,7 @@ export function CharacterSlots({
             {index < characters.length && (
               <ScaleIn key={characters[index]}>
                 <AppText
-                  variant={slotCount > MAX_LARGE_SLOT_COUNT ? 'headline' : 'hero'}
+                  variant={getTextVariant(slotCount)}
                   color={isFilled ? container : content}
                   allowFontScaling={false}
                 >
@@ -75,7 +79,7 @@ const styles = StyleSheet.create({
   slot: {
     flex: 1,
     maxWidth: 58,
-    height: 66,
+    height: 60,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,

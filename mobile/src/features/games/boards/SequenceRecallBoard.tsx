@@ -2,7 +2,9 @@ import range from 'lodash/range';
 import Delete from 'lucide-react-native/icons/delete';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { joinDetails } from '../../../components/joinText';
 import { listExpectedDigits, type SequenceRecallRound } from '../../../domain/games/sequenceRecall';
 import { BoardGrid } from './BoardGrid';
 import { BoardLayout } from './BoardLayout';
@@ -52,25 +54,34 @@ export function SequenceRecallBoard({
       spokenContent={isPreview ? `${digits.join(', ')}. ${directionLabel}` : undefined}
       spokenSolution={expectedDigits.join(', ')}
       controls={
-        <BoardGrid columnCount={3} cellHeight={48}>
-          {range(1, 10).map(renderKey)}
-          <View />
-          {renderKey(0)}
-          <BoardTile
-            label={t('common:actions.delete')}
-            icon={Delete}
-            disabled={isDisabled}
-            onPress={() => setEnteredDigits(enteredDigits.slice(0, -1))}
-          />
-        </BoardGrid>
+        <View style={isDisabled && styles.disabled}>
+          <BoardGrid columnCount={3} cellHeight={48}>
+            {range(1, 10).map(renderKey)}
+            <View />
+            {renderKey(0)}
+            <BoardTile
+              label={t('common:actions.delete')}
+              icon={Delete}
+              disabled={isDisabled}
+              onPress={() => setEnteredDigits(enteredDigits.slice(0, -1))}
+            />
+          </BoardGrid>
+        </View>
       }
     >
       <CharacterSlots
         caption={directionLabel}
         characters={(isPreview ? digits : answerDigits).map(String)}
         slotCount={digits.length}
-        isFilled={phase !== 'answering'}
+        isFilled={isDisabled}
       />
+      {outcome === 'incorrect' && (
+        <AppText align="center">{joinDetails(t('play.entry'), enteredDigits.join(' '))}</AppText>
+      )}
     </BoardLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  disabled: { opacity: 0.45 },
+});

@@ -4,7 +4,6 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
@@ -13,6 +12,7 @@ import { useAnnouncement } from '../../../components/useAnnouncement';
 import { getGameLimit, type GameId } from '../../../domain/games/gameCatalog';
 import type { GameRules } from '../../../domain/games/gameRules';
 import { getRoundNumber } from '../../../domain/games/gameState';
+import { IsPausedContext } from '../boards/BoardLayout';
 import type { BoardProps } from '../boards/boardProps';
 import { GAME_TINTS, GameTintContext } from '../gameTints';
 import { useSelfPacedMode } from '../useSelfPacedMode';
@@ -84,8 +84,7 @@ export function GameLayout<Round, Answer>({
             message={t('pause.message')}
           />
         )}
-        {/* A paused board stays mounted, which keeps its input. */}
-        <View style={isPaused ? styles.hidden : styles.board}>
+        <IsPausedContext value={isPaused}>
           <Board
             key={getRoundNumber(state)}
             round={state.round}
@@ -93,13 +92,8 @@ export function GameLayout<Round, Answer>({
             outcome={state.outcome}
             onAnswer={submitAnswer}
           />
-        </View>
+        </IsPausedContext>
       </GameTintContext>
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  board: { flexGrow: 1 },
-  hidden: { display: 'none' },
-});
