@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  advanceSession,
+  calculateTickDelayMs,
+  IDLE_SESSION,
+  pauseSession,
+  seekSession,
+  startSession,
+  type Session,
+} from '../../domain/relaxation/session';
+import { useServices } from '../../services/ServicesContext';
+
+export type SessionTimer = Pick<Session, 'status' | 'elapsedSeconds'> & {
+  durationSeconds: number;
+  startAt: (offsetSeconds: number) => void;
+  seekTo: (offsetSeconds: number) => void;
+  pause: () => void;
+  reset: () => void;
+};
+
+/**
+ * Ticks each second and keeps the display on while it runs. It pauses when the app leaves the
+ * foreground or the screen loses focus.
+ */
+export function useSessionTimer(durationSeconds: number, onComplete: () => void): SessionTimer {
+  const { clock, keepAwake } = useServices();
+  const navigation = useNavigation();
+  const [session, setSession] = useState(IDLE_SESSION);
+  const { status, elapsedSeconds } = session;
+
+  useEffect(() => {
+    const delayMs = calculateTickDelayMs(session, clock.getNow());
+    if (delayMs === null) return;
+    const timeoutId = setTimeout(() => {
+      const now = clock.getNow();
+      setSession((current) => advanceSession(current, durationSeconds, now));
+    }, delayMs);
+    return () => clearTimeout(timeoutId);
+  }, [session, durationSeconds, clock]);
+
+  useEffect(
+    () => (status === 'running' ? keepAwake.acquireLock() : undefined),
+    [status, keepAwake],
+  );
+
+  useEffect(() => navigation.addListener('blur', () => setSession(pauseSession)), [navigation]);
+  useEffect(
+    () =>
+      focusManager.subscribe((isInForeground) => {
+        if (!isInForeground) setSession(pauseSession);
+      }),
+    [],
+  );
+
+  const handleComplete = useEffectEvent(onComplete);
+  useEffect(() => {
+    if (status === 'completed') handleComplete();
+  }, [status]);
+
+  return {
+    status,
+    elapsedSeconds,
+    durationSeconds,
+    startAt: (offsetSeconds) => setSession(startSession(offsetSeconds, clock.getNow())),
+    seekTo: (offsetSeconds) => setSession(seekSession(session, offsetSeconds, clock.getNow())),
+    pause: () => setSession(pauseSession),
+    reset: () => setSession(IDLE_SESSION),
+  };
+}

@@ -1,0 +1,40 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconIllustration } from '../../components/IconIllustration';
+import { StackScreen } from '../../components/layout/StackScreen';
+import type { GuideId } from '../../domain/meditation/guides';
+import { GUIDE_STYLES } from '../../features/meditation/guideStyles';
+import { PlayerContent } from '../../features/meditation/PlayerContent';
+import { PlayerControls } from '../../features/meditation/PlayerControls';
+import { useGuideSummary } from '../../features/meditation/useGuideSummary';
+import { useMeditationPlayer } from '../../features/meditation/useMeditationPlayer';
+import { SessionResultView } from '../../features/relaxation/SessionResultView';
+
+export function MeditationPlayerScreen({
+  route,
+}: StaticScreenProps<{ guideId: GuideId }>): ReactElement {
+  const { t } = useTranslation('meditation');
+  const { guideId } = route.params;
+  const { title, duration } = useGuideSummary(guideId);
+  const player = useMeditationPlayer(guideId);
+
+  if (player.timer.status === 'completed') {
+    const { icon, tint } = GUIDE_STYLES[guideId];
+    return (
+      <SessionResultView
+        screenTitle={title}
+        illustration={<IconIllustration icon={icon} tint={tint} />}
+        title={t('result.title', { duration })}
+        message={t(`guides.${guideId}.steps.closing`)}
+        onRepeat={player.timer.reset}
+      />
+    );
+  }
+
+  return (
+    <StackScreen title={title} dismissAction="close" footer={<PlayerControls player={player} />}>
+      <PlayerContent player={player} />
+    </StackScreen>
+  );
+}
