@@ -1,1 +1,3 @@
-export const reminderRoutes = {};
+import { RemindersScreen } from '../../screens/reminders/RemindersScreen';
+
+export const reminderRoutes = { Reminders: RemindersScreen };

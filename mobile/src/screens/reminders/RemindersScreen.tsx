@@ -1,0 +1,46 @@
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Hint } from '../../components/form/Hint';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { QUIET_HOURS } from '../../domain/reminders/quietHours';
+import { NotificationPermissionNotice } from '../../features/notifications/NotificationPermissionNotice';
+import { useNotificationPermission } from '../../features/notifications/useNotificationPermission';
+import { NextReminderCard } from '../../features/reminders/NextReminderCard';
+import { SCHEDULING_DAY_COUNT } from '../../features/reminders/readReminders';
+import {
+  CheckInSettingsCard,
+  DeadlineSettingsCard,
+  TimedSettingsCard,
+} from '../../features/reminders/SettingsCards';
+import { useReminders } from '../../features/reminders/useReminders';
+import { useFormatter } from '../../i18n/LocaleProvider';
+
+export function RemindersScreen(): ReactElement {
+  const { t } = useTranslation('reminders');
+  const { formatTime } = useFormatter();
+  const isDenied = useNotificationPermission() === 'denied';
+  const reminders = useReminders(SCHEDULING_DAY_COUNT);
+
+  if (!reminders) return <StackScreen title={t('title')} />;
+  return (
+    <StackScreen title={t('title')}>
+      <NotificationPermissionNotice
+        message={t(isDenied ? 'permission.denied' : 'permission.undetermined')}
+      />
+      <NextReminderCard reminders={reminders} />
+      <TimedSettingsCard kind="class" />
+      <DeadlineSettingsCard />
+      <TimedSettingsCard kind="studyBlock" />
+      <TimedSettingsCard kind="event" />
+      <CheckInSettingsCard />
+      <Hint
+        icon={Moon}
+        text={t('quietHours', {
+          start: formatTime(QUIET_HOURS.start),
+          end: formatTime(QUIET_HOURS.end),
+        })}
+      />
+    </StackScreen>
+  );
+}
