@@ -11,14 +11,11 @@ function readJson<Content>(filePath: string): Content {
   return JSON.parse(readFileSync(filePath, 'utf8'));
 }
 
-execFileSync(
-  'expo',
-  ['export', 'mobile', '--platform', 'ios', '--platform', 'android', '--source-maps'],
-  {
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: { EXPO_PUBLIC_API_URL: 'https://api.dogear.example', ...process.env },
-  },
-);
+execFileSync('expo', ['export', '--platform', 'ios', '--platform', 'android', '--source-maps'], {
+  cwd: 'mobile',
+  stdio: ['ignore', 'ignore', 'inherit'],
+  env: { EXPO_PUBLIC_API_URL: 'https://api.dogear.example', ...process.env },
+});
 
 const { fileMetadata } = readJson<ExportMetadata>(join(OUTPUT_DIRECTORY, 'metadata.json'));
 
