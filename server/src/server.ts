@@ -67,7 +67,7 @@ logger.info({ port: (server.address() as AddressInfo).port }, 'Server listening'
 
 const cleanupTimer = setInterval(() => {
   deleteExpiredRows(repositories, clock.now()).catch((error: unknown) =>
-    logger.warn({ error }, 'Expired rows were not deleted'),
+    logger.warn({ error }, 'Deleting expired rows failed'),
   );
 }, HOUR_MS);
 

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 import { CHORE, createTimestamp, DEADLINE, SHOPPING_ITEM } from './support/fixtures.js';
-import { setUpHouse } from './support/testHouse.js';
+import { postJoin, setUpHouse } from './support/testHouse.js';
 import { uploadAvatar } from './support/testImage.js';
 import { it } from './support/testServer.js';
 
@@ -63,16 +63,12 @@ describe('sync', () => {
 
   it('rejects a push whose member is removed while it waits for the lock', async ({ server }) => {
     const { houseId, member, createChange } = await setUpHouse(server);
-    const blockedQuery =
-      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
 
     const { pendingResponse } = await server.repositories.runInTransaction(
       async ({ scopes, houses }) => {
         await scopes.lockByIds([houseId]);
         const pendingResponse = member.postSync([createChange('chore', CHORE)]);
-        await expect
-          .poll(() => server.pool.query(blockedQuery), { timeout: 10_000 })
-          .toMatchObject({ rowCount: 1 });
+        await server.waitForBlockedStatement();
         await houses.removeMember(member.account.id);
         return { pendingResponse };
       },
@@ -152,5 +148,24 @@ describe('account deletion', () => {
     await Promise.all(clients.map(({ http }) => http.delete('/account').expect(204)));
 
     expect(await server.repositories.scopes.lockByIds([houseId])).toEqual([]);
+  });
+
+  it('does not deadlock with concurrent requests of every member', async ({ server }) => {
+    const { houseId, joinCode, clients, createChange } = await setUpHouse(server, 8);
+
+    const responses = await Promise.all(
+      clients.flatMap((client) => [
+        client.http.post('/sync').send({
+          cursors: {},
+          changes: [createChange('chore', CHORE), client.createChange('deadline', DEADLINE)],
+        }),
+        client.http.patch('/account').send({ displayName: 'Maya' }),
+        client.http.delete('/account'),
+        client.http.post(`/houses/${houseId}/leave`),
+        postJoin(client, joinCode),
+      ]),
+    );
+
+    expect(responses.map(({ status }) => status).filter((status) => status >= 500)).toEqual([]);
   });
 });

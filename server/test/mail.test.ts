@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { createSmtpMailer } from '../src/services/smtpMailer.js';
 import { createTestEmail } from './support/fixtures.js';
 import { startSmtpListener } from './support/smtpListener.js';
@@ -47,4 +47,27 @@ it('returns mail_unavailable for a refused mail, without counting the send', asy
   expect(response.body.error.code).toBe('mail_unavailable');
   const state = await server.repositories.loginStates.lockByEmail('refused@example.com');
   expect(state).toMatchObject({ hourlySendCount: 0, dailySendCount: 0 });
+});
+
+it('returns mail_unavailable while the SMTP server is down', async ({ startServer }) => {
+  const { url, close } = await startSmtpListener();
+  const server = await startServer({ mailer: createSmtpMailer(url, SENDER) });
+  await close();
+
+  const response = await server.requestCode(createTestEmail()).expect(503);
+
+  expect(response.body.error.code).toBe('mail_unavailable');
+});
+
+it('keeps the delivered code valid when the next mail is refused', async ({ startServer }) => {
+  const beforeAccept = vi.fn();
+  const { url, mails } = await startSmtpListener(beforeAccept);
+  const server = await startServer({ mailer: createSmtpMailer(url, SENDER) });
+  const email = createTestEmail();
+  await server.requestCode(email).expect(204);
+  beforeAccept.mockRejectedValue(new Error('Service unavailable'));
+
+  await server.requestCode(email).expect(503);
+
+  await server.verifyCode(email, mails[0].text.match(/\d{6}/)[0]).expect(200);
 });

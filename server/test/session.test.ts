@@ -1,25 +1,28 @@
+import { randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { expect } from 'vitest';
 import { DAY_MS } from '../src/domain/durations.js';
 import { deleteExpiredRows } from '../src/services/cleanup.service.js';
 import { START_TIME } from './support/fixtures.js';
+import { formatPath, operations } from './support/openApi.js';
 import { it } from './support/testServer.js';
 
-it.for([
-  ['get', '/account'],
-  ['patch', '/account'],
-  ['delete', '/account'],
-  ['post', '/sync'],
-  ['post', '/auth/refresh'],
-  ['post', '/auth/logout'],
-] as const)(
-  'returns unauthorized for %s %s without a token',
-  async ([method, path], { server }) => {
-    const response = await server.http[method](path).expect(401);
+it.for(operations.filter(({ requiresToken }) => requiresToken))(
+  'returns unauthorized for $method $path without a token',
+  async ({ method, path }, { server }) => {
+    const response = await server.http[method](formatPath(path, () => randomUUID())).expect(401);
 
     expect(response.body.error.code).toBe('unauthorized');
   },
 );
+
+it('requires a token everywhere but for sign-in, avatars and health', () => {
+  const publicPaths = operations
+    .filter(({ requiresToken }) => !requiresToken)
+    .map(({ path }) => path);
+
+  expect(publicPaths).toEqual(['/auth/code', '/auth/verify', '/media/{id}', '/health']);
+});
 
 it('rejects a token signed with another secret', async ({ server }) => {
   const { token } = await server.signIn();

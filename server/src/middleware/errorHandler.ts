@@ -13,7 +13,7 @@ function convertToApiError(error: unknown, { repositories, logger }: ServiceCont
 
   logger.error({ error }, 'Unhandled request error');
   return repositories.isUnavailableError(error)
-    ? new ApiError('service_unavailable', 'The database is unreachable')
+    ? new ApiError('service_unavailable', 'The database is unreachable or busy')
     : new ApiError('internal_error', 'Internal server error');
 }
 

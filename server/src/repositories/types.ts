@@ -158,6 +158,6 @@ export interface Repositories extends RepositorySet {
     operation: (transaction: RepositorySet) => Promise<Result>,
   ): Promise<Result>;
   checkConnection(): Promise<void>;
-  /** Tells whether `error` means that the storage is temporarily unreachable. */
+  /** Tells whether `error` means that the storage is temporarily unreachable or busy. */
   isUnavailableError(error: unknown): boolean;
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../domain/apiError.js';
 import { DAY_MS } from '../domain/durations.js';
-import { sanitizeText } from '../domain/text.js';
 import type { AccountPatch, RepositorySet } from '../repositories/types.js';
 import type { Account } from '../validations/account.schemas.js';
 import type { ServiceContext } from './context.js';
@@ -69,12 +68,8 @@ export async function applyAccountPatch(
 export function updateAccount(
   context: ServiceContext,
   accountId: string,
-  input: AccountPatch,
+  patch: AccountPatch,
 ): Promise<Account> {
-  const patch = input.displayName
-    ? { ...input, displayName: sanitizeText(input.displayName) }
-    : input;
-
   return context.repositories.runInTransaction((transaction) =>
     applyAccountPatch(transaction, accountId, patch),
   );

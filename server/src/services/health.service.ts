@@ -10,7 +10,7 @@ export async function checkHealth({
     await repositories.checkConnection();
     return { status: 'ok' };
   } catch (error) {
-    logger.warn({ error }, 'Database health check did not pass');
+    logger.warn({ error }, 'Database health check failed');
     throw new ApiError('service_unavailable', 'The database is unreachable');
   }
 }

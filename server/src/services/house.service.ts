@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../domain/apiError.js';
 import { generateJoinCode } from '../domain/joinCode.js';
-import { sanitizeText } from '../domain/text.js';
 import type { HouseSettings, RepositorySet } from '../repositories/types.js';
 import type { House, HouseCreation } from '../validations/house.schemas.js';
 import { lockAccount } from './account.service.js';
@@ -41,7 +40,7 @@ export function createHouse(
 
     const houseId = randomUUID();
     await houses.create(houseId, {
-      name: sanitizeText(name),
+      name,
       joinCode: await generateUnusedJoinCode(transaction),
       ownerId: accountId,
       currency,
@@ -53,9 +52,8 @@ export function createHouse(
 export function updateHouse(
   context: ServiceContext,
   membership: Membership,
-  input: Partial<HouseSettings>,
+  patch: Partial<HouseSettings>,
 ): Promise<House> {
-  const patch = input.name ? { ...input, name: sanitizeText(input.name) } : input;
   return context.repositories.runInTransaction(async (transaction) => {
     const house = await lockHouse(transaction, membership);
     await transaction.houses.update(house.id, patch);

@@ -50,10 +50,9 @@ function resetElapsedWindows(state: LoginState, now: Date): LoginState {
   };
 }
 
-async function storeLoginCode(
+async function incrementSendCounts(
   context: ServiceContext,
   request: LoginCodeRequest,
-  code: string,
 ): Promise<void> {
   const now = context.clock.now();
   await context.repositories.runInTransaction(async ({ loginStates }) => {
@@ -64,10 +63,6 @@ async function storeLoginCode(
     }
     await loginStates.update(request.email, {
       ...state,
-      locale: request.locale,
-      codeHash: hashLoginCode(context, request.email, code),
-      codeExpiresAt: new Date(now.getTime() + CODE_LIFETIME_MS),
-      codeAttemptCount: 0,
       hourlySendCount: state.hourlySendCount + 1,
       dailySendCount: state.dailySendCount + 1,
     });
@@ -86,12 +81,13 @@ async function decrementSendCounts(context: ServiceContext, email: string): Prom
   });
 }
 
+/** Stores the code after the mail is accepted, so that a refused mail keeps the previous code valid. */
 export async function sendLoginCode(
   context: ServiceContext,
   request: LoginCodeRequest,
 ): Promise<void> {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  await storeLoginCode(context, request, code);
+  await incrementSendCounts(context, request);
   try {
     await context.mailer.sendMail(createLoginMail(request.email, request.locale, code));
   } catch (error) {
@@ -101,6 +97,12 @@ export async function sendLoginCode(
     await decrementSendCounts(context, request.email);
     throw new ApiError('mail_unavailable', 'The SMTP server did not accept the login mail');
   }
+  await context.repositories.loginStates.update(request.email, {
+    locale: request.locale,
+    codeHash: hashLoginCode(context, request.email, code),
+    codeExpiresAt: new Date(context.clock.now().getTime() + CODE_LIFETIME_MS),
+    codeAttemptCount: 0,
+  });
 }
 
 /**

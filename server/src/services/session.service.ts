@@ -17,7 +17,7 @@ const TOKEN_LIFETIME_MS = 180 * DAY_MS;
 
 const claimsSchema = z.object({ sub: z.uuid(), sid: z.uuid() });
 
-function toEpochSeconds(date: Date): number {
+function convertToEpochSeconds(date: Date): number {
   return Math.floor(date.getTime() / 1000);
 }
 
@@ -29,8 +29,8 @@ function signToken({ clock, secretKey }: ServiceContext, session: AuthSession): 
   const claims = {
     sub: session.accountId,
     sid: session.id,
-    iat: toEpochSeconds(clock.now()),
-    exp: toEpochSeconds(session.expiresAt),
+    iat: convertToEpochSeconds(clock.now()),
+    exp: convertToEpochSeconds(session.expiresAt),
   };
   return jwt.sign(claims, secretKey, { algorithm: 'HS256' });
 }
@@ -40,7 +40,7 @@ function verifyToken(
   token: string,
 ): z.infer<typeof claimsSchema> {
   try {
-    const clockTimestamp = toEpochSeconds(clock.now());
+    const clockTimestamp = convertToEpochSeconds(clock.now());
     return claimsSchema.parse(
       jwt.verify(token, secretKey, { algorithms: ['HS256'], clockTimestamp }),
     );

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sanitizeText } from '../domain/text.js';
 import { instantSchema } from './field.schemas.js';
 
 export const localeSchema = z
@@ -13,7 +14,7 @@ export const accountSchema = z
   .strictObject({
     id: z.uuid(),
     email: z.string(),
-    displayName: z.string().max(60),
+    displayName: z.string().max(60).overwrite(sanitizeText),
     createdAt: instantSchema,
     trialEndsAt: instantSchema,
     locale: localeSchema,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { JOIN_CODE_LENGTH } from '../domain/joinCode.js';
+import { sanitizeText } from '../domain/text.js';
 import { accountSchema, currencySchema } from './account.schemas.js';
 import { instantSchema } from './field.schemas.js';
 
@@ -13,7 +14,7 @@ const houseMemberSchema = accountSchema
 export const houseSchema = z
   .strictObject({
     id: z.uuid(),
-    name: z.string().trim().min(1).max(60),
+    name: z.string().trim().min(1).max(60).overwrite(sanitizeText),
     joinCode: z.string().length(JOIN_CODE_LENGTH),
     ownerId: z.uuid(),
     currency: currencySchema,

@@ -19,6 +19,7 @@ export async function startSmtpListener(beforeAccept: () => unknown = () => unde
   });
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
-  onTestFinished(() => new Promise<void>((resolve) => smtpServer.close(resolve)));
-  return { mails, url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}` };
+  const close = () => new Promise<void>((resolve) => smtpServer.close(resolve));
+  onTestFinished(close);
+  return { mails, close, url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}` };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import supertest from 'supertest';
-import { test } from 'vitest';
+import { test, vi } from 'vitest';
 import { createLogMailer } from '../../../dev/server/logMailer.js';
 import { createApp, type AppConfig } from '../../src/app.js';
 import { createLogger } from '../../src/config/logger.js';
@@ -73,6 +73,13 @@ async function startTestServer(databaseUrl: string, { mailer, ...config }: Serve
     return rows.map(({ entry }) => entry).filter((entry) => entry.includes(text));
   }
 
+  /** Returns the process id of the PostgreSQL backend that waits for a lock. */
+  function waitForBlockedStatement() {
+    const query =
+      "select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+    return vi.waitUntil(async () => (await pool.query(query)).rows[0]?.pid, { timeout: 10_000 });
+  }
+
   return {
     http,
     pool,
@@ -83,6 +90,7 @@ async function startTestServer(databaseUrl: string, { mailer, ...config }: Serve
     createAgent,
     signIn,
     findRowsContaining,
+    waitForBlockedStatement,
     readLoginCode: logMailer.readLoginCode,
     advanceClock: (durationMs: number) => (nowMs += durationMs),
     close: () => Promise.all([once(httpServer.close(), 'close'), pool.end()]),
