@@ -30,7 +30,7 @@ test('permission offer and reminder settings', async ({ openApp }) => {
 
   await selectOption(page, '15 min before');
   await page.getByRole('switch', { name: 'Evening check-in' }).click();
-  await findText(page, /^Nights stay quiet/).scrollIntoViewIfNeeded();
+  await findText(page, /^Nights stay quiet/).evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'reminders-settings-end');
 });
 
@@ -69,6 +69,8 @@ test('reminders with the permission denied', async ({ openApp }) => {
   for (const name of ['Events', 'Study blocks', 'Exams and assignments', 'Classes']) {
     await page.getByRole('switch', { name }).click();
   }
-  await findText(page, 'Nothing for now').waitFor();
+  await findText(page, 'Nothing for now').evaluate((element) =>
+    element.scrollIntoView({ block: 'end' }),
+  );
   await captureScreen(page, 'reminders-denied-all-off');
 });

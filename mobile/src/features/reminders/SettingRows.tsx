@@ -28,6 +28,7 @@ export function LeadTimeRow({
   async function pickLeadTime(): Promise<void> {
     const selectedOption = await requestChoice({
       title: t(`kinds.${kind}`),
+      message: t('leadTimeQuestion'),
       options: options.map((option) => ({ value: option, label: formatOption(option) })),
       selectedValue: value,
     });

@@ -7,10 +7,13 @@ import { getDatePart, getTimePart } from '../../domain/time/localTime';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useSubjectLookup } from '../subjects/SubjectsProvider';
 
-const TYPE_LABEL_KEYS = {
+export const TYPE_LABEL_KEYS = {
+  class: 'calendar:kinds.class',
+  event: 'calendar:kinds.event',
   exam: 'deadlines:kind.exam',
   assignment: 'deadlines:kind.assignment',
   studyBlock: 'calendar:kinds.studyBlock',
+  checkIn: 'reminders:kinds.checkIn',
 } as const;
 
 /** "Today" and "Tomorrow" in the text are relative to `displayDate`. */

@@ -7,28 +7,24 @@ import { QUIET_HOURS } from '../../domain/reminders/quietHours';
 import { NotificationPermissionNotice } from '../../features/notifications/NotificationPermissionNotice';
 import { useNotificationPermission } from '../../features/notifications/useNotificationPermission';
 import { NextReminderCard } from '../../features/reminders/NextReminderCard';
-import { SCHEDULING_DAY_COUNT } from '../../features/reminders/readReminders';
 import {
   CheckInSettingsCard,
   DeadlineSettingsCard,
   TimedSettingsCard,
 } from '../../features/reminders/SettingsCards';
-import { useReminders } from '../../features/reminders/useReminders';
 import { useFormatter } from '../../i18n/LocaleProvider';
 
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation('reminders');
   const { formatTime } = useFormatter();
   const isDenied = useNotificationPermission() === 'denied';
-  const reminders = useReminders(SCHEDULING_DAY_COUNT);
 
-  if (!reminders) return <StackScreen title={t('title')} />;
   return (
     <StackScreen title={t('title')}>
       <NotificationPermissionNotice
         message={t(isDenied ? 'permission.denied' : 'permission.undetermined')}
       />
-      <NextReminderCard reminders={reminders} />
+      <NextReminderCard />
       <TimedSettingsCard kind="class" />
       <DeadlineSettingsCard />
       <TimedSettingsCard kind="studyBlock" />
