@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Search from 'lucide-react-native/icons/search';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ import { useCardPages } from './useFlashcards';
 
 export function CardList({ summary }: { summary: DeckSummary }): ReactElement {
   const deckId = summary.deck.id;
-  const { t } = useTranslation('flashcards');
+  const { t } = useTranslation(['flashcards', 'cardImport']);
   const { formatNumber } = useFormatter();
   const navigation = useNavigation();
   const listRef = useRef<FlashListRef<Card>>(null);
@@ -39,7 +40,16 @@ export function CardList({ summary }: { summary: DeckSummary }): ReactElement {
         summaries={[summary]}
         onStart={() => navigation.navigate('CardReview', { deckId })}
       />
-      <SectionHeader title={t('cards.heading')} detail={formatNumber(summary.cardCount)} />
+      <SectionHeader
+        title={t('cards.heading')}
+        detail={formatNumber(summary.cardCount)}
+        action={{
+          label: t('cardImport:action'),
+          spokenLabel: t('cardImport:title'),
+          icon: FileDown,
+          onPress: () => navigation.navigate('CardImport', { deckId }),
+        }}
+      />
     </Column>
   );
   const noMatchState = (

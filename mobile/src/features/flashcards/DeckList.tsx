@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContentPadding } from '../../components/layout/ScreenScrollView';
@@ -11,7 +12,7 @@ import { DeckRow } from './DeckRow';
 import { ReviewLoadCard } from './ReviewLoadCard';
 
 export function DeckList({ summaries }: { summaries: DeckSummary[] }): ReactElement {
-  const { t } = useTranslation('flashcards');
+  const { t } = useTranslation(['flashcards', 'cardImport']);
   const navigation = useNavigation();
 
   return (
@@ -31,7 +32,15 @@ export function DeckList({ summaries }: { summaries: DeckSummary[] }): ReactElem
               onStart={() => navigation.navigate('CardReview', {})}
             />
           )}
-          <SectionHeader title={t('decks.heading')} />
+          <SectionHeader
+            title={t('decks.heading')}
+            action={{
+              label: t('cardImport:action'),
+              spokenLabel: t('cardImport:title'),
+              icon: FileDown,
+              onPress: () => navigation.navigate('CardImport', {}),
+            }}
+          />
         </Column>
       }
       contentContainerStyle={useContentPadding()}

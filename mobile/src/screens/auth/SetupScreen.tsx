@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -36,7 +37,7 @@ export function SetupScreen(): ReactElement {
   const weekCount = Math.ceil((countDaysBetween(range.start, range.end) + 1) / DAYS_PER_WEEK);
 
   /** Skipping, without `nextRoute`, keeps the name and any dates that were entered. */
-  function finishSetup(nextRoute?: 'ClassEditor'): Promise<void> {
+  function finishSetup(nextRoute?: 'ClassEditor' | 'CalendarImport'): Promise<void> {
     return handleSubmit(async ({ displayName }) => {
       if (nextRoute || editedRange) {
         const semester = createSemester(semesterId, range, firstWeekday);
@@ -53,11 +54,19 @@ export function SetupScreen(): ReactElement {
       dismissAction="none"
       actions={<Button variant="text" label={t('setup.skip')} onPress={() => finishSetup()} />}
       footer={
-        <Button
-          icon={Plus}
-          label={t('setup.addClasses')}
-          onPress={() => finishSetup('ClassEditor')}
-        />
+        <>
+          <Button
+            icon={Plus}
+            label={t('setup.addClasses')}
+            onPress={() => finishSetup('ClassEditor')}
+          />
+          <Button
+            variant="outline"
+            icon={CalendarArrowDown}
+            label={t('setup.importCalendar')}
+            onPress={() => finishSetup('CalendarImport')}
+          />
+        </>
       }
     >
       <AuthHeading title={t('setup.title')} message={t('setup.message')} />

@@ -1,4 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,7 +14,7 @@ import { useDeckSummaries } from '../../features/flashcards/useFlashcards';
 
 export function DeckScreen({ route }: StaticScreenProps<{ deckId: string }>): ReactElement {
   const { deckId } = route.params;
-  const { t } = useTranslation('flashcards');
+  const { t } = useTranslation(['flashcards', 'cardImport']);
   const navigation = useNavigation();
   const summaries = useDeckSummaries(deckId);
   const summary = summaries?.[0];
@@ -47,7 +48,14 @@ export function DeckScreen({ route }: StaticScreenProps<{ deckId: string }>): Re
           icon={Layers}
           title={t('cards.emptyTitle')}
           message={t('cards.emptyMessage')}
-          actions={[{ label: t('cards.add'), icon: Plus, onPress: addCard }]}
+          actions={[
+            { label: t('cards.add'), icon: Plus, onPress: addCard },
+            {
+              label: t('cardImport:title'),
+              icon: FileDown,
+              onPress: () => navigation.navigate('CardImport', { deckId }),
+            },
+          ]}
         />
       ) : (
         summary && <CardList summary={summary} />

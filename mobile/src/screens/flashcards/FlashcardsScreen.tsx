@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -10,7 +11,7 @@ import { DeckList } from '../../features/flashcards/DeckList';
 import { useDeckSummaries } from '../../features/flashcards/useFlashcards';
 
 export function FlashcardsScreen(): ReactElement {
-  const { t } = useTranslation('flashcards');
+  const { t } = useTranslation(['flashcards', 'cardImport']);
   const navigation = useNavigation();
   const summaries = useDeckSummaries();
   const isEmpty = summaries?.length === 0;
@@ -34,7 +35,14 @@ export function FlashcardsScreen(): ReactElement {
           icon={Layers}
           title={t('decks.emptyTitle')}
           message={t('decks.emptyMessage')}
-          actions={[{ label: t('tile.empty'), icon: Plus, onPress: addDeck }]}
+          actions={[
+            { label: t('tile.empty'), icon: Plus, onPress: addDeck },
+            {
+              label: t('cardImport:title'),
+              icon: FileDown,
+              onPress: () => navigation.navigate('CardImport', {}),
+            },
+          ]}
         />
       ) : (
         summaries && <DeckList summaries={summaries} />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -13,7 +14,7 @@ import { SemesterTimetable } from '../../features/timetable/SemesterTimetable';
 import { useTimetableRecords } from '../../features/timetable/useTimetableRecords';
 
 export function TimetableScreen(): ReactElement {
-  const { t } = useTranslation('timetable');
+  const { t } = useTranslation(['timetable', 'calendarImport']);
   const navigation = useNavigation();
   const records = useTimetableRecords();
   const [semester, selectSemester] = useSelectedSemester(records?.semesters);
@@ -38,6 +39,11 @@ export function TimetableScreen(): ReactElement {
               title={t('semester.overview')}
               leading={<IconTile icon={CalendarCog} />}
               onPress={() => navigation.navigate('Semesters')}
+            />
+            <ListRow
+              title={t('calendarImport:title')}
+              leading={<IconTile icon={CalendarArrowDown} />}
+              onPress={() => navigation.navigate('CalendarImport')}
             />
           </ListCard>
         </>
