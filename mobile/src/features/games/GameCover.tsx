@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column, Row } from '../../components/Stack';
 import type { Shape } from '../../domain/games/figures';
@@ -15,6 +15,8 @@ import { GAME_TINTS } from './gameTints';
 type ArtworkProps = { color: string; scale: number };
 
 const ARTWORK_SCALES = { small: 1, large: 2 };
+/** In a narrower window, the artwork shrinks in proportion. */
+const REFERENCE_WINDOW_WIDTH = 390;
 const GRID_CELLS = [true, false, false, false, true, true, false, false, false];
 const LETTER_ROTATIONS_DEGREES = [-7, 4, -3, 7];
 
@@ -129,10 +131,11 @@ export function GameCover({
   size: 'small' | 'large';
 }): ReactElement {
   const { container, content } = useTheme().tints[GAME_TINTS[gameId]];
+  const windowScale = Math.min(useWindowDimensions().width / REFERENCE_WINDOW_WIDTH, 1);
   const Artwork = ARTWORKS[gameId];
   return (
     <View aria-hidden style={[styles.centered, styles[size], { backgroundColor: container }]}>
-      <Artwork color={content} scale={ARTWORK_SCALES[size]} />
+      <Artwork color={content} scale={ARTWORK_SCALES[size] * windowScale} />
     </View>
   );
 }

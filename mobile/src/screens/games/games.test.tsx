@@ -79,7 +79,7 @@ describe('with a screen reader', () => {
       await pressButton('Next');
     }
 
-    expect(getPrompt()).toBe(`Your score, ${roundCount}, Your first score is on the page`);
+    expect(getPrompt()).toBe(`Your score, ${roundCount}, A good start`);
     expect(await readRecords('gameResult')).toMatchObject([{ gameId, score: roundCount }]);
   });
 

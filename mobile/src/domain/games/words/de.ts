@@ -5,7 +5,7 @@ export const de: WordList = {
     buch heft wort kurs text tafel stift pause kunst musik atlas schule papier lineal kreide
     klasse physik chemie sprache gedicht kapitel aufsatz studium semester biologie alphabet`,
   nature: `
-    baum wald mond meer wind berg sonne blume wolke regen stern insel wiese fluss garten strand
+    baum wald mond meer wind berg sonne blume wolke nebel stern insel wiese fluss garten strand
     himmel schnee sommer herbst vulkan gebirge muschel horizont frühling lavendel`,
   food: `
     brot reis käse keks apfel birne honig suppe milch salat nudel banane tomate kuchen butter

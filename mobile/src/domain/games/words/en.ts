@@ -9,7 +9,7 @@ export const en: WordList = {
     tree leaf rain moon star lake wave river cloud ocean beach earth grass forest flower garden
     meadow island valley rainbow blossom sunrise volcano mountain sunshine`,
   food: `
-    rice soup cake pear milk bread apple lemon melon honey pasta mango orange banana carrot
+    rice soup cake plum milk bread apple lemon melon honey pasta mango orange banana carrot
     tomato cheese butter cherry pancake biscuit avocado pumpkin sandwich cinnamon broccoli`,
   home: `
     lamp sofa door bowl vase roof table chair clock spoon plate shelf towel pillow window candle

@@ -8,7 +8,7 @@ export const es: WordList = {
     luna nube lago flor hoja isla árbol playa cielo nieve valle campo bosque lluvia jardín
     viento océano volcán pradera montaña cascada planeta estrella amanecer`,
   food: `
-    sopa pera miel piña arroz queso leche limón melón fresa pasta tomate cereza sandía helado
+    sopa nuez miel piña arroz queso leche limón melón fresa pasta tomate cereza sandía helado
     aceite naranja manzana plátano galleta tortilla aguacate calabaza almendra`,
   home: `
     mesa sofá cama taza vaso silla plato reloj manta llave horno puerta espejo cocina toalla

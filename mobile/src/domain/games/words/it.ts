@@ -8,7 +8,7 @@ export const it: WordList = {
     luna sole mare lago neve onda fiore cielo fiume bosco isola prato vento albero nuvola stella
     foglia pioggia vulcano collina cascata montagna giardino tramonto spiaggia`,
   food: `
-    pane riso mela pera pasta pizza miele latte torta pesca limone melone banana carota gelato
+    pane riso mela noce pasta pizza miele latte torta pesca limone melone banana carota gelato
     fragola arancia risotto lasagna pomodoro biscotto ciliegia basilico nocciola`,
   home: `
     vaso casa sedia letto porta tazza forno tetto tavolo divano cucina piatto chiave lampada

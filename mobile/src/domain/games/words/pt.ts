@@ -8,7 +8,7 @@ export const pt: WordList = {
     flor lago ilha onda neve praia nuvem chuva folha vento campo árvore jardim oceano vulcão
     colina estrela planeta semente floresta montanha natureza paisagem`,
   food: `
-    sopa bolo pera maçã café arroz leite limão melão manga queijo banana tomate feijão cereja
+    sopa bolo caju maçã café arroz leite limão melão manga queijo banana tomate feijão cereja
     pipoca laranja morango cenoura abacaxi sorvete biscoito melancia maracujá`,
   home: `
     mesa sofá cama copo vaso porta prato chave forno garfo janela tapete toalha colher xícara

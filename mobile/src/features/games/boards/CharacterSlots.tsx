@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     height: 60,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.control,
+    borderRadius: radius.small,
     borderWidth: 1.5,
   },
 });
