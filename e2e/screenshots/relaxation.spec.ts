@@ -54,6 +54,10 @@ test('Meditations', async ({ openApp }) => {
   await pressButton(page, 'Next step');
   await captureScreen(page, 'meditation-playing');
 
+  await pressButton(page, 'Dim the screen');
+  await captureScreen(page, 'meditation-dimmed');
+  await pressButton(page, /Tap to show the controls$/);
+
   await pressButton(page, 'Pause');
   await pressButton(page, 'Turn the voice off');
   await captureScreen(page, 'meditation-paused-captions');

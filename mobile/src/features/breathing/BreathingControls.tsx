@@ -1,9 +1,11 @@
 import range from 'lodash/range';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
+import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Stack';
 import { MAX_BREATHING_MINUTES, MIN_BREATHING_MINUTES } from '../../domain/breathing/patterns';
 import { useFormatter } from '../../i18n/LocaleProvider';
@@ -31,14 +33,9 @@ export function BreathingControls({ exercise }: { exercise: BreathingExercise })
       ) : (
         <SessionProgress timer={timer} />
       )}
-      <Row gap="md" align="stretch" isWrapping>
+      <Row gap="md">
         {timer.status === 'paused' && (
-          <Button
-            variant="outline"
-            label={t('finish')}
-            onPress={timer.reset}
-            style={styles.button}
-          />
+          <IconButton icon={RotateCcw} label={t('reset')} onPress={timer.reset} />
         )}
         <Button
           {...playbackAction}
@@ -51,5 +48,5 @@ export function BreathingControls({ exercise }: { exercise: BreathingExercise })
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '47%' },
+  button: { flex: 1 },
 });

@@ -1,9 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import SunDim from 'lucide-react-native/icons/sun-dim';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
 import { IconIllustration } from '../../components/IconIllustration';
 import { StackScreen } from '../../components/layout/StackScreen';
 import type { GuideId } from '../../domain/meditation/guides';
+import { DimmedPlayerView } from '../../features/meditation/DimmedPlayerView';
 import { GUIDE_STYLES } from '../../features/meditation/guideStyles';
 import { PlayerContent } from '../../features/meditation/PlayerContent';
 import { PlayerControls } from '../../features/meditation/PlayerControls';
@@ -18,6 +21,12 @@ export function MeditationPlayerScreen({
   const { guideId } = route.params;
   const { title, duration } = useGuideSummary(guideId);
   const player = useMeditationPlayer(guideId);
+  const [isDimmed, setIsDimmed] = useState(false);
+
+  // Precedes the result, so that the display does not brighten when a guide ends.
+  if (isDimmed) {
+    return <DimmedPlayerView caption={player.caption} onPress={() => setIsDimmed(false)} />;
+  }
 
   if (player.timer.status === 'completed') {
     const { icon, tint } = GUIDE_STYLES[guideId];
@@ -33,7 +42,14 @@ export function MeditationPlayerScreen({
   }
 
   return (
-    <StackScreen title={title} dismissAction="close" footer={<PlayerControls player={player} />}>
+    <StackScreen
+      title={title}
+      dismissAction="close"
+      actions={
+        <IconButton icon={SunDim} label={t('player.dim')} onPress={() => setIsDimmed(true)} />
+      }
+      footer={<PlayerControls player={player} />}
+    >
       <PlayerContent player={player} />
     </StackScreen>
   );

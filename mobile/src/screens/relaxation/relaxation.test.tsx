@@ -140,6 +140,15 @@ describe('breathing', () => {
     expect(screen.getByRole('heading', { name: 'Breathe in' })).toBeVisible();
   });
 
+  it('offers the lengths again after "Start over"', async () => {
+    await renderRunningSession(breathingRoute);
+    await pressButton('Pause');
+
+    await pressButton('Start over');
+
+    expect(screen.getByRole('radio', { name: '2 min' })).toBeChecked();
+  });
+
   it('returns to the start when the pattern changes', async () => {
     await renderRunningSession(breathingRoute);
 
@@ -254,6 +263,16 @@ describe('meditation', () => {
       expect(countBells(services)).toBe(expectedBellCount);
     },
   );
+
+  it('stays dimmed after a guide ends, until it is tapped', async () => {
+    const services = await renderRunningSession(playerRoute);
+    await pressButton('Dim the screen');
+    await advanceSeconds(services, 180);
+
+    await pressButton('Tap to show the controls');
+
+    expect(screen.getByText('3 min of quiet')).toBeVisible();
+  });
 
   it('plays no bell when both the voice and the loop are off', async () => {
     const services = await renderRunningSession(playerRoute);
