@@ -22,6 +22,8 @@ const FIND_RECORDS = {
     ) as found`,
 };
 
+// The planner underestimates a large scope, and given the limit's value would sort all its remaining
+// rows for every page. With the limit in a subquery, it reads the revision index in order.
 const LIST_PAGE = {
   name: 'list_record_page',
   text: `
@@ -32,7 +34,7 @@ const LIST_PAGE = {
       from records
       where scope_id = $1 and revision > $2 and revision <= $3
       order by revision
-      limit $4
+      limit (select $4::integer)
     ) as page
     where byte_total - byte_count < $5
     order by page.revision`,
