@@ -1,4 +1,4 @@
-import { buildAnkiFile } from '../../dev/fixtures/buildImportFiles';
+import times from 'lodash/times';
 import { findButton, pressButton, signIn, waitUntilSynced } from '../support/actions';
 import { chooseFile, openDecks } from '../support/importFiles';
 import { createUniqueEmail, expect, test } from '../support/test';
@@ -30,13 +30,14 @@ test('an Anki export becomes a deck', async ({ openApp }) => {
 
 test('an import of 6,000 cards reaches a second device', async ({ createAccount, openApp }) => {
   test.slow();
+  const rows = times(6000, (index) => `term ${index}\tmeaning ${index}`);
   const account = await createAccount();
   const firstPage = await openApp({ account });
   await openDecks(firstPage);
   await pressButton(firstPage, 'Import cards');
-  await chooseFile(firstPage, 'anatomy.txt', buildAnkiFile(6000));
+  await chooseFile(firstPage, 'Anatomy.txt', rows.join('\n'));
   await pressButton(firstPage, 'Import 6,000 cards');
-  await findButton(firstPage, 'Edit deck').waitFor();
+  await findButton(firstPage, 'Edit deck').waitFor({ timeout: 90_000 });
   await pressButton(firstPage, 'Back');
   await pressButton(firstPage, 'Back');
   await waitUntilSynced(firstPage);

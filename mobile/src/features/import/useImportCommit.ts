@@ -33,18 +33,20 @@ export function useImportCommit(): {
       return commitChanges(await buildChanges(orm), { undoMessage });
     },
     onError: () => showSnackbar({ message: t('error.notSaved') }),
-    onSettled: (isStored = false, _error, { onStored }) => {
-      isLocked.current = isStored;
-      if (!isStored) return;
-      haptics.playEffect('success');
-      onStored();
-    },
   });
 
   function commitImport(commit: ImportCommit): void {
     if (isLocked.current) return;
     isLocked.current = true;
-    mutate(commit);
+    mutate(commit, {
+      // This does not run if the user has left the screen in the meantime.
+      onSettled: (isStored = false) => {
+        isLocked.current = isStored;
+        if (!isStored) return;
+        haptics.playEffect('success');
+        commit.onStored();
+      },
+    });
   }
 
   return { commitImport, isSaving: isPending };

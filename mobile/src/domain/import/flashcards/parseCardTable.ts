@@ -2,12 +2,11 @@ import range from 'lodash/range';
 import { foldText } from '../../text/foldText';
 import { ImportError } from '../importError';
 import { normalizeFileText } from '../normalizeFileText';
-import { hasCloze } from './expandCloze';
 import { parseDirectives } from './parseDirectives';
 import {
-  countFilledCells,
   detectSeparator,
   expandSingleLine,
+  isCardRow,
   SEPARATORS,
   splitRows,
   type Row,
@@ -65,7 +64,7 @@ function findNamedColumns(row: Row): ColumnSelection | null {
 function splitPreamble(rows: Row[]): { title?: string; header?: Row; dataRows: Row[] } {
   const leadingRows = rows.slice(0, MAX_TITLE_ROW_COUNT + 1);
   const headerIndex = leadingRows.findIndex(findNamedColumns);
-  const cardIndex = leadingRows.findIndex((row) => countFilledCells(row) > 1 || row.some(hasCloze));
+  const cardIndex = leadingRows.findIndex(isCardRow);
   const header = rows[headerIndex];
   const titleRowCount = header ? headerIndex : Math.max(0, cardIndex);
   return {

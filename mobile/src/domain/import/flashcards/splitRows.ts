@@ -3,6 +3,7 @@ import escapeRegExp from 'lodash/escapeRegExp';
 import maxBy from 'lodash/maxBy';
 import Papa from 'papaparse';
 import { ImportError } from '../importError';
+import { hasCloze } from './expandCloze';
 
 /** In order of preference, for text that several of them split equally well. */
 export const SEPARATORS = { tab: '\t', semicolon: ';', pipe: '|', dash: ' - ', comma: ',' };
@@ -12,8 +13,8 @@ const SAMPLE_LENGTH = 50_000;
 
 export type Row = string[];
 
-export function countFilledCells(row: Row): number {
-  return row.filter((cell) => cell.trim()).length;
+export function isCardRow(row: Row): boolean {
+  return row.filter((cell) => cell.trim()).length > 1 || row.some(hasCloze);
 }
 
 /** A spreadsheet that saves a file again keeps its `declaredSeparator` line but may use another. */
@@ -26,7 +27,7 @@ export function detectSeparator(text: string, declaredSeparator?: string): strin
       skipEmptyLines: 'greedy',
       fastMode: separator === SEPARATORS.tab,
     });
-    const cardRows = rows.filter((row) => countFilledCells(row) > 1);
+    const cardRows = rows.filter(isCardRow);
     const splitsMostRows = rows.filter((row) => row.length > 1).length * 2 >= rows.length;
     if (!splitsMostRows || cardRows.length === 0) return { separator, score: 0 };
     // Card text often holds the other separators, but hardly ever a tab.

@@ -58,7 +58,7 @@ export function CardImportForm({ existingDeckId }: { existingDeckId?: string }):
         <Button
           label={hasCards ? t('submit', { count: cards.length }) : t('title')}
           isDisabled={!hasCards}
-          isLoading={isSaving || showsProgress}
+          isLoading={isSaving || showsProgress || (isFile && isLoading)}
           onPress={() => saveCards(cards, editedName?.trim() || suggestedName)}
         />
       )}
