@@ -1,5 +1,14 @@
 import { buildTestRecord } from '../../dev/fixtures/testRecords';
-import { findButton, findText, openSettings, pressButton, signIn } from '../support/actions';
+import { TOKEN_STORAGE_KEY } from '../../mobile/src/api/token';
+import {
+  findButton,
+  findField,
+  findText,
+  openSettings,
+  pressButton,
+  signIn,
+  waitUntilSynced,
+} from '../support/actions';
 import { createUniqueEmail, expect, test } from '../support/test';
 
 const records = [buildTestRecord('deadline')];
@@ -41,4 +50,30 @@ test('deleting the account signs its other device out', async ({ createAccount, 
   await secondPage.context().setOffline(false);
 
   await expect(findButton(secondPage, 'Sign in with email')).toBeVisible();
+});
+
+test('a change queued under a refused token syncs after signing in again', async ({
+  createAccount,
+  openApp,
+  server,
+}) => {
+  const account = await createAccount();
+  const page = await openApp({ account });
+  const token = await page.evaluate(
+    (key) => globalThis.dogearDev.services.secureStorage.getItem(key),
+    TOKEN_STORAGE_KEY,
+  );
+  await page.request.post(`${server.apiUrl}/auth/logout`, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
+  await pressButton(page, 'New deadline');
+  await findField(page, 'Title').fill('Cold War essay');
+  await pressButton(page, 'Save');
+
+  await pressButton(page, 'Sign in again');
+  await findField(page, '6-digit code').fill(await server.readLoginCode(account.email));
+  await waitUntilSynced(page);
+
+  const secondPage = await openApp({ account });
+  await expect(findButton(secondPage, /^Cold War essay/)).toBeVisible();
 });

@@ -30,4 +30,9 @@ test('sign-in and setup', async ({ openDevice, server }) => {
 
   await pressButton(page, /^Ends/);
   await captureScreen(page, 'date-picker');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Skip');
+  await findText(page, 'Pick one small habit').evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'today-first-steps');
 });

@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import type { Theme } from './ThemeProvider';
 import { fontFamilies } from './tokens';
 
@@ -7,13 +7,13 @@ const fonts = configureFonts({
 });
 
 export function buildPaperTheme({ colors, isDark, isReducedMotion }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts,
     animation: { scale: isReducedMotion ? 0 : 1 },
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.primaryContainer,

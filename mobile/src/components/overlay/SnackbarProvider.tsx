@@ -1,10 +1,12 @@
-import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import uniqueId from 'lodash/uniqueId';
+import { createContext, useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { Snackbar as PaperSnackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { useTheme } from '../../theme/ThemeProvider';
-import { FLOATING_SHADOW, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
-import { AppPressable } from '../AppPressable';
+import { MIN_TOUCH_SIZE, radius, spacing, typography } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { useAnnouncement } from '../useAnnouncement';
 import { useRequiredContext } from '../useRequiredContext';
@@ -17,41 +19,43 @@ const BOTTOM_OFFSET = 92;
 
 export type SnackbarRequest = { message: string; action?: { label: string; onPress: () => void } };
 
-const SnackbarContext = createContext<((request: SnackbarRequest | null) => void) | null>(null);
+type ShowSnackbar = (request: SnackbarRequest) => void;
+type SnackbarProps = SnackbarRequest & { extraOffset: number; onDismiss: () => void };
 
-function Snackbar({
-  message,
-  action,
-  extraOffset,
-  onDismiss,
-}: SnackbarRequest & { extraOffset: number; onDismiss: () => void }): ReactElement {
+const SnackbarContext = createContext<ShowSnackbar | null>(null);
+
+function Snackbar({ message, action, extraOffset, onDismiss }: SnackbarProps): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   useAnnouncement(message);
 
-  function runAction(): void {
-    onDismiss();
-    action?.onPress();
-  }
-
-  return (
+  const snackbar = (
     <KeyboardStickyView
       offset={{ opened: bottom }}
       style={[styles.container, { bottom: bottom + BOTTOM_OFFSET + extraOffset }]}
     >
-      <View role="status" style={[styles.snackbar, { backgroundColor: colors.text }]}>
-        <AppText color={colors.background} style={styles.message}>
-          {message}
-        </AppText>
-        {action && (
-          <AppPressable label={action.label} onPress={runAction} style={styles.action}>
-            <AppText variant="bodyStrong" color={colors.primaryContainer}>
-              {action.label}
-            </AppText>
-          </AppPressable>
-        )}
-      </View>
+      <PaperSnackbar
+        visible
+        role="status"
+        duration={action ? VISIBLE_DURATION_WITH_ACTION_MS : VISIBLE_DURATION_MS}
+        action={
+          action && { ...action, labelStyle: typography.bodyStrong, contentStyle: styles.action }
+        }
+        onDismiss={onDismiss}
+        wrapperStyle={styles.wrapper}
+        style={styles.snackbar}
+      >
+        <AppText color={colors.background}>{message}</AppText>
+      </PaperSnackbar>
     </KeyboardStickyView>
+  );
+
+  // iOS presents a sheet route above the root view, where it would cover the snackbar.
+  if (Platform.OS !== 'ios') return snackbar;
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {snackbar}
+    </FullWindowOverlay>
   );
 }
 
@@ -62,48 +66,35 @@ type SnackbarProviderProps = {
 };
 
 export function SnackbarProvider({ extraOffset, children }: SnackbarProviderProps): ReactElement {
-  const [request, setRequest] = useState<SnackbarRequest | null>(null);
-
-  useEffect(() => {
-    if (!request) return;
-    const timeoutId = setTimeout(
-      () => setRequest(null),
-      request.action ? VISIBLE_DURATION_WITH_ACTION_MS : VISIBLE_DURATION_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [request]);
+  const [current, setCurrent] = useState<{ key: string; request: SnackbarRequest } | null>(null);
+  const showSnackbar = useCallback<ShowSnackbar>(
+    (request) => setCurrent({ key: uniqueId(), request }),
+    [],
+  );
 
   return (
-    <SnackbarContext value={setRequest}>
+    <SnackbarContext value={showSnackbar}>
       {children}
-      {request && (
-        <Snackbar {...request} extraOffset={extraOffset} onDismiss={() => setRequest(null)} />
+      {current && (
+        <Snackbar
+          key={current.key}
+          {...current.request}
+          extraOffset={extraOffset}
+          onDismiss={() => setCurrent(null)}
+        />
       )}
     </SnackbarContext>
   );
 }
 
 /** Returns the function that shows a snackbar in place of the current one. */
-export function useSnackbar(): (request: SnackbarRequest) => void {
+export function useSnackbar(): ShowSnackbar {
   return useRequiredContext(SnackbarContext, 'SnackbarProvider');
 }
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', left: spacing.xl, right: spacing.xl },
-  snackbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: 52,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radius.card,
-    boxShadow: FLOATING_SHADOW,
-  },
-  message: { flex: 1, paddingVertical: spacing.md },
-  action: {
-    minHeight: MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  wrapper: { position: 'relative', paddingBottom: 0 },
+  snackbar: { margin: 0, borderRadius: radius.card },
+  action: { minHeight: MIN_TOUCH_SIZE },
 });

@@ -1,24 +1,10 @@
 import { Activity, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { ScreenBannerContext } from '../../components/layout/StackScreen';
-import type { Orm } from '../../database/openDatabase';
-import { entityTables } from '../../database/tables/entityTables';
-import { houses } from '../../database/tables/house.tables';
 import { BlockedWriteContext } from '../data/useCommitChanges';
-import { useDatabaseQuery } from '../data/useDatabaseQuery';
+import { useHasRecords, type StoredType } from '../data/useHasRecords';
 import { ExpiredEntitlementBanner } from './ExpiredEntitlementBanner';
 import { Paywall } from './Paywall';
 import { useEntitlement, useOpenPaywall } from './useEntitlement';
-
-const dataTables = { ...entityTables, house: houses };
-
-type StoredType = keyof typeof dataTables;
-
-async function readHasData(orm: Orm, dataTypes: StoredType[]): Promise<boolean> {
-  const rows = await Promise.all(
-    dataTypes.map((dataType) => orm.select().from(dataTables[dataType]).limit(1)),
-  );
-  return rows.flat().length > 0;
-}
 
 function PlusGuard({
   dataTypes,
@@ -29,11 +15,7 @@ function PlusGuard({
 }): ReactElement {
   const { plus } = useEntitlement();
   const openPaywall = useOpenPaywall();
-  const hasData = useDatabaseQuery({
-    key: ['hasData', dataTypes],
-    dependsOn: dataTypes,
-    read: (orm) => readHasData(orm, dataTypes),
-  });
+  const hasData = useHasRecords(dataTypes);
   const isAccessible = plus || hasData === true;
   // A screen that locks while it is open is hidden, not unmounted, so that unsaved input survives
   // until a purchase or renewal.

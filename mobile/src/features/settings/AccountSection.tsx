@@ -11,6 +11,8 @@ import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
 import { ExpiredTokenNotice } from '../auth/ExpiredTokenNotice';
 import { useDeleteAccount, useSignOut } from '../auth/useAuth';
+import { localAvatarPreference } from '../avatar/localAvatar';
+import { usePreference } from '../preferences/usePreference';
 import { translateRequestError } from '../session/translateRequestError';
 import { useSyncStatus } from '../session/useSync';
 import { SyncStatusRow } from './SyncStatusRow';
@@ -19,16 +21,18 @@ export function AccountSection(): ReactElement {
   const { t } = useTranslation('settings');
   const { requestConfirmation } = usePrompts();
   const syncStatus = useSyncStatus();
+  const [localAvatar] = usePreference(localAvatarPreference);
   const signOut = useSignOut();
   const accountDeletion = useDeleteAccount();
 
   async function confirmSignOut(): Promise<void> {
     if (!syncStatus) return;
+    const count = syncStatus.pendingChangeCount + Number(localAvatar.isPending);
     const isConfirmed =
-      syncStatus.pendingChangeCount === 0 ||
+      count === 0 ||
       (await requestConfirmation({
         title: t('signOut.title'),
-        message: t('signOut.message', { count: syncStatus.pendingChangeCount }),
+        message: t('signOut.message', { count }),
         confirmLabel: t('signOut.confirm'),
         cancelLabel: t('signOut.cancel'),
       }));

@@ -18,6 +18,8 @@ import { createSemester, suggestSemesterRange } from '../../domain/timetable/sem
 import { useUpdateAccount } from '../../features/account/useAccount';
 import { AuthHeading } from '../../features/auth/AuthHeading';
 import { useCommitChanges } from '../../features/data/useCommitChanges';
+import { usePreference } from '../../features/preferences/usePreference';
+import { checklistPreference } from '../../features/today/FirstUseChecklist';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useServices } from '../../services/ServicesContext';
 import { useToday } from '../../services/useClock';
@@ -30,6 +32,7 @@ export function SetupScreen(): ReactElement {
   const today = useToday();
   const updateAccount = useUpdateAccount();
   const commitChanges = useCommitChanges();
+  const [, setIsChecklistVisible] = usePreference(checklistPreference);
   const { control, handleSubmit } = useForm({ defaultValues: { displayName: '' } });
   const [semesterId] = useState(generateId);
   const [editedRange, setEditedRange] = useState<DateRange | null>(null);
@@ -45,6 +48,7 @@ export function SetupScreen(): ReactElement {
       }
       const nextRoutes = nextRoute ? [{ name: nextRoute, params: {} }] : [];
       navigation.reset({ routes: [{ name: 'Tabs' }, ...nextRoutes] });
+      setIsChecklistVisible(true);
       updateAccount({ displayName: displayName.trim(), hasCompletedSetup: true });
     })();
   }

@@ -117,6 +117,26 @@ describe('Setup', () => {
   });
 });
 
+describe('the first-use checklist', () => {
+  it('offers only the steps that are still open after Setup', async () => {
+    await renderApp({ account: newAccount, records: [buildTestRecord('class')] });
+
+    await pressButton('Skip');
+
+    expect(await screen.findByRole('button', { name: 'Add your next exam' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Fill in your timetable' })).toBeNull();
+  });
+
+  it('can be hidden', async () => {
+    await renderApp({ account: newAccount });
+    await pressButton('Skip');
+
+    await pressButton('Hide');
+
+    expect(screen.queryByText('First steps')).toBeNull();
+  });
+});
+
 describe('an expired token', () => {
   const prepare = ({ services }) =>
     serveRoutes(services, { 'POST /sync': () => buildErrorResponse(401, 'unauthorized') });

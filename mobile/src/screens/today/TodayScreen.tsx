@@ -15,6 +15,7 @@ import { MoodCard } from '../../features/mood/MoodCard';
 import { ReminderNotices } from '../../features/reminders/ReminderNotices';
 import { TodayStudyBlocks } from '../../features/revision/TodayStudyBlocks';
 import { DailyFocusCard } from '../../features/today/DailyFocusCard';
+import { FirstUseChecklist } from '../../features/today/FirstUseChecklist';
 import { TodaySchedule } from '../../features/today/TodaySchedule';
 import { UpcomingDeadlines } from '../../features/today/UpcomingDeadlines';
 import { useTodayOverview } from '../../features/today/useTodayOverview';
@@ -66,6 +67,7 @@ export function TodayScreen(): ReactElement {
           <TodayStudyBlocks />
           <TodayHabits />
           <MoodCard />
+          <FirstUseChecklist />
         </>
       )}
     </TabScreen>
