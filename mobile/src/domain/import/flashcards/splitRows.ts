@@ -45,7 +45,7 @@ export function expandSingleLine(text: string): string {
   const isCardList = [SEPARATORS.tab, SEPARATORS.comma].some((separator) =>
     parts.every((part) => part.includes(separator)),
   );
-  return isCardList ? parts.join('\n') : text;
+  return parts.length > 1 && isCardList ? parts.join('\n') : text;
 }
 
 /** Omits blank rows. `firstLineNumber` is the position of `text` in its file, for an error. */
