@@ -39,10 +39,13 @@ test('the room list, the map and the location', async ({ openApp }) => {
   await pressButton(page, 'Edit room');
   await expect(findField(page, 'Name')).toHaveValue('Reading room');
   await captureScreen(page, 'room-editor');
-  await pressButton(page, 'Close');
+});
 
+test('the room list after Plus has ended', async ({ openApp }) => {
+  const page = await openApp({ records: buildRooms(), parameters: { location: 'granted' } });
   await setNow(page, '2027-03-20T07:00');
-  await expect(findText(page, 'No room is free yet')).toBeVisible();
+  await openRoomFinder(page);
+  await expect(findText(page, 'No room is free')).toBeVisible();
   await captureScreen(page, 'rooms-read-only');
 });
 

@@ -1,7 +1,7 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { DEFAULT_CENTER } from '../../../assets/map/tiles.generated';
@@ -9,10 +9,8 @@ import { fitCamera, MAX_ZOOM, MIN_ZOOM, zoomCamera, type Camera } from '../../do
 import type { Position, Size } from '../../domain/map/projection';
 import type { MapViewProps } from '../../services/map';
 import { useServices } from '../../services/ServicesContext';
-import { spacing } from '../../theme/tokens';
 import { Card } from '../Card';
-import { IconButton } from '../IconButton';
-import { Column } from '../Stack';
+import { MapControlGroup, type MapControl } from './MapControlGroup';
 import { MapFooter } from './MapFooter';
 import { mapPalettes } from './mapPalettes';
 import { useMapColorScheme } from './useMapColorScheme';
@@ -24,8 +22,7 @@ type MapCardProps = Pick<MapViewProps, 'onPress'> & {
   /** Kept in view until the camera is moved. Without any, the map shows a bundled campus. */
   initialPositions: Position[];
   buildMarkers: (zoom: number) => MapViewProps['markers'];
-  /** Buttons above the zoom buttons. */
-  controls?: ReactNode;
+  controls?: MapControl[];
 };
 
 /** The platform's map view with zoom buttons, a scale bar and the credit. It fills its parent. */
@@ -33,7 +30,7 @@ export function MapCard({
   ref,
   initialPositions,
   buildMarkers,
-  controls,
+  controls = [],
   onPress,
 }: MapCardProps): ReactElement {
   const { t } = useTranslation('rooms');
@@ -59,6 +56,28 @@ export function MapCard({
     onPress?.({ lat, lng });
   }
 
+  /** The alternative to a tap for a screen reader. */
+  function buildCenterControl(center: Position): MapControl {
+    return { icon: MapPinPlus, label: t('map.selectCenter'), onPress: () => handlePress(center) };
+  }
+
+  function buildZoomControls(currentCamera: Camera): MapControl[] {
+    return [
+      {
+        icon: Plus,
+        label: t('map.zoomIn'),
+        isDisabled: currentCamera.zoom >= MAX_ZOOM,
+        onPress: () => setMovedCamera(zoomCamera(currentCamera, 1)),
+      },
+      {
+        icon: Minus,
+        label: t('map.zoomOut'),
+        isDisabled: currentCamera.zoom <= MIN_ZOOM,
+        onPress: () => setMovedCamera(zoomCamera(currentCamera, -1)),
+      },
+    ];
+  }
+
   return (
     <Card style={styles.card}>
       <View
@@ -75,28 +94,11 @@ export function MapCard({
               onCameraChange={setMovedCamera}
               onPress={onPress && handlePress}
             />
-            <Column gap="sm" style={styles.controls}>
-              {controls}
-              {onPress && (
-                <IconButton
-                  icon={MapPinPlus}
-                  label={t('map.selectCenter')}
-                  onPress={() => handlePress(camera)}
-                />
-              )}
-              <IconButton
-                icon={Plus}
-                label={t('map.zoomIn')}
-                isDisabled={camera.zoom >= MAX_ZOOM}
-                onPress={() => setMovedCamera(zoomCamera(camera, 1))}
-              />
-              <IconButton
-                icon={Minus}
-                label={t('map.zoomOut')}
-                isDisabled={camera.zoom <= MIN_ZOOM}
-                onPress={() => setMovedCamera(zoomCamera(camera, -1))}
-              />
-            </Column>
+            <MapControlGroup
+              edge="top"
+              controls={onPress ? [...controls, buildCenterControl(camera)] : controls}
+            />
+            <MapControlGroup edge="bottom" controls={buildZoomControls(camera)} />
           </View>
         )}
       </View>
@@ -108,5 +110,4 @@ export function MapCard({
 const styles = StyleSheet.create({
   card: { flex: 1, gap: 0, padding: 0, overflow: 'hidden' },
   viewport: { flex: 1, overflow: 'hidden' },
-  controls: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import partition from 'lodash/partition';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,13 +47,18 @@ export function RoomList({ rooms, isFreeOnly, onSelect }: RoomListProps): ReactE
   const [freeRooms, otherRooms] = partition(rooms, 'isFree');
   const [firstRoom] = rooms;
 
+  function formatSubtitle(room: RoomStatus): string {
+    if (!userPosition) return room.building;
+    const distance = formatDistance(calculateDistanceMeters(userPosition, room));
+    return compact([room.building, t('distance', { distance })]).join('\n');
+  }
+
   function renderRoom(room: RoomStatus): ReactElement {
     const { icon, tint, label } = getBadge(room);
-    const distance = userPosition && formatDistance(calculateDistanceMeters(userPosition, room));
     return (
       <ListRow
         title={room.name}
-        subtitle={joinDetails(room.building, distance)}
+        subtitle={formatSubtitle(room)}
         leading={<IconTile icon={icon} tint={tint} />}
         badge={{ label, tint }}
         onPress={() => onSelect(room.id)}

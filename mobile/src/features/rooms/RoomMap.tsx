@@ -4,7 +4,6 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Scan from 'lucide-react-native/icons/scan';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/IconButton';
 import { useContentPadding } from '../../components/layout/ScreenScrollView';
 import { LocationDot } from '../../components/map/LocationDot';
 import { MapCard, type MapHandle } from '../../components/map/MapCard';
@@ -57,21 +56,19 @@ export function RoomMap({ rooms, isFreeOnly, focusedRoom, onSelect }: RoomMapPro
         ref={mapRef}
         initialPositions={focusedRoom ? [focusedRoom] : selectMapPositions(rooms, userPosition)}
         buildMarkers={buildMarkers}
-        controls={
-          <>
-            <IconButton
-              icon={Scan}
-              label={t('map.showAll')}
-              onPress={() => mapRef.current?.showPositions(rooms)}
-            />
-            <IconButton
-              icon={LocateFixed}
-              label={t('location.show')}
-              isDisabled={isLocating}
-              onPress={locateUser}
-            />
-          </>
-        }
+        controls={[
+          {
+            icon: Scan,
+            label: t('map.showAll'),
+            onPress: () => mapRef.current?.showPositions(rooms),
+          },
+          {
+            icon: LocateFixed,
+            label: t('location.show'),
+            isDisabled: isLocating,
+            onPress: locateUser,
+          },
+        ]}
       />
     </Column>
   );
