@@ -1,4 +1,5 @@
-import { createFakeServices } from '../../../dev/mobile/fakes/createFakeServices';
+import { createFakeNetwork } from '../../../dev/mobile/fakes/network';
+import { createFakeStorage } from '../../../dev/mobile/fakes/storage';
 import { serveRoutes } from '../../test/fakeApi';
 import { createApiClient } from './client';
 import { renewTokenIfDue, TOKEN_STORAGE_KEY } from './token';
@@ -10,7 +11,8 @@ it.each([
   ['keeps', 6, storedToken],
   ['renews', 8, 'renewed'],
 ])('%s a token that is %i days old', async (_, ageDays, expectedToken) => {
-  const { network, secureStorage } = createFakeServices();
+  const network = createFakeNetwork();
+  const secureStorage = createFakeStorage();
   await secureStorage.setItem(TOKEN_STORAGE_KEY, storedToken);
   serveRoutes({ network }, { 'POST /auth/refresh': () => Response.json({ token: 'renewed' }) });
   const apiClient = createApiClient(network, async () => storedToken);

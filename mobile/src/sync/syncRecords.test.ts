@@ -1,6 +1,7 @@
 import times from 'lodash/times';
 import { buildEntity, buildTestRecord } from '../../../dev/fixtures/testRecords';
-import { createFakeServices } from '../../../dev/mobile/fakes/createFakeServices';
+import { createFakeClock } from '../../../dev/mobile/fakes/clock';
+import { createFakeNetwork } from '../../../dev/mobile/fakes/network';
 import { createTestDatabase } from '../../test/createTestDatabase';
 import { serveRoutes } from '../../test/fakeApi';
 import { createApiClient } from '../api/client';
@@ -26,7 +27,8 @@ function buildPulledDeadline(fields) {
 
 async function createDevice(records = [buildTestRecord('deadline')]) {
   const { database, readRecords } = await createTestDatabase(records);
-  const { network, clock } = createFakeServices({ now: new Date(SERVER_TIME) });
+  const network = createFakeNetwork();
+  const clock = createFakeClock(new Date(SERVER_TIME));
   const apiClient = createApiClient(network, async () => 'token');
 
   /** Answers successive requests with `responses`, and returns the request bodies. */
