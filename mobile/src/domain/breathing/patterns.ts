@@ -1,5 +1,5 @@
-import { SECONDS_PER_MINUTE } from '../focus/timer';
 import { calculateTimelineSeconds, getSegmentAt, type Timeline } from '../relaxation/timeline';
+import { SECONDS_PER_MINUTE } from '../time/seconds';
 
 export const MIN_BREATHING_MINUTES = 1;
 export const MAX_BREATHING_MINUTES = 5;

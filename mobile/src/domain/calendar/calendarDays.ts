@@ -2,8 +2,15 @@ import dropRightWhile from 'lodash/dropRightWhile';
 import dropWhile from 'lodash/dropWhile';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
-import type { Deadline, Holiday, StudyBlock } from '../records/records';
-import { getWeekday, listDates, type DateRange, type LocalDate } from '../time/localDate';
+import type { Deadline, Holiday } from '../records/records';
+import type { StudyBlockWithDeadline } from '../revision/studyBlocks';
+import {
+  getWeekday,
+  isWeekend,
+  listDates,
+  type DateRange,
+  type LocalDate,
+} from '../time/localDate';
 import type { RotationWeek } from '../timetable/rotation';
 import { buildSchedule } from '../timetable/schedule';
 import {
@@ -23,7 +30,7 @@ import {
 export type CalendarRecords = {
   timetable: Timetable;
   deadlines: Deadline[];
-  studyBlocks: (StudyBlock & { deadline: Deadline })[];
+  studyBlocks: StudyBlockWithDeadline[];
 };
 
 export type CalendarDay = {
@@ -38,12 +45,6 @@ export type CalendarMonth = { firstDate: LocalDate; days: CalendarDay[] };
 export type ItemCounts = Record<ItemKind | 'total', number>;
 
 export type HolidaySpan = { startDate: LocalDate; dayCount: number; holiday?: Holiday };
-
-const SATURDAY = 6;
-
-function isWeekend(date: LocalDate): boolean {
-  return getWeekday(date) >= SATURDAY;
-}
 
 /** Returns every date of `range` with its items, cancelled classes included. */
 export function buildCalendarDays(
@@ -85,7 +86,7 @@ export function countItems(days: CalendarDay[]): ItemCounts {
 /** Drops weekend days without items from both ends, so the rest stay consecutive. `today` stays. */
 export function trimEmptyWeekend(week: CalendarDay[], today: LocalDate): CalendarDay[] {
   const isHidden = ({ date, items }: CalendarDay): boolean =>
-    isWeekend(date) && items.length === 0 && date !== today;
+    isWeekend(getWeekday(date)) && items.length === 0 && date !== today;
   return dropRightWhile(dropWhile(week, isHidden), isHidden);
 }
 
@@ -106,7 +107,8 @@ export function findSchoolDayRotation(
   days: CalendarDay[],
 ): RotationWeek | null {
   const schoolDay = days.find(
-    ({ date, holiday }) => !holiday && findSemester(timetable.semesters, date) && !isWeekend(date),
+    ({ date, holiday }) =>
+      !holiday && findSemester(timetable.semesters, date) && !isWeekend(getWeekday(date)),
   );
   return schoolDay ? findRotationWeek(timetable, schoolDay.date) : null;
 }

@@ -1,6 +1,7 @@
 import { DEFAULT_EXAM_MINUTES } from '../deadlines/createDeadline';
 import { splitDue } from '../deadlines/dueDates';
-import type { Deadline, StudyBlock } from '../records/records';
+import type { Deadline } from '../records/records';
+import type { StudyBlockWithDeadline } from '../revision/studyBlocks';
 import type { LocalDate } from '../time/localDate';
 import { getDatePart, getTimePart, type LocalDateTime, type LocalTime } from '../time/localTime';
 import { createTimeRange, type TimeRange } from '../time/timeRange';
@@ -76,7 +77,7 @@ export function convertStudyBlock({
   minutes,
   done,
   deadline,
-}: StudyBlock & { deadline: Deadline }): CalendarItem {
+}: StudyBlockWithDeadline): CalendarItem {
   return {
     ...createTimeRange(getTimePart(start), minutes),
     key: id,

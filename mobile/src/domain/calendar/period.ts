@@ -4,6 +4,7 @@ import {
   DAYS_PER_WEEK,
   getMonthRange,
   getWeekRange,
+  getYearText,
   type DateRange,
   type LocalDate,
   type Weekday,
@@ -16,10 +17,6 @@ export type Period = { view: CalendarView; range: DateRange };
 export type PageOffset = -1 | 1;
 
 const MONTHS_PER_YEAR = 12;
-
-export function getYearText(date: LocalDate): string {
-  return date.slice(0, 4);
-}
 
 export function getPeriodRange(
   view: CalendarView,

@@ -2,7 +2,6 @@ import {
   buildFocusSession,
   calculateRemainingSeconds,
   createTimer,
-  formatCountdownParts,
   toggleTimerPause,
 } from './timer';
 
@@ -80,12 +79,4 @@ describe('buildFocusSession', () => {
   it('returns null before the first full minute', () => {
     expect(buildFocusSession(createTestTimer(25), toInstant('14:00:59'))).toBeNull();
   });
-});
-
-it.each([
-  [5400, ['90', '00']],
-  [1086, ['18', '06']],
-  [0, ['00', '00']],
-])('formats %i seconds as %j', (seconds, expectedParts) => {
-  expect(formatCountdownParts(seconds)).toEqual(expectedParts);
 });

@@ -1,12 +1,10 @@
 import clamp from 'lodash/clamp';
 import type { FocusSession } from '../records/records';
-import { padTwoDigits } from '../time/localDate';
 import { MILLISECONDS_PER_MINUTE } from '../time/localTime';
+import { MILLISECONDS_PER_SECOND, SECONDS_PER_MINUTE } from '../time/seconds';
 
 export const MIN_TIMER_MINUTES = 15;
 export const MAX_TIMER_MINUTES = 90;
-export const MILLISECONDS_PER_SECOND = 1000;
-export const SECONDS_PER_MINUTE = 60;
 
 export type TimerSettings = {
   minutes: number;
@@ -66,12 +64,4 @@ export function buildFocusSession(timer: Timer, now: Date): FocusSession | null 
     minutes,
     completed: remainingSeconds === 0,
   };
-}
-
-/** The two-digit minutes and seconds of a countdown: `['18', '06']`. */
-export function formatCountdownParts(totalSeconds: number): [string, string] {
-  return [
-    padTwoDigits(Math.floor(totalSeconds / SECONDS_PER_MINUTE)),
-    padTwoDigits(totalSeconds % SECONDS_PER_MINUTE),
-  ];
 }

@@ -1,5 +1,5 @@
-import { SECONDS_PER_MINUTE } from '../focus/timer';
 import { calculateTimelineSeconds, getSegmentAt, type Segment } from '../relaxation/timeline';
+import { SECONDS_PER_MINUTE } from '../time/seconds';
 import { GUIDES, type GuideId } from './guides';
 
 /** Long enough for the longest text of any language and a pause after it. */

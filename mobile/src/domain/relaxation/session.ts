@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { MILLISECONDS_PER_SECOND } from '../focus/timer';
+import { MILLISECONDS_PER_SECOND } from '../time/seconds';
 
 /** The playback position of a breathing exercise or a meditation, in whole seconds. */
 export type Session =

@@ -4,7 +4,7 @@ import type { LocalDateTime } from '../time/localTime';
 import type { TimedReminderKind } from './reminderSettings';
 
 /** iOS keeps 64 pending notifications, and the focus timer needs one. */
-export const MAX_SCHEDULED_COUNT = 60;
+const MAX_SCHEDULED_COUNT = 60;
 
 /** What a reminder is about. */
 export type ReminderItem = {

@@ -15,6 +15,8 @@ export type DateRange = { start: LocalDate; end: LocalDate };
 export type Weekday = number;
 
 export const DAYS_PER_WEEK = 7;
+/** Monday to Friday. */
+export const SCHOOL_DAYS_PER_WEEK = 5;
 
 export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -46,6 +48,10 @@ export function getWeekday(date: LocalDate): Weekday {
   return getISODay(parseLocalDate(date));
 }
 
+export function isWeekend(weekday: Weekday): boolean {
+  return weekday > SCHOOL_DAYS_PER_WEEK;
+}
+
 export function listWeekdays(firstWeekday: Weekday): Weekday[] {
   return Array.from(
     { length: DAYS_PER_WEEK },
@@ -73,6 +79,10 @@ export function listDates({ start, end }: DateRange): LocalDate[] {
 
 export function isDateInRange(date: LocalDate, { start, end }: DateRange): boolean {
   return start <= date && date <= end;
+}
+
+export function getYearText(date: LocalDate): string {
+  return date.slice(0, 4);
 }
 
 export function getDayOfMonth(date: LocalDate): number {

@@ -7,14 +7,14 @@ import {
   DAYS_PER_WEEK,
   getWeekday,
   getWeekRange,
+  isWeekend,
   listDates,
+  SCHOOL_DAYS_PER_WEEK,
   type LocalDate,
   type Weekday,
 } from '../time/localDate';
 
 export type RotationWeek = 'A' | 'B';
-
-const SCHOOL_DAYS_PER_WEEK = 5;
 
 function getWeekIndex(anchorDate: LocalDate, date: LocalDate): number {
   return Math.floor(countDaysBetween(anchorDate, date) / DAYS_PER_WEEK);
@@ -33,7 +33,7 @@ function listPausedWeekIndexes(semester: Semester, holidays: Holiday[]): number[
         pausesRotation && startDate <= lastDate && endDate >= firstDate,
     )
     .flatMap(({ startDate, endDate }) => listDates({ start: startDate, end: endDate }))
-    .filter((date) => getWeekday(date) <= SCHOOL_DAYS_PER_WEEK);
+    .filter((date) => !isWeekend(getWeekday(date)));
   const dayCountsByWeek = countBy(uniq(pausedDates), (date) =>
     getWeekIndex(rotationAnchorDate, date),
   );

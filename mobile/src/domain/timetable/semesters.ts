@@ -4,6 +4,7 @@ import {
   addDaysToDate,
   countDaysBetween,
   getWeekRange,
+  getYearText,
   type DateRange,
   type LocalDate,
   type Weekday,
@@ -13,7 +14,7 @@ const MIN_SUGGESTED_DAY_COUNT = 56;
 
 /** The usual half of a school year around `today`: September to January, or February to July. */
 export function suggestSemesterRange(today: LocalDate): DateRange {
-  const year = Number(today.slice(0, 4));
+  const year = Number(getYearText(today));
   const month = Number(today.slice(5, 7));
   if (month >= 2 && month <= 7) return { start: `${year}-02-01`, end: `${year}-07-31` };
   const startYear = month === 1 ? year - 1 : year;

@@ -14,7 +14,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import type { Phase } from '../../domain/breathing/patterns';
-import { MILLISECONDS_PER_SECOND } from '../../domain/focus/timer';
+import { MILLISECONDS_PER_SECOND } from '../../domain/time/seconds';
 import { useTheme } from '../../theme/ThemeProvider';
 import { ANIMATION_DURATION_MS, radius } from '../../theme/tokens';
 

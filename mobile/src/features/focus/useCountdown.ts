@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { joinSpoken } from '../../components/joinText';
-import {
-  formatCountdownParts,
-  isTimerPaused,
-  SECONDS_PER_MINUTE,
-  type Timer,
-} from '../../domain/focus/timer';
+import { isTimerPaused, type Timer } from '../../domain/focus/timer';
 import { toLocalTime } from '../../domain/time/localTime';
+import { formatCountdownParts, SECONDS_PER_MINUTE } from '../../domain/time/seconds';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useRemainingSeconds } from './useRemainingSeconds';
 

@@ -1,10 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import {
-  calculateRemainingSeconds,
-  isTimerPaused,
-  MILLISECONDS_PER_SECOND,
-  type Timer,
-} from '../../domain/focus/timer';
+import { calculateRemainingSeconds, isTimerPaused, type Timer } from '../../domain/focus/timer';
+import { MILLISECONDS_PER_SECOND } from '../../domain/time/seconds';
 import type { Clock } from '../../services/clock';
 import { useServices } from '../../services/ServicesContext';
 

@@ -9,6 +9,7 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import type { Grade } from '../../domain/records/records';
+import { getYearText } from '../../domain/time/localDate';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
 import { useSubjectLookup } from '../subjects/SubjectsProvider';
@@ -20,7 +21,7 @@ function GradeRow({ grade }: { grade: Grade }): ReactElement {
   const { formatDate, formatNumber } = useFormatter();
   const navigation = useNavigation();
   const getSubject = useSubjectLookup();
-  const currentYear = useToday().slice(0, 4);
+  const currentYear = getYearText(useToday());
   const { icon, tint } = getSubject(grade.subjectId);
   const title = grade.title || t('untitled');
   const scoreText = formatNumber(grade.score);

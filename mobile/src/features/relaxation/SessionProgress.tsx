@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ProgressBar } from '../../components/chart/ProgressBar';
 import { Column, Row } from '../../components/Stack';
-import { formatCountdownParts, SECONDS_PER_MINUTE } from '../../domain/focus/timer';
+import { formatCountdownParts, SECONDS_PER_MINUTE } from '../../domain/time/seconds';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import type { SessionTimer } from './useSessionTimer';

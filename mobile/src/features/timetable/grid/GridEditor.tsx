@@ -8,7 +8,7 @@ import { Keyboard } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { Chip, ChipGroup } from '../../../components/form/Chip';
 import type { Semester } from '../../../domain/records/records';
-import { listWeekdays } from '../../../domain/time/localDate';
+import { isWeekend, listWeekdays } from '../../../domain/time/localDate';
 import type { Rotation } from '../../../domain/timetable/classes';
 import type { CellValue, GridCell } from '../../../domain/timetable/gridChanges';
 import { useFormatter } from '../../../i18n/LocaleProvider';
@@ -19,8 +19,6 @@ import { PeriodGrid } from './PeriodGrid';
 import { useGrid } from './useGrid';
 import { useOpenCell } from './useOpenCell';
 import { usePeriods } from './usePeriods';
-
-const FRIDAY = 5;
 
 type GridEditorProps = { semester: Semester; records: TimetableRecords };
 
@@ -36,7 +34,7 @@ export function GridEditor({ semester, records }: GridEditorProps): ReactElement
 
   const usedWeekdays = classes.flatMap(({ weekdays }) => weekdays);
   const visibleWeekdays = listWeekdays(firstWeekday).filter(
-    (weekday) => weekday <= FRIDAY || showsWeekend || usedWeekdays.includes(weekday),
+    (weekday) => !isWeekend(weekday) || showsWeekend || usedWeekdays.includes(weekday),
   );
   const canCopyWeek = rotation !== 'all' && classes.some((other) => other.rotation === 'A');
   const addPeriodAction = { icon: Plus, label: t('grid.addPeriod'), onPress: addPeriod };
