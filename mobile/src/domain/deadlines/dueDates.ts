@@ -1,13 +1,16 @@
 import type { Deadline } from '../records/records';
 import { addDaysToDate, DAYS_PER_WEEK, type LocalDate } from '../time/localDate';
 import {
+  addMinutesToDateTime,
   combineDateTime,
   END_OF_DAY,
   getDatePart,
   getTimePart,
+  type LocalDateTime,
   type LocalTime,
 } from '../time/localTime';
 import { findNextClass, type ScheduleItem } from '../timetable/schedule';
+import { DEFAULT_EXAM_MINUTES } from './createDeadline';
 
 export type Due = Pick<Deadline, 'dueAt' | 'hasDueTime'>;
 export type DuePresets = { nextClass?: Due; tomorrow: Due; inAWeek: Due };
@@ -19,6 +22,11 @@ export function createDue(date: LocalDate, time: LocalTime | null = null): Due {
 
 export function splitDue({ dueAt, hasDueTime }: Due): { date: LocalDate; time: LocalTime | null } {
   return { date: getDatePart(dueAt), time: hasDueTime ? getTimePart(dueAt) : null };
+}
+
+/** An exam without a time ends with its day. */
+export function getExamEnd({ dueAt, hasDueTime, durationMinutes }: Deadline): LocalDateTime {
+  return hasDueTime ? addMinutesToDateTime(dueAt, durationMinutes ?? DEFAULT_EXAM_MINUTES) : dueAt;
 }
 
 export function buildDuePresets(

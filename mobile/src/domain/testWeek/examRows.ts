@@ -1,10 +1,10 @@
 import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { nextMonday } from 'date-fns/nextMonday';
 import isEqual from 'lodash/isEqual';
-import { DEFAULT_EXAM_MINUTES } from '../deadlines/createDeadline';
+import { getExamEnd } from '../deadlines/dueDates';
 import type { Deadline } from '../records/records';
 import { parseLocalDate, toLocalDate, type LocalDate } from '../time/localDate';
-import { addMinutesToDateTime, type LocalDateTime, type LocalTime } from '../time/localTime';
+import type { LocalTime } from '../time/localTime';
 
 const INITIAL_ROW_COUNT = 4;
 const INITIAL_TIME: LocalTime = '09:00';
@@ -38,10 +38,6 @@ export function updateRow(rows: ExamRow[], rowIndex: number, fields: Partial<Exa
   return isRowBelowUntouched
     ? updateRow(nextRows, rowIndex + 1, createNextRow(updatedRow))
     : nextRows;
-}
-
-function getExamEnd({ dueAt, durationMinutes }: Deadline): LocalDateTime {
-  return addMinutesToDateTime(dueAt, durationMinutes ?? DEFAULT_EXAM_MINUTES);
 }
 
 /** Returns the first timed exam of `deadlines` that overlaps `exam`. */

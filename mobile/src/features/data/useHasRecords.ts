@@ -1,3 +1,4 @@
+import type { Orm } from '../../database/openDatabase';
 import { entityTables } from '../../database/tables/entityTables';
 import { houses } from '../../database/tables/house.tables';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -7,15 +8,18 @@ const tablesByType = { ...entityTables, house: houses };
 export type StoredType = keyof typeof tablesByType;
 
 /** Whether a record of any of `dataTypes` exists. */
+export async function readHasRecords(orm: Orm, dataTypes: StoredType[]): Promise<boolean> {
+  for (const dataType of dataTypes) {
+    const rows = await orm.select().from(tablesByType[dataType]).limit(1);
+    if (rows.length > 0) return true;
+  }
+  return false;
+}
+
 export function useHasRecords(dataTypes: StoredType[]): boolean | undefined {
   return useDatabaseQuery({
     key: ['hasRecords', dataTypes],
     dependsOn: dataTypes,
-    read: async (orm) => {
-      const rows = await Promise.all(
-        dataTypes.map((dataType) => orm.select().from(tablesByType[dataType]).limit(1)),
-      );
-      return rows.flat().length > 0;
-    },
+    read: (orm) => readHasRecords(orm, dataTypes),
   });
 }

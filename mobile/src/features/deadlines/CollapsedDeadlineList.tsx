@@ -2,12 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { PagedListCard } from '../../components/PagedListCard';
 import type { Deadline } from '../../domain/records/records';
 import { DeadlineRow } from './DeadlineRow';
 
@@ -26,33 +25,29 @@ export function CollapsedDeadlineList({
   deadlines,
   detail,
 }: CollapsedDeadlineListProps): ReactElement | null {
-  const { t } = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(0);
-  const isExpanded = visibleCount > 0;
+  const [isExpanded, setIsExpanded] = useState(false);
 
   if (deadlines.length === 0) return null;
   return (
-    <ListCard>
-      <ListRow
-        title={title}
-        leading={<IconTile icon={icon} tint="neutral" />}
-        trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />}
-        aria-expanded={isExpanded}
-        onPress={() => setVisibleCount(isExpanded ? 0 : PAGE_SIZE)}
-      />
-      {[...deadlines]
-        .reverse()
-        .slice(0, visibleCount)
-        .map((deadline) => (
-          <DeadlineRow key={deadline.id} deadline={deadline} detail={detail} />
-        ))}
-      {isExpanded && visibleCount < deadlines.length && (
-        <Button
-          variant="text"
-          label={t('actions.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+    <>
+      <ListCard>
+        <ListRow
+          title={title}
+          leading={<IconTile icon={icon} tint="neutral" />}
+          trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      </ListCard>
+      {isExpanded && (
+        <PagedListCard
+          items={[...deadlines].reverse()}
+          pageSize={PAGE_SIZE}
+          renderItem={(deadline) => (
+            <DeadlineRow key={deadline.id} deadline={deadline} detail={detail} />
+          )}
         />
       )}
-    </ListCard>
+    </>
   );
 }

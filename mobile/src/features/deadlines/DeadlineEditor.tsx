@@ -1,25 +1,21 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/form/FormTextField';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
-import { StepperRow } from '../../components/form/StepperRow';
-import { IconTile } from '../../components/IconTile';
 import { EditorLayout } from '../../components/layout/EditorLayout';
 import { ListCard } from '../../components/ListCard';
 import { Section } from '../../components/Section';
 import { DEFAULT_EXAM_MINUTES, DEFAULT_WEIGHTS } from '../../domain/deadlines/createDeadline';
 import { FIELD_LIMITS } from '../../domain/records/fieldRules.generated';
-import { parsePercentage } from '../../domain/text/parsePercentage';
-import { useFormatter } from '../../i18n/LocaleProvider';
 import { useSession } from '../session/sessionContext';
 import { SubjectPicker } from '../subjects/SubjectPicker';
 import { DueFields } from './DueFields';
+import { ExamLengthRow } from './ExamLengthRow';
 import { readDeadlineDeletions } from './readDeadlineDeletions';
 import { useDeadlineEditor, type DeadlineEditorOptions } from './useDeadlineEditor';
+import { WeightField } from './WeightField';
 
 const KINDS = ['assignment', 'exam'] as const;
-const EXAM_LENGTH_STEP_MINUTES = 15;
 const limits = FIELD_LIMITS.deadline;
 
 export function DeadlineEditor({
@@ -28,7 +24,6 @@ export function DeadlineEditor({
 }: DeadlineEditorOptions & { children?: ReactNode }): ReactElement {
   const { deadline } = options;
   const { t } = useTranslation('deadlines');
-  const { formatDuration } = useFormatter();
   const { database } = useSession();
   const { editor, due, presets } = useDeadlineEditor(options);
   const { values, setValues } = editor;
@@ -67,15 +62,11 @@ export function DeadlineEditor({
       <DueFields value={due} presets={presets} onChange={(chosenDue) => setValues({ chosenDue })} />
       {children}
       <Section title={t('editor.details')}>
-        <FormTextField
+        <WeightField
           control={control}
           name="weightText"
           label={t('editor.weight')}
-          placeholder={String(DEFAULT_WEIGHTS[values.kind])}
-          inputMode="decimal"
-          validate={(text) =>
-            text !== '' && parsePercentage(text) === null ? t('editor.weightInvalid') : undefined
-          }
+          defaultWeight={DEFAULT_WEIGHTS[values.kind]}
         />
         {values.kind === 'exam' && (
           <FormTextField
@@ -87,14 +78,8 @@ export function DeadlineEditor({
         )}
         {values.kind === 'exam' && due.hasDueTime && (
           <ListCard>
-            <StepperRow
-              title={t('editor.length')}
-              leading={<IconTile icon={Hourglass} />}
+            <ExamLengthRow
               value={values.durationMinutes ?? DEFAULT_EXAM_MINUTES}
-              minimum={EXAM_LENGTH_STEP_MINUTES}
-              maximum={limits.durationMinutes.maximum}
-              step={EXAM_LENGTH_STEP_MINUTES}
-              formatValue={formatDuration}
               onChange={(durationMinutes) => setValues({ durationMinutes })}
             />
           </ListCard>

@@ -1,5 +1,5 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -8,10 +8,8 @@ import { IconIllustration } from '../../components/IconIllustration';
 import { PeriodPager } from '../../components/PeriodPager';
 import { Section } from '../../components/Section';
 import { Column } from '../../components/Stack';
+import { usePastPeriod } from '../../components/usePastPeriod';
 import { summarizeFocusSessions } from '../../domain/focus/summarizeFocusSessions';
-import { addDaysToDate, DAYS_PER_WEEK, getWeekRange } from '../../domain/time/localDate';
-import { useFormatter } from '../../i18n/LocaleProvider';
-import { useToday } from '../../services/useClock';
 import { spacing } from '../../theme/tokens';
 import { useSubjects } from '../subjects/SubjectsProvider';
 import { FocusChart } from './FocusChart';
@@ -20,12 +18,9 @@ import { useFocusSessions } from './useFocusSessions';
 
 /** One week's chart and sessions, starting with the current week. */
 export const FocusHistory = memo(function FocusHistory(): ReactElement | null {
-  const { t } = useTranslation(['focus', 'common']);
-  const { firstWeekday, formatDateRange } = useFormatter();
-  const today = useToday();
+  const { t } = useTranslation('focus');
   const subjectIds = useSubjects().map(({ id }) => id);
-  const [weekOffset, setWeekOffset] = useState(0);
-  const week = getWeekRange(addDaysToDate(today, weekOffset * DAYS_PER_WEEK), firstWeekday);
+  const { range: week, pagerProps } = usePastPeriod('week');
   const sessions = useFocusSessions(week);
 
   if (!sessions) return null;
@@ -33,12 +28,7 @@ export const FocusHistory = memo(function FocusHistory(): ReactElement | null {
     <>
       <Section title={t('history.title')}>
         <Card style={styles.card}>
-          <PeriodPager
-            period="week"
-            title={weekOffset === 0 ? t('common:time.thisWeek') : formatDateRange(week)}
-            isNextDisabled={weekOffset === 0}
-            onPage={(offset) => setWeekOffset(weekOffset + offset)}
-          />
+          <PeriodPager {...pagerProps} />
           {sessions.length > 0 ? (
             <FocusChart summary={summarizeFocusSessions(sessions, week, subjectIds)} />
           ) : (

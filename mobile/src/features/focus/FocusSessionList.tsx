@@ -1,12 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { joinDetails, joinSpoken } from '../../components/joinText';
-import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { PagedListCard } from '../../components/PagedListCard';
 import { Section } from '../../components/Section';
 import { deleteRecord } from '../../domain/records/changes';
 import type { FocusSession } from '../../domain/records/records';
@@ -57,22 +56,14 @@ function FocusSessionRow({ session }: { session: FocusSession }): ReactElement {
 }
 
 export function FocusSessionList({ sessions }: { sessions: FocusSession[] }): ReactElement {
-  const { t } = useTranslation(['focus', 'common']);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { t } = useTranslation('focus');
   return (
     <Section title={t('sessions.title')}>
-      <ListCard>
-        {sessions.slice(0, visibleCount).map((session) => (
-          <FocusSessionRow key={session.id} session={session} />
-        ))}
-      </ListCard>
-      {sessions.length > visibleCount && (
-        <Button
-          variant="text"
-          label={t('common:actions.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      <PagedListCard
+        items={sessions}
+        pageSize={PAGE_SIZE}
+        renderItem={(session) => <FocusSessionRow key={session.id} session={session} />}
+      />
     </Section>
   );
 }

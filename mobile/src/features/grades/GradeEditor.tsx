@@ -8,14 +8,14 @@ import { DateField } from '../../components/form/PickerField';
 import { EditorLayout } from '../../components/layout/EditorLayout';
 import { deleteRecord } from '../../domain/records/changes';
 import { FIELD_LIMITS } from '../../domain/records/fieldRules.generated';
-import { parsePercentage } from '../../domain/text/parsePercentage';
+import { WeightField } from '../deadlines/WeightField';
 import { SubjectPicker } from '../subjects/SubjectPicker';
 import { ScoreField } from './ScoreField';
 import { useGradeEditor, type GradeEditorOptions } from './useGradeEditor';
 
 export function GradeEditor(options: GradeEditorOptions): ReactElement {
   const { grade } = options;
-  const { t } = useTranslation(['grades', 'deadlines', 'common']);
+  const { t } = useTranslation(['grades', 'common']);
   const { editor, defaultWeight } = useGradeEditor(options);
   const { control } = editor.form;
 
@@ -44,17 +44,11 @@ export function GradeEditor(options: GradeEditorOptions): ReactElement {
         label={t('editor.title')}
         maxLength={FIELD_LIMITS.grade.title.maxLength}
       />
-      <FormTextField
+      <WeightField
         control={control}
         name="weightText"
         label={t('editor.weight')}
-        placeholder={defaultWeight?.toString()}
-        inputMode="decimal"
-        validate={(text) =>
-          text !== '' && parsePercentage(text) === null
-            ? t('deadlines:editor.weightInvalid')
-            : undefined
-        }
+        defaultWeight={defaultWeight}
       />
       <Hint icon={Scale} text={t('editor.weightHint')} />
       <DateField

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { joinDetails, joinSpoken } from '../../components/joinText';
-import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { PagedListCard } from '../../components/PagedListCard';
 import { Section } from '../../components/Section';
 import type { Grade } from '../../domain/records/records';
 import { getYearText } from '../../domain/time/localDate';
@@ -44,24 +43,15 @@ function GradeRow({ grade }: { grade: Grade }): ReactElement {
 
 /** Takes `grades` oldest first and shows them newest first, a page at a time. */
 export function GradeList({ grades }: { grades: Grade[] }): ReactElement {
-  const { t } = useTranslation(['grades', 'common']);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const visibleGrades = grades.slice(-visibleCount).reverse();
+  const { t } = useTranslation('grades');
 
   return (
     <Section title={t('results')}>
-      <ListCard>
-        {visibleGrades.map((grade) => (
-          <GradeRow key={grade.id} grade={grade} />
-        ))}
-      </ListCard>
-      {grades.length > visibleCount && (
-        <Button
-          variant="text"
-          label={t('common:actions.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      <PagedListCard
+        items={[...grades].reverse()}
+        pageSize={PAGE_SIZE}
+        renderItem={(grade) => <GradeRow key={grade.id} grade={grade} />}
+      />
     </Section>
   );
 }

@@ -2,10 +2,9 @@ import { and, between, desc, eq, notExists } from 'drizzle-orm';
 import type { Orm } from '../../database/openDatabase';
 import { deadlines } from '../../database/tables/planner.tables';
 import { grades } from '../../database/tables/study.tables';
-import { DEFAULT_EXAM_MINUTES } from '../../domain/deadlines/createDeadline';
+import { getExamEnd } from '../../domain/deadlines/dueDates';
 import type { Deadline } from '../../domain/records/records';
 import { addDaysToDate, type LocalDate } from '../../domain/time/localDate';
-import { addMinutesToDateTime, type LocalDateTime } from '../../domain/time/localTime';
 import { useNow, useToday } from '../../services/useClock';
 import { useDatabaseQuery } from '../data/useDatabaseQuery';
 import { usePreference, type Preference } from '../preferences/usePreference';
@@ -26,10 +25,6 @@ async function readRecentUngradedExams(orm: Orm, today: LocalDate): Promise<Dead
       ),
     )
     .orderBy(desc(deadlines.dueAt));
-}
-
-function getExamEnd({ dueAt, hasDueTime, durationMinutes }: Deadline): LocalDateTime {
-  return hasDueTime ? addMinutesToDateTime(dueAt, durationMinutes ?? DEFAULT_EXAM_MINUTES) : dueAt;
 }
 
 /** The latest recent exam that has ended, has no linked grade and was not dismissed. */

@@ -6,9 +6,8 @@ import { deriveReminders } from '../../domain/reminders/deriveReminders';
 import type { DerivedReminder } from '../../domain/reminders/reminders';
 import type { ReminderSettings } from '../../domain/reminders/reminderSettings';
 import { addDaysToDate, type LocalDate } from '../../domain/time/localDate';
-import { buildSchedule } from '../../domain/timetable/schedule';
 import { readStudyBlocks } from '../revision/readStudyBlocks';
-import { readTimetable, TIMETABLE_TYPES } from '../schedule/readTimetable';
+import { readSchedule, TIMETABLE_TYPES } from '../schedule/readTimetable';
 
 export const REMINDER_SOURCE_TYPES: DataType[] = [
   ...TIMETABLE_TYPES,
@@ -32,8 +31,8 @@ export async function readReminders(
   { today, dayCount, settings }: ReminderQuery,
 ): Promise<DerivedReminder[]> {
   const range = { start: today, end: addDaysToDate(today, dayCount) };
-  const [timetable, deadlines, studyBlocks, moods] = await Promise.all([
-    readTimetable(orm, range),
+  const [schedule, deadlines, studyBlocks, moods] = await Promise.all([
+    readSchedule(orm, range),
     orm
       .select()
       .from(deadlineTable)
@@ -41,7 +40,6 @@ export async function readReminders(
     readStudyBlocks(orm, range),
     readRows(orm, 'mood', [today]),
   ]);
-  const schedule = buildSchedule(timetable, range);
   return deriveReminders(
     { today, schedule, deadlines, studyBlocks, hasMoodToday: moods.length > 0 },
     settings,

@@ -5,12 +5,11 @@ import { DEFAULT_PLAN_SETTINGS, type RevisionInput } from '../../domain/revision
 import type { StudyBlockWithDeadline } from '../../domain/revision/studyBlocks';
 import { addDaysToDate, DAYS_PER_WEEK, type LocalDate } from '../../domain/time/localDate';
 import { getDatePart } from '../../domain/time/localTime';
-import { buildSchedule } from '../../domain/timetable/schedule';
 import { useNow, useToday } from '../../services/useClock';
 import { useDatabaseQuery } from '../data/useDatabaseQuery';
 import { useRecord } from '../data/useRecord';
 import { readDeadlinesInRange } from '../deadlines/useDeadlines';
-import { readTimetable, TIMETABLE_TYPES } from '../schedule/readTimetable';
+import { readSchedule, TIMETABLE_TYPES } from '../schedule/readTimetable';
 import { usePlanBlocks } from './useStudyBlocks';
 
 const MAX_PLAN_DAY_COUNT = 366;
@@ -31,7 +30,7 @@ async function readCalendar(
   // The last page of the load chart reaches up to a week past the last deadline.
   const lastDueDate = getDatePart(deadlines.at(-1)?.dueAt ?? today);
   const range = { start: today, end: addDaysToDate(lastDueDate, DAYS_PER_WEEK) };
-  return { deadlines, schedule: buildSchedule(await readTimetable(orm, range), range) };
+  return { deadlines, schedule: await readSchedule(orm, range) };
 }
 
 /** Everything that planning and moving blocks depend on. */

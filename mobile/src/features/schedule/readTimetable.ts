@@ -9,6 +9,7 @@ import {
 } from '../../database/tables/planner.tables';
 import { addDaysToDate, DAYS_PER_WEEK, type DateRange } from '../../domain/time/localDate';
 import { combineDateTime, END_OF_DAY } from '../../domain/time/localTime';
+import { buildSchedule, type ScheduleItem } from '../../domain/timetable/schedule';
 import type { Timetable } from '../../domain/timetable/timetable';
 
 export const TIMETABLE_TYPES: DataType[] = [
@@ -56,4 +57,9 @@ export async function readTimetable(orm: Orm, { start, end }: DateRange): Promis
       ),
   ]);
   return { semesters: semesterRows, holidays: holidayRows, classes: classRows, exceptions, events };
+}
+
+/** The classes and events that take place in `range`, in time order. */
+export async function readSchedule(orm: Orm, range: DateRange): Promise<ScheduleItem[]> {
+  return buildSchedule(await readTimetable(orm, range), range);
 }

@@ -1,10 +1,10 @@
 import { semesters } from '../../database/tables/planner.tables';
 import type { Semester } from '../../domain/records/records';
 import type { DateRange } from '../../domain/time/localDate';
-import { buildSchedule, type ScheduleItem } from '../../domain/timetable/schedule';
+import type { ScheduleItem } from '../../domain/timetable/schedule';
 import type { Timetable } from '../../domain/timetable/timetable';
 import { useDatabaseQuery } from '../data/useDatabaseQuery';
-import { readTimetable, TIMETABLE_TYPES } from './readTimetable';
+import { readSchedule, readTimetable, TIMETABLE_TYPES } from './readTimetable';
 
 export function useSemesters(): Semester[] | undefined {
   return useDatabaseQuery({
@@ -22,11 +22,10 @@ export function useTimetable(range: DateRange): Timetable | undefined {
   });
 }
 
-/** The classes and events that take place in `range`, in time order. */
 export function useSchedule(range: DateRange): ScheduleItem[] | undefined {
   return useDatabaseQuery({
     key: ['schedule', range],
     dependsOn: TIMETABLE_TYPES,
-    read: async (orm) => buildSchedule(await readTimetable(orm, range), range),
+    read: (orm) => readSchedule(orm, range),
   });
 }

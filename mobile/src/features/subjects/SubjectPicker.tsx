@@ -1,32 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '../../components/form/Chip';
 import { ValidationMessage } from '../../components/form/ValidationMessage';
 import { Section } from '../../components/Section';
-import { useServices } from '../../services/ServicesContext';
 import { useSubjectLookup, useSubjects } from './SubjectsProvider';
-
-/** Returns the function that opens the subject editor. `onCreated` runs if a subject is saved there. */
-export function useCreateSubject(onCreated: (subjectId: string) => void): () => void {
-  const navigation = useNavigation();
-  const { generateId } = useServices();
-  const subjects = useSubjects();
-  const pendingSubjectId = useRef<string | null>(null);
-
-  useEffect(() => {
-    const createdSubject = subjects.find(({ id }) => id === pendingSubjectId.current);
-    if (!createdSubject) return;
-    pendingSubjectId.current = null;
-    onCreated(createdSubject.id);
-  }, [subjects, onCreated]);
-
-  return () => {
-    pendingSubjectId.current = generateId();
-    navigation.navigate('SubjectEditor', { subjectId: pendingSubjectId.current });
-  };
-}
+import { useCreateSubject } from './useCreateSubject';
 
 type SubjectPickerProps = {
   value: string | null;

@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { usePrompts } from '../../components/overlay/PromptProvider';
-import { useCreateSubject } from './SubjectPicker';
 import { useSubjectLookup, useSubjects } from './SubjectsProvider';
+import { useCreateSubject } from './useCreateSubject';
 
 /** Returns the function that asks for an existing or a new subject. */
 export function useSubjectPrompt(

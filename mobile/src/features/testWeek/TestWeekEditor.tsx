@@ -1,4 +1,3 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -15,12 +14,11 @@ import { FIELD_LIMITS } from '../../domain/records/fieldRules.generated';
 import { calculateTargetMinutes } from '../../domain/revision/revisionInput';
 import { appendRow, updateRow } from '../../domain/testWeek/examRows';
 import { useFormatter } from '../../i18n/LocaleProvider';
+import { ExamLengthRow } from '../deadlines/ExamLengthRow';
 import { ExamRowFields } from './ExamRowFields';
 import { useTestWeekEditor } from './useTestWeekEditor';
 
-const LENGTH_STEP_MINUTES = 15;
 const WEIGHT_STEP = 5;
-const limits = FIELD_LIMITS.deadline;
 
 export function TestWeekEditor({
   onSaved,
@@ -64,18 +62,12 @@ export function TestWeekEditor({
       </ListCard>
       <Section title={t('sharedFields')}>
         <ListCard>
-          <StepperRow
-            title={t('deadlines:editor.length')}
-            leading={<IconTile icon={Hourglass} />}
+          <ExamLengthRow
             value={values.durationMinutes}
-            minimum={LENGTH_STEP_MINUTES}
-            maximum={limits.durationMinutes.maximum}
-            step={LENGTH_STEP_MINUTES}
-            formatValue={formatDuration}
             onChange={(durationMinutes) => setValues({ durationMinutes })}
           />
           <StepperRow
-            {...limits.weight}
+            {...FIELD_LIMITS.deadline.weight}
             title={t('weight')}
             leading={<IconTile icon={Percent} />}
             value={values.weight}

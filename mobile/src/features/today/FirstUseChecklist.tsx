@@ -13,7 +13,7 @@ import { useHasRecords } from '../data/useHasRecords';
 import { usePreference, type Preference } from '../preferences/usePreference';
 
 /** Setup turns it on, so an account that signs in on a second device never sees the checklist. */
-export const checklistPreference: Preference<boolean> = {
+export const CHECKLIST_PREFERENCE: Preference<boolean> = {
   key: 'isChecklistVisible',
   defaultValue: false,
 };
@@ -67,6 +67,6 @@ function ChecklistSection({ onDismiss }: { onDismiss: () => void }): ReactElemen
 }
 
 export function FirstUseChecklist(): ReactElement | null {
-  const [isVisible, setIsVisible] = usePreference(checklistPreference);
+  const [isVisible, setIsVisible] = usePreference(CHECKLIST_PREFERENCE);
   return isVisible ? <ChecklistSection onDismiss={() => setIsVisible(false)} /> : null;
 }

@@ -19,7 +19,7 @@ import { useUpdateAccount } from '../../features/account/useAccount';
 import { AuthHeading } from '../../features/auth/AuthHeading';
 import { useCommitChanges } from '../../features/data/useCommitChanges';
 import { usePreference } from '../../features/preferences/usePreference';
-import { checklistPreference } from '../../features/today/FirstUseChecklist';
+import { CHECKLIST_PREFERENCE } from '../../features/today/FirstUseChecklist';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useServices } from '../../services/ServicesContext';
 import { useToday } from '../../services/useClock';
@@ -32,7 +32,7 @@ export function SetupScreen(): ReactElement {
   const today = useToday();
   const updateAccount = useUpdateAccount();
   const commitChanges = useCommitChanges();
-  const [, setIsChecklistVisible] = usePreference(checklistPreference);
+  const [, setIsChecklistVisible] = usePreference(CHECKLIST_PREFERENCE);
   const { control, handleSubmit } = useForm({ defaultValues: { displayName: '' } });
   const [semesterId] = useState(generateId);
   const [editedRange, setEditedRange] = useState<DateRange | null>(null);
