@@ -13,19 +13,20 @@ import type { RevisionProgress } from '../../domain/revision/progress';
 import { spacing } from '../../theme/tokens';
 import { useDeadlineFormatter } from '../deadlines/useDeadlineFormatter';
 import { useSubjectLookup } from '../subjects/SubjectsProvider';
-import { RevisionProgressBar, useProgressText } from './RevisionProgressBar';
+import { RevisionProgressBar } from './RevisionProgressBar';
+import { useProgressFormatter } from './useProgressFormatter';
 
 function ProgressRow({ progress }: { progress: RevisionProgress }): ReactElement {
   const navigation = useNavigation();
   const { formatCountdown } = useDeadlineFormatter();
   const getSubject = useSubjectLookup();
-  const progressText = useProgressText(progress);
+  const formatProgress = useProgressFormatter();
   const { id, title, subjectId, dueAt } = progress.deadline;
   const subject = getSubject(subjectId);
 
   return (
     <AppPressable
-      label={joinSpoken(title, subject.name, progressText, formatCountdown(dueAt))}
+      label={joinSpoken(title, subject.name, formatProgress(progress), formatCountdown(dueAt))}
       onPress={() => navigation.navigate('DeadlineEditor', { deadlineId: id })}
       style={styles.row}
     >

@@ -1,8 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { studyBlocks } from '../../database/tables/study.tables';
-import type { StudyBlock } from '../../domain/records/records';
+import { type Deadline, type StudyBlock } from '../../domain/records/records';
+import { calculateProgress, type RevisionProgress } from '../../domain/revision/progress';
 import type { StudyBlockWithDeadline } from '../../domain/revision/studyBlocks';
-import { useToday } from '../../services/useClock';
+import { useNow, useToday } from '../../services/useClock';
 import { useDatabaseQuery } from '../data/useDatabaseQuery';
 import { readPlanBlocks, readStudyBlocks } from './readStudyBlocks';
 
@@ -36,4 +37,11 @@ export function useDeadlineBlocks(deadlineId: string): StudyBlock[] | undefined 
         .where(eq(studyBlocks.deadlineId, deadlineId))
         .orderBy(studyBlocks.start),
   });
+}
+
+/** `undefined` while loading, and for a deadline without blocks. */
+export function useDeadlineProgress(deadline: Deadline): RevisionProgress | undefined {
+  const now = useNow();
+  const blocks = useDeadlineBlocks(deadline.id);
+  return blocks?.length ? calculateProgress(deadline, blocks, now) : undefined;
 }

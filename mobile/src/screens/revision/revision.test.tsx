@@ -44,6 +44,14 @@ async function dragBlock(translationY: number, finalState: State = State.END) {
   );
 }
 
+it('speaks the progress on the card of the next exam', async () => {
+  await renderPlan({ route: ['Subject', { subjectId: subject.id }] });
+
+  expect(
+    await screen.findByRole('button', { name: /^Next exam,.*, 1 h to revise$/ }),
+  ).toBeOnTheScreen();
+});
+
 describe('the plan screen', () => {
   it('builds the first plan', async () => {
     const { readRecords } = await renderPlan({ records: [subject, exam] });

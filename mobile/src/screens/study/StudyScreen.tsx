@@ -17,7 +17,6 @@ import { FocusTile } from '../../features/focus/FocusTile';
 import { GamesRow } from '../../features/games/GamesRow';
 import { GradesTile } from '../../features/grades/GradesTile';
 import { UngradedExamPrompt } from '../../features/grades/UngradedExamPrompt';
-import { ExamProgress } from '../../features/revision/ExamProgress';
 import { RevisionTile } from '../../features/revision/RevisionTile';
 import { useSemesters } from '../../features/schedule/useSchedule';
 import { SubjectList } from '../../features/subjects/SubjectList';
@@ -70,11 +69,7 @@ export function StudyScreen(): ReactElement {
     >
       {deadlines && (
         <>
-          {nextExam && (
-            <NextExamCard exam={nextExam}>
-              <ExamProgress exam={nextExam} />
-            </NextExamCard>
-          )}
+          {nextExam && <NextExamCard exam={nextExam} />}
           <TileGrid>
             <FocusTile />
             <RevisionTile />

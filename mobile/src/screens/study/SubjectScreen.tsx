@@ -17,7 +17,6 @@ import { DeadlineRow } from '../../features/deadlines/DeadlineRow';
 import { NextExamCard } from '../../features/deadlines/NextExamCard';
 import { useSubjectDeadlines } from '../../features/deadlines/useDeadlines';
 import { SubjectGrades } from '../../features/grades/SubjectGrades';
-import { ExamProgress } from '../../features/revision/ExamProgress';
 import { useSubjectLookup, useSubjects } from '../../features/subjects/SubjectsProvider';
 import { SubjectClasses } from '../../features/timetable/SubjectClasses';
 import { useNow } from '../../services/useClock';
@@ -61,11 +60,7 @@ export function SubjectScreen({
         </>
       }
     >
-      {nextExam && (
-        <NextExamCard exam={nextExam}>
-          <ExamProgress exam={nextExam} />
-        </NextExamCard>
-      )}
+      {nextExam && <NextExamCard exam={nextExam} />}
       {deadlines && (
         <Section title={t('deadlines:deadlines')}>
           {outstandingDeadlines.length === 0 ? (
