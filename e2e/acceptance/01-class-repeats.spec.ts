@@ -36,6 +36,7 @@ test('a Monday 09:00 class shows in each week of a 1 Sep–31 Jan semester, and 
   await pressButton(page, /^Starts,/);
   await pickTime(page, '09:00');
   await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
 
   await openTab(page, 'Calendar');
   await selectOption(page, 'Week');

@@ -18,7 +18,10 @@ export function useRequestLoginCode(): UseMutationResult<unknown, Error, string>
   });
 }
 
-export function useVerifyLoginCode(email: string): UseMutationResult<unknown, Error, string> {
+export function useVerifyLoginCode(
+  email: string,
+  { onInvalidCode }: { onInvalidCode: () => void },
+): UseMutationResult<unknown, Error, string> {
   const apiClient = useApiClient();
   const { secureStorage } = useServices();
   const store = useAppStore();
@@ -29,6 +32,9 @@ export function useVerifyLoginCode(email: string): UseMutationResult<unknown, Er
       );
       await secureStorage.setItem(TOKEN_STORAGE_KEY, token);
       store.dispatch(signedIn(account));
+    },
+    onError: (error) => {
+      if (getApiErrorCode(error) === 'invalid_code') onInvalidCode();
     },
   });
 }

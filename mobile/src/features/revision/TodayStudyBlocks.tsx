@@ -13,7 +13,6 @@ import { useFormatter } from '../../i18n/LocaleProvider';
 import { useSubjectLookup } from '../subjects/SubjectsProvider';
 import { BlockCheckbox } from './BlockCheckbox';
 import { useBlockFormatter } from './useBlockFormatter';
-import { useTodayBlocks } from './useStudyBlocks';
 
 function TodayBlockRow({ block }: { block: StudyBlockWithDeadline }): ReactElement {
   const { t } = useTranslation('revision');
@@ -44,12 +43,15 @@ function TodayBlockRow({ block }: { block: StudyBlockWithDeadline }): ReactEleme
   );
 }
 
-export function TodayStudyBlocks(): ReactElement | null {
+export function TodayStudyBlocks({
+  blocks,
+}: {
+  blocks: StudyBlockWithDeadline[];
+}): ReactElement | null {
   const { t } = useTranslation('revision');
   const { formatDuration } = useFormatter();
-  const blocks = useTodayBlocks();
 
-  if (!blocks?.length) return null;
+  if (blocks.length === 0) return null;
   return (
     <Section title={t('name')} detail={formatDuration(sumBy(blocks, 'minutes'))}>
       <ListCard>

@@ -47,7 +47,6 @@ export function ScheduleRow({
         </>
       }
       badge={badge}
-      isStruckThrough={item.status === 'cancelled'}
       onPress={() => openScheduleItem(item)}
     />
   );

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import Flag from 'lucide-react-native/icons/flag';
 import Sprout from 'lucide-react-native/icons/sprout';
-import Table from 'lucide-react-native/icons/table-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { CALENDAR_ICONS } from '../calendar/calendarIcons';
 import { useHasRecords } from '../data/useHasRecords';
 import { usePreference, type Preference } from '../preferences/usePreference';
 
@@ -24,13 +23,13 @@ function ChecklistSection({ onDismiss }: { onDismiss: () => void }): ReactElemen
   const steps = [
     {
       name: 'timetable',
-      icon: Table,
+      icon: CALENDAR_ICONS.timetable,
       isDone: useHasRecords(['class', 'calendarEvent']),
       openStep: () => navigation.navigate('Timetable'),
     },
     {
-      name: 'exam',
-      icon: Flag,
+      name: 'deadline',
+      icon: CALENDAR_ICONS.exam,
       isDone: useHasRecords(['deadline']),
       openStep: () => navigation.navigate('DeadlineEditor', { kind: 'exam' }),
     },

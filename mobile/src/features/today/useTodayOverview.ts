@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { calculateDaysLeft, UPCOMING_DAY_COUNT } from '../../domain/deadlines/countdown';
 import type { Deadline } from '../../domain/records/records';
+import type { StudyBlockWithDeadline } from '../../domain/revision/studyBlocks';
 import { buildSchedule, type ScheduleItem } from '../../domain/timetable/schedule';
 import { findHoliday, findRotationWeek } from '../../domain/timetable/timetable';
 import { useNow, useToday } from '../../services/useClock';
 import { useOutstandingDeadlines } from '../deadlines/useDeadlines';
+import { useTodayBlocks } from '../revision/useStudyBlocks';
 import { useTimetable } from '../schedule/useSchedule';
 import { useDailyFocus, type DailyFocusState } from './useDailyFocus';
 
@@ -13,6 +15,7 @@ type TodayOverview = {
   schedule: ScheduleItem[];
   /** Due within a week, or passed and still open. */
   deadlines: Deadline[];
+  studyBlocks: StudyBlockWithDeadline[];
   /** The holiday's name or the rotation week, if either applies. */
   periodLabel: string | null;
 };
@@ -25,7 +28,8 @@ export function useTodayOverview(): TodayOverview | undefined {
   const dailyFocus = useDailyFocus(today);
   const timetable = useTimetable(range);
   const deadlines = useOutstandingDeadlines();
-  if (!dailyFocus || !timetable || !deadlines) return undefined;
+  const studyBlocks = useTodayBlocks();
+  if (!dailyFocus || !timetable || !deadlines || !studyBlocks) return undefined;
 
   const week = findRotationWeek(timetable, today);
   return {
@@ -34,6 +38,7 @@ export function useTodayOverview(): TodayOverview | undefined {
     deadlines: deadlines.filter(
       ({ dueAt }) => (calculateDaysLeft(dueAt, now) ?? 0) <= UPCOMING_DAY_COUNT,
     ),
+    studyBlocks,
     periodLabel:
       findHoliday(timetable.holidays, today)?.name ?? (week && t('rotationWeek', { week })),
   };

@@ -15,7 +15,8 @@ export function LoginCodeScreen({ route }: StaticScreenProps<{ email: string }>)
   const { t } = useTranslation(['auth', 'common']);
   const navigation = useNavigation();
   const [code, setCode] = useState('');
-  const verification = useVerifyLoginCode(email);
+  // A full field would ignore the next typed, pasted or autofilled code.
+  const verification = useVerifyLoginCode(email, { onInvalidCode: () => setCode('') });
   const resend = useRequestLoginCode();
 
   function submitCode(completeCode: string): void {

@@ -39,14 +39,14 @@ export function SetupScreen(): ReactElement {
   const range = editedRange ?? suggestSemesterRange(today);
   const weekCount = Math.ceil((countDaysBetween(range.start, range.end) + 1) / DAYS_PER_WEEK);
 
-  /** Skipping, without `nextRoute`, keeps the name and any dates that were entered. */
-  function finishSetup(nextRoute?: 'ClassEditor' | 'CalendarImport'): Promise<void> {
+  /** Skipping, without `routeNames`, keeps the name and any dates that were entered. */
+  function finishSetup(...routeNames: (keyof ReactNavigation.RootParamList)[]): Promise<void> {
     return handleSubmit(async ({ displayName }) => {
-      if (nextRoute || editedRange) {
+      if (routeNames.length > 0 || editedRange) {
         const semester = createSemester(semesterId, range, firstWeekday);
         if (!(await commitChanges([putRecord('semester', semester)]))) return;
       }
-      const nextRoutes = nextRoute ? [{ name: nextRoute, params: {} }] : [];
+      const nextRoutes = routeNames.map((name) => ({ name, params: {} }));
       navigation.reset({ routes: [{ name: 'Tabs' }, ...nextRoutes] });
       setIsChecklistVisible(true);
       updateAccount({ displayName: displayName.trim(), hasCompletedSetup: true });
@@ -62,7 +62,7 @@ export function SetupScreen(): ReactElement {
           <Button
             icon={Plus}
             label={t('setup.addClasses')}
-            onPress={() => finishSetup('ClassEditor')}
+            onPress={() => finishSetup('Timetable', 'ClassEditor')}
           />
           <Button
             variant="outline"

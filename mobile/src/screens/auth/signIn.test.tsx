@@ -86,6 +86,15 @@ describe('login code', () => {
     expect(await screen.findByText("That code didn't work, want a new one?")).toBeOnTheScreen();
   });
 
+  it('is cleared when it is wrong', async () => {
+    await openCodeScreen();
+
+    await enterText('6-digit code', '000000');
+    await screen.findByText(/^That code didn't work/);
+
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+  });
+
   it('is sent again on request', async () => {
     const requests = await openCodeScreen();
 
@@ -107,6 +116,15 @@ describe('Setup', () => {
     ]);
   });
 
+  it('continues to the timetable when the first class editor closes', async () => {
+    await renderApp({ account: newAccount });
+    await pressButton('Add classes');
+
+    await pressButton('Close');
+
+    expect(await screen.findByRole('heading', { name: 'Timetable' })).toBeOnTheScreen();
+  });
+
   it('keeps the name when it is skipped', async () => {
     await renderApp({ account: newAccount });
     await enterText('Your name', 'Jo');
@@ -123,7 +141,9 @@ describe('the first-use checklist', () => {
 
     await pressButton('Skip');
 
-    expect(await screen.findByRole('button', { name: 'Add your next exam' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Add an exam or assignment' }),
+    ).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Fill in your timetable' })).toBeNull();
   });
 

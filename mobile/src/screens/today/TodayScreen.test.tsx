@@ -18,6 +18,17 @@ it('shows the empty state without classes or deadlines', async () => {
   expect(await screen.findByText('A quiet day. Add a class or deadline?')).toBeOnTheScreen();
 });
 
+it('shows no empty state on a day that has only a study block', async () => {
+  const exam = buildTestRecord('deadline', { dueAt: '2027-04-20T09:00' });
+  await renderApp({
+    records: [exam, buildTestRecord('studyBlock', { start: '2027-03-10T16:00' })],
+  });
+
+  await screen.findByRole('button', { name: /^Study block,/ });
+
+  expect(screen.queryByText(/^A quiet day/)).toBeNull();
+});
+
 it('lists classes in time order and marks the current and next one', async () => {
   await renderApp({
     records: [

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import isEmpty from 'lodash/isEmpty';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,7 +52,7 @@ export function TodayScreen(): ReactElement {
           <ReminderNotices />
           <TodaySchedule schedule={overview.schedule} />
           <UpcomingDeadlines deadlines={overview.deadlines} />
-          {overview.schedule.length + overview.deadlines.length === 0 && (
+          {[overview.schedule, overview.deadlines, overview.studyBlocks].every(isEmpty) && (
             <EmptyState
               title={t('empty.title')}
               actions={[
@@ -64,7 +65,7 @@ export function TodayScreen(): ReactElement {
               ]}
             />
           )}
-          <TodayStudyBlocks />
+          <TodayStudyBlocks blocks={overview.studyBlocks} />
           <TodayHabits />
           <MoodCard />
           <FirstUseChecklist />
