@@ -23,7 +23,9 @@ function PickerField({ label, valueText, onPress }: PickerFieldProps): ReactElem
       style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outline }]}
     >
       <AppText variant="caption">{label}</AppText>
-      <AppText variant="title">{valueText}</AppText>
+      <AppText variant="title" maxFontSizeMultiplier={1.4}>
+        {valueText}
+      </AppText>
     </AppPressable>
   );
 }

@@ -36,6 +36,7 @@ export function TabScreen({
           <AppText
             variant={isTitleCompact ? 'title' : 'headline'}
             role="heading"
+            maxFontSizeMultiplier={1.3}
             style={styles.title}
           >
             {upperFirst(title)}

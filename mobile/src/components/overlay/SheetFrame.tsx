@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -14,6 +14,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Footer } from '../layout/Footer';
 import { Column, Row } from '../Stack';
+import { SheetScrollView } from './SheetScrollView';
 
 const ENTRY_OFFSET = 64;
 const DISMISS_DISTANCE = 80;
@@ -92,13 +93,7 @@ export function SheetFrame({
               </Row>
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
           <Footer>{footer}</Footer>
         </Animated.View>
       </KeyboardAvoidingView>
@@ -118,5 +113,4 @@ const styles = StyleSheet.create({
   },
   header: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm, gap: spacing.md },
   handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: radius.pill, opacity: 0.5 },
-  content: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xs, gap: spacing.md },
 });
