@@ -1,4 +1,5 @@
-import type { Location, Position } from '../../../mobile/src/services/location';
+import type { Position } from '../../../mobile/src/domain/map/projection';
+import type { Location } from '../../../mobile/src/services/location';
 import type { DevSettingsStore, PermissionState } from '../devSettings';
 import { createFakePermission } from './permission';
 

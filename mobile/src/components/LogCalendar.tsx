@@ -13,12 +13,12 @@ import { Icon } from './Icon';
 import { joinSpoken } from './joinText';
 import { MonthGrid } from './MonthGrid';
 import { PeriodPager } from './PeriodPager';
-import type { PastPeriod } from './usePastPeriod';
+import type { PagedPeriod } from './usePeriodPager';
 
 export type DayMarker = { icon: LucideIcon; tint: ThemeTintName; spokenLabel?: string };
 
 type LogCalendarProps = {
-  month: PastPeriod;
+  month: PagedPeriod;
   /** A `checkbox` day is checked while it has a marker. */
   dayRole: 'button' | 'checkbox';
   getMarker: (date: LocalDate) => DayMarker | undefined;

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 import type { ThemeTintName } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -10,6 +10,15 @@ import { joinSpoken } from './joinText';
 import { Column, Row } from './Stack';
 
 const MIN_TILE_WIDTHS = { horizontal: 150, vertical: 130 };
+const MAX_WIDTH_SCALE = 1.5;
+
+type TileDirection = keyof typeof MIN_TILE_WIDTHS;
+
+/** Sizes a child of `TileGrid`: two to a row, and one on a narrow screen or with large text. */
+export function useTileSizeStyle(direction: TileDirection): ViewStyle {
+  const widthScale = Math.min(useWindowDimensions().fontScale, MAX_WIDTH_SCALE);
+  return { flexGrow: 1, flexBasis: '40%', minWidth: MIN_TILE_WIDTHS[direction] * widthScale };
+}
 
 type TileProps = {
   icon: LucideIcon;
@@ -17,11 +26,11 @@ type TileProps = {
   /** The tile's live line. It keeps its height while undefined. */
   subtitle?: string;
   tint?: ThemeTintName;
-  direction?: 'horizontal' | 'vertical';
+  direction?: TileDirection;
   onPress: () => void;
 };
 
-/** An entry to a feature. Tiles sit two to a row in a `TileGrid`, and one when space is short. */
+/** An entry to a feature. */
 export function Tile({
   icon,
   title,
@@ -30,16 +39,12 @@ export function Tile({
   direction = 'horizontal',
   onPress,
 }: TileProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const sizeStyle = useTileSizeStyle(direction);
   return (
     <PressableCard
       label={joinSpoken(title, subtitle)}
       onPress={onPress}
-      style={[
-        styles.tile,
-        styles[direction],
-        { minWidth: MIN_TILE_WIDTHS[direction] * Math.min(fontScale, 1.5) },
-      ]}
+      style={[styles.tile, styles[direction], sizeStyle]}
     >
       <IconTile icon={icon} tint={tint} />
       <Column isFlexible={direction === 'horizontal'}>
@@ -61,7 +66,7 @@ export function TileGrid({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.sm + spacing.xxs },
+  tile: { gap: spacing.sm + spacing.xxs },
   horizontal: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,5 @@
+import type { Position } from '../domain/map/projection';
 import type { PermissionAnswer, PermissionStatus } from './permission';
-
-export type Position = { lat: number; lng: number };
 
 export interface Location {
   /** Never shows a dialog. */

@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useCallback, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -9,7 +8,7 @@ import { Button } from '../../components/Button';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { Column, Row } from '../../components/Stack';
 import { isTimerPaused, type Timer } from '../../domain/focus/timer';
-import { useServices } from '../../services/ServicesContext';
+import { useKeepAwake } from '../../services/useKeepAwake';
 import { useTheme } from '../../theme/ThemeProvider';
 import { CountdownRing } from './CountdownRing';
 import { TimerSoundPicker } from './TimerSoundPicker';
@@ -19,13 +18,10 @@ import { useFinishTimer, useTogglePause } from './useTimerActions';
 export function ActiveTimerView({ timer }: { timer: Timer }): ReactElement {
   const { t } = useTranslation(['focus', 'common']);
   const { colors } = useTheme();
-  const { keepAwake } = useServices();
   const togglePause = useTogglePause(timer);
   const finishTimer = useFinishTimer(timer);
   const isPaused = isTimerPaused(timer);
-  useFocusEffect(
-    useCallback(() => (isPaused ? undefined : keepAwake.acquireLock()), [isPaused, keepAwake]),
-  );
+  useKeepAwake(!isPaused);
 
   return (
     <StackScreen

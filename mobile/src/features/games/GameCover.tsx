@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { COVER_RADIUS } from '../../components/CoverTile';
 import { Column, Row } from '../../components/Stack';
 import type { Shape } from '../../domain/games/figures';
 import type { GameId } from '../../domain/games/gameCatalog';
@@ -142,6 +143,6 @@ export function GameCover({
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
-  small: { height: 122, borderRadius: radius.control + 2 },
+  small: { height: 122, borderRadius: COVER_RADIUS },
   large: { flexGrow: 1, minHeight: 180, borderRadius: radius.card },
 });

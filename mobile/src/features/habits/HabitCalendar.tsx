@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { LogCalendar, type DayMarker } from '../../components/LogCalendar';
-import { usePastPeriod } from '../../components/usePastPeriod';
+import { usePeriodPager } from '../../components/usePeriodPager';
 import { useHabitLogs, useSetHabitLog } from './useHabits';
 
 const LOG_MARKER: DayMarker = { icon: Check, tint: 'primary' };
 
 export function HabitCalendar({ habitId }: { habitId: string }): ReactElement {
   const { t } = useTranslation('habits');
-  const month = usePastPeriod('month');
+  const month = usePeriodPager('month');
   const setHabitLog = useSetHabitLog(habitId);
   const loggedDates = new Set(useHabitLogs(month.range, habitId)?.map(({ date }) => date));
 

@@ -1,24 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PressableCard } from '../../components/Card';
 import { CheckboxMark } from '../../components/form/Checkbox';
 import { joinSpoken } from '../../components/joinText';
 import { Section } from '../../components/Section';
 import { Column } from '../../components/Stack';
-import { TileGrid } from '../../components/Tile';
+import { TileGrid, useTileSizeStyle } from '../../components/Tile';
 import type { HabitProgress } from '../../domain/habits/habitProgress';
 import { useToday } from '../../services/useClock';
 import { spacing } from '../../theme/tokens';
 import { useSetHabitLog, useWeeklyProgress } from './useHabits';
 import { useWeeklyCountLabel } from './useWeeklyCountLabel';
 
-const MIN_TILE_WIDTH = 150;
-
 function HabitTile({ progress }: { progress: HabitProgress }): ReactElement {
   const { habit, isLoggedToday } = progress;
-  const { fontScale } = useWindowDimensions();
+  const sizeStyle = useTileSizeStyle('horizontal');
   const today = useToday();
   const setHabitLog = useSetHabitLog(habit.id);
   const countLabel = useWeeklyCountLabel(progress);
@@ -30,7 +28,7 @@ function HabitTile({ progress }: { progress: HabitProgress }): ReactElement {
       label={joinSpoken(habit.name, countLabel)}
       haptic={isLoggedToday ? 'selection' : 'success'}
       onPress={() => setHabitLog(today, !isLoggedToday)}
-      style={[styles.tile, { minWidth: MIN_TILE_WIDTH * Math.min(fontScale, 1.5) }]}
+      style={[styles.tile, sizeStyle]}
     >
       <CheckboxMark isChecked={isLoggedToday} />
       <Column isFlexible>
@@ -61,8 +59,6 @@ export function TodayHabits(): ReactElement | null {
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.md,

@@ -2,9 +2,10 @@ import keyBy from 'lodash/keyBy';
 import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { useIsNarrowLayout } from '../../components/layout/useIsNarrowLayout';
 import { Column, Row } from '../../components/Stack';
 import { MEAL_SLOTS } from '../../domain/meals/mealPlan';
 import { buildMealId } from '../../domain/records/naturalIds';
@@ -17,8 +18,6 @@ import { MealCell } from './MealCell';
 import { SLOT_STYLES } from './slotStyles';
 import type { MealPlan } from './useMeals';
 
-/** The window width, at the default text size, below which three columns would break words. */
-const MIN_GRID_WIDTH = 350;
 const DAY_LABEL_WIDTH = 40;
 
 function SlotHeadings(): ReactElement {
@@ -58,8 +57,7 @@ function DayLabel({ date }: { date: LocalDate }): ReactElement {
 }
 
 export function MealWeekGrid({ range, meals }: MealPlan): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_GRID_WIDTH;
+  const isStacked = useIsNarrowLayout();
   const Slots = isStacked ? Column : Row;
   const mealsById = keyBy(meals, 'id');
 

@@ -27,14 +27,6 @@ export function useMealPlan(range: DateRange): MealPlan | undefined {
   });
 }
 
-export function useHasMeals(): boolean | undefined {
-  return useDatabaseQuery({
-    key: ['hasMeals'],
-    dependsOn: ['meal'],
-    read: async (orm) => (await orm.select({ id: meals.id }).from(meals).limit(1)).length > 0,
-  });
-}
-
 export function useMealSuggestions(slot: MealSlot): MealSuggestion[] | undefined {
   return useDatabaseQuery({
     key: ['mealSuggestions', slot],

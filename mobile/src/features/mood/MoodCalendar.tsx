@@ -2,13 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LogCalendar, type DayMarker } from '../../components/LogCalendar';
-import type { PastPeriod } from '../../components/usePastPeriod';
+import type { PagedPeriod } from '../../components/usePeriodPager';
 import { toMoodLevel } from '../../domain/mood/moodLevels';
 import type { Mood } from '../../domain/records/records';
 import type { LocalDate } from '../../domain/time/localDate';
 import { MOOD_APPEARANCE } from './moodAppearance';
 
-export function MoodCalendar({ month, moods }: { month: PastPeriod; moods: Mood[] }): ReactElement {
+export function MoodCalendar({
+  month,
+  moods,
+}: {
+  month: PagedPeriod;
+  moods: Mood[];
+}): ReactElement {
   const { t } = useTranslation('mood');
   const navigation = useNavigation();
 

@@ -50,7 +50,10 @@ async function readHistory(
 }
 
 /** Newest first. */
-export function useMovementHistory(): { weeks: MovementWeek[] | undefined; loadMore: () => void } {
+export function useMovementHistory(): {
+  weeks: MovementWeek[] | undefined;
+  loadNextPage: () => void;
+} {
   const { firstWeekday } = useFormatter();
   const [minRowCount, setMinRowCount] = useState(HISTORY_PAGE_SIZE);
   const history = useDatabaseQuery({
@@ -60,11 +63,11 @@ export function useMovementHistory(): { weeks: MovementWeek[] | undefined; loadM
     read: (orm) => readHistory(orm, minRowCount, firstWeekday),
   });
 
-  function loadMore(): void {
+  function loadNextPage(): void {
     if (history?.hasMore) setMinRowCount(minRowCount + HISTORY_PAGE_SIZE);
   }
 
-  return { weeks: history?.weeks, loadMore };
+  return { weeks: history?.weeks, loadNextPage };
 }
 
 /** The minutes of the latest entry of `kind`, which a new entry starts from. */

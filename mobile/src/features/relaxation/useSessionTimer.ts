@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import {
   advanceSession,
@@ -11,6 +10,8 @@ import {
   type Session,
 } from '../../domain/relaxation/session';
 import { useServices } from '../../services/ServicesContext';
+import { useKeepAwake } from '../../services/useKeepAwake';
+import { useOnBackground } from '../../services/useOnBackground';
 
 export type SessionTimer = Pick<Session, 'status' | 'elapsedSeconds'> & {
   durationSeconds: number;
@@ -25,7 +26,7 @@ export type SessionTimer = Pick<Session, 'status' | 'elapsedSeconds'> & {
  * foreground or the screen loses focus.
  */
 export function useSessionTimer(durationSeconds: number, onComplete: () => void): SessionTimer {
-  const { clock, keepAwake } = useServices();
+  const { clock } = useServices();
   const navigation = useNavigation();
   const [session, setSession] = useState(IDLE_SESSION);
   const { status, elapsedSeconds } = session;
@@ -40,19 +41,9 @@ export function useSessionTimer(durationSeconds: number, onComplete: () => void)
     return () => clearTimeout(timeoutId);
   }, [session, durationSeconds, clock]);
 
-  useEffect(
-    () => (status === 'running' ? keepAwake.acquireLock() : undefined),
-    [status, keepAwake],
-  );
-
+  useKeepAwake(status === 'running');
+  useOnBackground(() => setSession(pauseSession));
   useEffect(() => navigation.addListener('blur', () => setSession(pauseSession)), [navigation]);
-  useEffect(
-    () =>
-      focusManager.subscribe((isInForeground) => {
-        if (!isInForeground) setSession(pauseSession);
-      }),
-    [],
-  );
 
   const handleComplete = useEffectEvent(onComplete);
   useEffect(() => {

@@ -2,18 +2,16 @@ import sumBy from 'lodash/sumBy';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Hint } from '../../components/form/Hint';
-import { TileGrid } from '../../components/Tile';
+import { TileGrid, useTileSizeStyle } from '../../components/Tile';
 import type { WeeklySummary } from '../../domain/weeklySummary/summarizeWeek';
 import { useTheme, type ThemeTintName } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { useCompactDuration } from '../sleep/useCompactDuration';
 import { METRIC_APPEARANCE } from './metricAppearance';
-
-const MIN_CARD_WIDTH = 150;
 
 type TotalCardProps = {
   title: string;
@@ -27,9 +25,9 @@ type TotalCardProps = {
 function TotalCard({ title, icon, tint, isEmpty, value, detail }: TotalCardProps): ReactElement {
   const { t } = useTranslation('wellbeing');
   const { tints } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const sizeStyle = useTileSizeStyle('horizontal');
   return (
-    <Card accessible style={[styles.card, { minWidth: MIN_CARD_WIDTH * Math.min(fontScale, 1.5) }]}>
+    <Card accessible style={[styles.card, sizeStyle]}>
       <Hint icon={icon} text={title} color={tints[tint].content} />
       {!isEmpty && <AppText variant="title">{value}</AppText>}
       <AppText variant="caption">{isEmpty ? t('summary.noEntries') : detail}</AppText>
@@ -77,5 +75,5 @@ export function WeekTotals({ summary }: { summary: WeeklySummary }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: '40%', gap: spacing.xxs, paddingVertical: spacing.md },
+  card: { gap: spacing.xxs, paddingVertical: spacing.md },
 });

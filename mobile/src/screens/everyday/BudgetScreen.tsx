@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { PagerCard } from '../../components/PagerCard';
 import { Column } from '../../components/Stack';
-import { usePastPeriod } from '../../components/usePastPeriod';
+import { usePeriodPager } from '../../components/usePeriodPager';
 import { getDefaultEntryDate } from '../../domain/budget/monthSummary';
 import { BudgetEntryRow } from '../../features/budget/BudgetEntryRow';
 import { CategoryBreakdown } from '../../features/budget/CategoryBreakdown';
@@ -21,7 +21,7 @@ export function BudgetScreen(): ReactElement {
   const { t } = useTranslation('budget');
   const navigation = useNavigation();
   const today = useToday();
-  const { range: month, pagerProps } = usePastPeriod('month');
+  const { range: month, pagerProps } = usePeriodPager('month', { allowsFuture: true });
   const budgetMonth = useBudgetMonth(month);
   const isEmpty = budgetMonth?.entries.length === 0;
 
@@ -41,7 +41,7 @@ export function BudgetScreen(): ReactElement {
         <CardSectionList
           header={
             <Column gap={isEmpty ? 'xxl' : 'md'}>
-              <PagerCard {...pagerProps} isNextDisabled={false}>
+              <PagerCard {...pagerProps}>
                 <MonthSummary {...budgetMonth} />
               </PagerCard>
               <CategoryBreakdown breakdown={budgetMonth.spending} month={month} isIncome={false} />

@@ -5,23 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { PagerCard } from '../../components/PagerCard';
-import { usePastPeriod } from '../../components/usePastPeriod';
+import { usePeriodPager } from '../../components/usePeriodPager';
+import { useHasRecords } from '../../features/data/useHasRecords';
 import { MealWeekActions } from '../../features/meals/MealWeekActions';
 import { MealWeekGrid } from '../../features/meals/MealWeekGrid';
-import { useHasMeals, useMealPlan } from '../../features/meals/useMeals';
+import { useMealPlan } from '../../features/meals/useMeals';
 
 export function MealsScreen(): ReactElement {
   const { t } = useTranslation('meals');
-  const { range: week, pagerProps } = usePastPeriod('week');
+  const { range: week, pagerProps } = usePeriodPager('week', { allowsFuture: true });
   const plan = useMealPlan(week);
-  const hasMeals = useHasMeals();
+  const hasMeals = useHasRecords(['meal']);
   const [hasStartedPlanning, setHasStartedPlanning] = useState(false);
 
   if (!plan || hasMeals === undefined) return <StackScreen title={t('title')} />;
   return (
     <StackScreen title={t('title')}>
       {hasMeals || hasStartedPlanning ? (
-        <PagerCard {...pagerProps} isNextDisabled={false}>
+        <PagerCard {...pagerProps}>
           <MealWeekGrid {...plan} />
         </PagerCard>
       ) : (

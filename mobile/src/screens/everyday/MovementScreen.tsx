@@ -6,7 +6,7 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { PagerCard } from '../../components/PagerCard';
 import { Column } from '../../components/Stack';
-import { usePastPeriod } from '../../components/usePastPeriod';
+import { usePeriodPager } from '../../components/usePeriodPager';
 import { MovementHistory } from '../../features/movement/MovementHistory';
 import { MovementKindGrid } from '../../features/movement/MovementKindGrid';
 import { MovementWeekChart } from '../../features/movement/MovementWeekChart';
@@ -14,9 +14,9 @@ import { useMovementHistory, useMovementWeek } from '../../features/movement/use
 
 export function MovementScreen(): ReactElement {
   const { t } = useTranslation('movement');
-  const { range: week, pagerProps } = usePastPeriod('week');
+  const { range: week, pagerProps } = usePeriodPager('week');
   const movementWeek = useMovementWeek(week);
-  const { weeks, loadMore } = useMovementHistory();
+  const { weeks, loadNextPage } = useMovementHistory();
 
   return (
     <StackScreen title={t('title')} isScrollable={false}>
@@ -34,7 +34,7 @@ export function MovementScreen(): ReactElement {
       {movementWeek && weeks && weeks.length > 0 && (
         <MovementHistory
           weeks={weeks}
-          onEndReached={loadMore}
+          onEndReached={loadNextPage}
           header={
             <Column gap="md">
               <PagerCard {...pagerProps}>

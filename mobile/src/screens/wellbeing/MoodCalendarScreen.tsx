@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { StackScreen } from '../../components/layout/StackScreen';
-import { usePastPeriod } from '../../components/usePastPeriod';
+import { usePeriodPager } from '../../components/usePeriodPager';
 import { MOOD_APPEARANCE } from '../../features/mood/moodAppearance';
 import { MoodCalendar } from '../../features/mood/MoodCalendar';
 import { MoodDistribution } from '../../features/mood/MoodDistribution';
@@ -11,7 +11,7 @@ import { useMoods } from '../../features/mood/useMoods';
 
 export function MoodCalendarScreen(): ReactElement {
   const { t } = useTranslation('mood');
-  const month = usePastPeriod('month');
+  const month = usePeriodPager('month');
   const moods = useMoods(month.range);
 
   return (

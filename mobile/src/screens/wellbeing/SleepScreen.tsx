@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { PeriodPager } from '../../components/PeriodPager';
-import { usePastPeriod } from '../../components/usePastPeriod';
+import { usePeriodPager } from '../../components/usePeriodPager';
 import { SleepAverageCard } from '../../features/sleep/SleepAverageCard';
 import { SleepChart } from '../../features/sleep/SleepChart';
 import { SleepList } from '../../features/sleep/SleepList';
@@ -13,7 +13,7 @@ import { useSleeps } from '../../features/sleep/useSleeps';
 
 export function SleepScreen(): ReactElement {
   const { t } = useTranslation('sleep');
-  const { range, pagerProps } = usePastPeriod('week');
+  const { range, pagerProps } = usePeriodPager('week');
   const sleeps = useSleeps(range);
 
   return (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { PeriodPager } from '../../components/PeriodPager';
-import { usePastPeriod } from '../../components/usePastPeriod';
+import { usePeriodPager } from '../../components/usePeriodPager';
 import { DayTable } from '../../features/weeklySummary/DayTable';
 import { LoggedHabitList } from '../../features/weeklySummary/LoggedHabitList';
 import { useWeeklySummary } from '../../features/weeklySummary/useWeeklySummary';
@@ -17,7 +17,7 @@ export function WeeklySummaryScreen(): ReactElement {
   const { t } = useTranslation('wellbeing');
   const navigation = useNavigation();
   const today = useToday();
-  const { range, pagerProps } = usePastPeriod('week');
+  const { range, pagerProps } = usePeriodPager('week');
   const summary = useWeeklySummary(range);
 
   function addMood(): void {

@@ -1,5 +1,6 @@
 import * as ExpoLocation from 'expo-location';
-import type { Location, Position } from '../location';
+import type { Position } from '../../domain/map/projection';
+import type { Location } from '../location';
 import { toPermissionStatus } from './toPermissionStatus';
 
 export const POSITION_TIMEOUT_MS = 10_000;

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
 import type { GameLimit } from '../../../domain/games/gameCatalog';
 import type { GameRules } from '../../../domain/games/gameRules';
 import {
@@ -11,6 +10,7 @@ import {
   type GameState,
 } from '../../../domain/games/gameState';
 import { useServices } from '../../../services/ServicesContext';
+import { useOnBackground } from '../../../services/useOnBackground';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -50,12 +50,7 @@ export function useGameSession<Round, Answer>(
     setState((current) => recordOutcome(current, 'skipped'));
   }
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') setIsPaused(true);
-    });
-    return () => subscription.remove();
-  }, []);
+  useOnBackground(() => setIsPaused(true));
 
   useEffect(() => {
     if (!isClockRunning) return;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { IconTile } from '../../../components/IconTile';
 import { joinDetails, joinSpoken } from '../../../components/joinText';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { ListRow, type ListRowProps } from '../../../components/ListRow';
 import { toExpenseCategory } from '../../../domain/house/expenseCategories';
 import type { Expense, Repayment } from '../../../domain/records/records';
@@ -13,7 +14,6 @@ import { useHouse } from '../HouseProvider';
 import { CATEGORY_STYLES } from './categoryStyles';
 import type { CostEntry } from './readCosts';
 import { useCostFormatter } from './useCostFormatter';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export const CostEntryRow = memo(function CostEntryRow({
   entry,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { joinSpoken } from '../../../components/joinText';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { ListRow } from '../../../components/ListRow';
 import type { Transfer } from '../../../domain/house/balances';
 import { createRepayment } from '../../../domain/house/createRepayment';
@@ -14,7 +15,6 @@ import { useCommitChanges } from '../../data/useCommitChanges';
 import { useHouse } from '../HouseProvider';
 import { MemberAvatar } from '../MemberAvatar';
 import { useCostFormatter } from './useCostFormatter';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 type SuggestedRepaymentRowProps = { transfer: Transfer; repaymentIds: string[] };
 
