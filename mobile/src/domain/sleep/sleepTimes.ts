@@ -1,5 +1,5 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { Sleep } from '../records/records';
 import { addDaysToDate, type LocalDate } from '../time/localDate';
@@ -8,6 +8,7 @@ import {
   fromMinuteOfDay,
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
+  toLocalTime,
   toMinuteOfDay,
   type LocalTime,
 } from '../time/localTime';
@@ -39,8 +40,8 @@ export function createSleep(wakeDate: LocalDate, times: SleepTimes, timeZone: st
 
 export function getSleepTimes({ bedAt, wakeAt }: Sleep, timeZone: string): SleepTimes {
   return {
-    bedTime: formatInTimeZone(bedAt, timeZone, 'HH:mm'),
-    wakeTime: formatInTimeZone(wakeAt, timeZone, 'HH:mm'),
+    bedTime: toLocalTime(toZonedTime(bedAt, timeZone)),
+    wakeTime: toLocalTime(toZonedTime(wakeAt, timeZone)),
   };
 }
 

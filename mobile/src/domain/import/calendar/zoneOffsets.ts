@@ -1,4 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
@@ -18,9 +17,32 @@ const OFFSET_CACHE_INTERVAL_MS = 14 * MILLISECONDS_PER_DAY;
 /** Outlook starts its rules in 1601. Only these years are expanded. */
 const TRANSITION_YEARS = { first: 2000, last: 2060 };
 
+/**
+ * Returns the function that reads the offset of `timeZone` at an instant. `toZonedTime` and
+ * `getTimezoneOffset` convert through the device's zone, and can be an hour off at a transition.
+ */
+function createOffsetReader(timeZone: string): (instantMs: number) => number {
+  const dateTimeFormat = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    second: '2-digit',
+  });
+
+  return (instantMs) => {
+    const fields = dateTimeFormat.format(instantMs).split(/\D+/).map(Number);
+    const [month = 1, day, year = 0, hour = 0, minute, second] = fields;
+    // Some engines format midnight as hour 24.
+    return Date.UTC(year, month - 1, day, hour % 24, minute, second) - instantMs;
+  };
+}
+
 export function createIanaZone(name: string): IanaZone {
-  const readOffset = (instantMs: number): number =>
-    getTimezoneOffset(formatInTimeZone(instantMs, name, 'xxx'));
+  const readOffset = createOffsetReader(name);
   const getBoundaryOffset = memoize((index: number) =>
     readOffset(index * OFFSET_CACHE_INTERVAL_MS),
   );
