@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { IconButton } from '../../components/IconButton';
@@ -12,6 +13,7 @@ import { Column } from '../../components/Stack';
 import { spacing } from '../../theme/tokens';
 import { usePreference, type Preference } from '../preferences/usePreference';
 import { ShoppingList } from '../shopping/ShoppingList';
+import { useShoppingDraft } from '../shopping/useShoppingDraft';
 import { ChoreList } from './chores/ChoreList';
 import { CostList } from './costs/CostList';
 import { useHouse } from './HouseProvider';
@@ -32,6 +34,11 @@ export function HouseTabs(): ReactElement {
   const navigation = useNavigation();
   const { house } = useHouse();
   const [tab, setTab] = usePreference(tabPreference);
+  const shoppingDraft = useShoppingDraft();
+  const isFocused = useIsFocused();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  // On a small phone or with large text, the full header leaves the list no room above the keyboard.
+  const isHeaderCollapsed = tab === 'shopping' && isFocused && isKeyboardVisible;
 
   return (
     <StackScreen
@@ -55,8 +62,12 @@ export function HouseTabs(): ReactElement {
       }
     >
       <Column gap="md" style={styles.header}>
-        <MemberBar />
-        <SetupNotice />
+        {!isHeaderCollapsed && (
+          <>
+            <MemberBar />
+            <SetupNotice />
+          </>
+        )}
         <SegmentedControl
           label={t('title')}
           options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
@@ -64,7 +75,7 @@ export function HouseTabs(): ReactElement {
           onChange={setTab}
         />
       </Column>
-      {tab === 'shopping' && <ShoppingList houseId={house.id} />}
+      {tab === 'shopping' && <ShoppingList {...shoppingDraft} houseId={house.id} />}
       {tab === 'chores' && <ChoreList />}
       {tab === 'costs' && <CostList />}
     </StackScreen>

@@ -5,25 +5,31 @@ import { AccessibilityInfo, StyleSheet, type TextInput } from 'react-native';
 import { TextField } from '../../components/form/TextField';
 import { ValidationMessage } from '../../components/form/ValidationMessage';
 import { IconButton } from '../../components/IconButton';
-import { useDiscardPrompt } from '../../components/layout/useDiscardPrompt';
 import { Column, Row } from '../../components/Stack';
 import { parseItemLines } from '../../domain/shopping/shoppingItems';
 import { useServices } from '../../services/ServicesContext';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { useCommitChanges } from '../data/useCommitChanges';
+import type { ShoppingDraft } from './useShoppingDraft';
 import { useItemAdditions } from './useShoppingItems';
 import { validateItemLines } from './validateItemLines';
 
-type ShoppingEntryFieldProps = { houseId: string | null; inputRef: RefObject<TextInput | null> };
+type ShoppingEntryFieldProps = ShoppingDraft & {
+  houseId: string | null;
+  inputRef: RefObject<TextInput | null>;
+};
 
-export function ShoppingEntryField({ houseId, inputRef }: ShoppingEntryFieldProps): ReactElement {
+export function ShoppingEntryField({
+  houseId,
+  inputRef,
+  draft,
+  setDraft,
+}: ShoppingEntryFieldProps): ReactElement {
   const { t } = useTranslation('shopping');
   const { haptics } = useServices();
   const commitChanges = useCommitChanges();
   const buildAdditions = useItemAdditions(houseId);
-  const [draft, setDraft] = useState('');
   const [message, setMessage] = useState<string>();
-  useDiscardPrompt(draft.trim() !== '');
 
   async function addItems(text: string): Promise<void> {
     const validationMessage = validateItemLines(text);

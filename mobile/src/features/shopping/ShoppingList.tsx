@@ -15,6 +15,7 @@ import type { ShoppingItem } from '../../domain/records/records';
 import { useCommitChanges } from '../data/useCommitChanges';
 import { ShoppingEntryField } from './ShoppingEntryField';
 import { ShoppingItemRow } from './ShoppingItemRow';
+import type { ShoppingDraft } from './useShoppingDraft';
 import { useShoppingItems } from './useShoppingItems';
 
 function ShoppingSections({ items }: { items: ShoppingItem[] }): ReactElement {
@@ -55,8 +56,10 @@ function ShoppingSections({ items }: { items: ShoppingItem[] }): ReactElement {
   );
 }
 
+type ShoppingListProps = ShoppingDraft & { houseId: string | null };
+
 /** The personal list for `houseId: null`. It fills a screen that has `isScrollable={false}`. */
-export function ShoppingList({ houseId }: { houseId: string | null }): ReactElement {
+export function ShoppingList({ houseId, ...draftProps }: ShoppingListProps): ReactElement {
   const { t } = useTranslation('shopping');
   const items = useShoppingItems(houseId);
   const inputRef = useRef<TextInput>(null);
@@ -67,7 +70,7 @@ export function ShoppingList({ houseId }: { houseId: string | null }): ReactElem
 
   return (
     <Column isFlexible>
-      <ShoppingEntryField houseId={houseId} inputRef={inputRef} />
+      <ShoppingEntryField {...draftProps} houseId={houseId} inputRef={inputRef} />
       {items?.length === 0 && (
         <ScreenScrollView>
           <EmptyState

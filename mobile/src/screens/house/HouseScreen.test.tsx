@@ -62,6 +62,28 @@ describe('joining', () => {
   });
 });
 
+describe('shopping', () => {
+  it('keeps a draft item across a switch of tabs', async () => {
+    await renderHouse({ tab: 'Shopping' });
+    await enterText('New item', 'Oat mi');
+
+    await pressControl('radio', 'Chores');
+    await pressControl('radio', 'Shopping');
+
+    expect(screen.getByLabelText('New item')).toHaveDisplayValue('Oat mi');
+  });
+
+  it('asks before a draft item is discarded from another tab', async () => {
+    await renderHouse({ tab: 'Shopping' });
+    await enterText('New item', 'Oat mi');
+    await pressControl('radio', 'Chores');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
+});
+
 describe('members', () => {
   it('shares an invitation that ends with the code', async () => {
     const { services } = await renderHouse();
