@@ -43,6 +43,7 @@ test('a calendar, imported twice', async ({ openApp }) => {
   await captureScreen(page, 'calendar-import-group');
   await pressButton(page, 'Done');
   await pressButton(page, 'Import 39 entries');
+  await expect(page.getByRole('tablist')).toBeVisible();
   await expect(findButton(page, /^Essay is due/)).toBeVisible();
   await captureScreen(page, 'calendar-import-done');
 

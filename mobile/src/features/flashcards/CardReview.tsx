@@ -25,7 +25,8 @@ export function CardReview({ queue, summaries, onContinue }: CardReviewProps): R
   const review = useReview(queue);
   const { card, completedCount, isAnswerVisible } = review;
   const position = completedCount + 1;
-  const deckName = summaries.find(({ deck }) => deck.id === card?.deckId)?.deck.name;
+  const currentSummary =
+    summaries.length === 1 ? summaries[0] : summaries.find(({ deck }) => deck.id === card?.deckId);
 
   function renderControls(): ReactElement {
     if (!card) return <Button label={t('common:actions.done')} onPress={navigation.goBack} />;
@@ -35,7 +36,7 @@ export function CardReview({ queue, summaries, onContinue }: CardReviewProps): R
 
   return (
     <StackScreen
-      title={deckName ?? t('title')}
+      title={currentSummary?.deck.name ?? t('title')}
       dismissAction="close"
       isScrollable={false}
       actions={

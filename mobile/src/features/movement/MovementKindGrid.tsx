@@ -1,39 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
+import chunk from 'lodash/chunk';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Section } from '../../components/Section';
+import { Column } from '../../components/Stack';
 import { MOVEMENT_KINDS } from '../../domain/movement/movements';
-import { spacing } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { KIND_STYLES } from './kindStyles';
 
-const MIN_BUTTON_WIDTH = 52;
+const ROW_COUNT = 2;
 
 /** One button per kind, each of which opens a new entry. */
 export function MovementKindGrid(): ReactElement {
   const { t } = useTranslation('movement');
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
 
   return (
     <Section title={t('add.title')}>
       <Card style={styles.grid}>
-        {MOVEMENT_KINDS.map((kind) => (
-          <AppPressable
-            key={kind}
-            label={t('add.kind', { kind: t(`kinds.${kind}`) })}
-            onPress={() => navigation.navigate('MovementEditor', { kind })}
-            style={[styles.button, { minWidth: MIN_BUTTON_WIDTH * fontScale }]}
-          >
-            <IconTile {...KIND_STYLES[kind]} size={44} />
-            <AppText variant="labelStrong" align="center">
-              {t(`kinds.${kind}`)}
-            </AppText>
-          </AppPressable>
+        {chunk(MOVEMENT_KINDS, ROW_COUNT).map((kinds, columnIndex) => (
+          <Column key={columnIndex} style={styles.column}>
+            {kinds.map((kind) => (
+              <AppPressable
+                key={kind}
+                label={t('add.kind', { kind: t(`kinds.${kind}`) })}
+                onPress={() => navigation.navigate('MovementEditor', { kind })}
+                style={styles.button}
+              >
+                <IconTile {...KIND_STYLES[kind]} />
+                <AppText variant="labelStrong" align="center">
+                  {t(`kinds.${kind}`)}
+                </AppText>
+              </AppPressable>
+            ))}
+          </Column>
         ))}
       </Card>
     </Section>
@@ -42,9 +47,9 @@ export function MovementKindGrid(): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: spacing.sm },
+  // A column is at least as wide as its longest label, so that no word breaks.
+  column: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE },
   button: {
-    width: '19%',
-    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.xs + spacing.xxs,

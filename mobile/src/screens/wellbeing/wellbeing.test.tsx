@@ -51,7 +51,7 @@ describe('habits', () => {
 
     await pressControl('checkbox', 'Short walk, 1 of 1 this week');
 
-    expect(await screen.findByText('2 of 1 this week')).toBeOnTheScreen();
+    expect(await screen.findByText('2 times this week')).toBeOnTheScreen();
   });
 
   it('creates a habit from a suggestion', async () => {
