@@ -3,8 +3,7 @@ import type { Audio, AudioAsset, Playback } from '../../../mobile/src/services/a
 export type RecordedPlayback = {
   asset: AudioAsset;
   isLooping: boolean;
-  volume: number;
-  status: 'playing' | 'paused' | 'stopped';
+  status: 'playing' | 'stopped';
 };
 
 export type FakeAudio = Audio & { playbacks: RecordedPlayback[] };
@@ -15,22 +14,16 @@ export function createFakeAudio(): FakeAudio {
   function recordPlayback(options: Omit<RecordedPlayback, 'status'>): Playback {
     const playback: RecordedPlayback = { ...options, status: 'playing' };
     playbacks.push(playback);
-
-    function updatePlayback(changes: Partial<RecordedPlayback>): void {
-      if (playback.status !== 'stopped') Object.assign(playback, changes);
-    }
-
     return {
-      pause: () => updatePlayback({ status: 'paused' }),
-      resume: () => updatePlayback({ status: 'playing' }),
-      stop: () => updatePlayback({ status: 'stopped' }),
-      setVolume: (volume) => updatePlayback({ volume }),
+      stop: () => {
+        playback.status = 'stopped';
+      },
     };
   }
 
   return {
     playbacks,
-    playLoop: (asset, volume = 1) => recordPlayback({ asset, volume, isLooping: true }),
-    playOnce: (asset, volume = 1) => recordPlayback({ asset, volume, isLooping: false }),
+    playLoop: (asset) => recordPlayback({ asset, isLooping: true }),
+    playOnce: (asset) => recordPlayback({ asset, isLooping: false }),
   };
 }

@@ -5,12 +5,11 @@ export type SpeechCall =
 
 export type FakeSpeech = Speech & { calls: SpeechCall[] };
 
-/** Each sentence resolves at once, as on a phone without a voice. */
 export function createFakeSpeech(): FakeSpeech {
   const calls: SpeechCall[] = [];
   return {
     calls,
-    speakSentence: async (sentence, languageCode) =>
+    speakSentence: (sentence, languageCode) =>
       void calls.push({ method: 'speakSentence', sentence, languageCode }),
     stop: () => void calls.push({ method: 'stop' }),
   };

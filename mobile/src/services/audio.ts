@@ -1,17 +1,12 @@
 /** The value of an imported sound file. */
 export type AudioAsset = number;
 
-/** Every method is a no-op once the playback has ended. */
 export interface Playback {
-  pause(): void;
-  resume(): void;
-  /** Ends the playback and releases its player. */
+  /** Ends the playback and releases its player. It is a no-op once the playback has ended. */
   stop(): void;
-  setVolume(volume: number): void;
 }
 
-/** `volume` ranges from 0 to 1 and defaults to 1. */
 export interface Audio {
-  playLoop(asset: AudioAsset, volume?: number): Playback;
-  playOnce(asset: AudioAsset, volume?: number): Playback;
+  playLoop(asset: AudioAsset): Playback;
+  playOnce(asset: AudioAsset): Playback;
 }

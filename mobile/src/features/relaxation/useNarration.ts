@@ -14,7 +14,7 @@ export function useNarration(text: string | null, isVoiceEnabled: boolean): void
 
   useEffect(() => {
     if (text === null || !isVoiceEnabled) return;
-    void speech.speakSentence(text, language);
+    speech.speakSentence(text, language);
     return () => speech.stop();
   }, [text, isVoiceEnabled, language, speech]);
 }

@@ -1,10 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import type { Audio, AudioAsset, Playback } from '../audio';
 
-function startPlayback(
-  asset: AudioAsset,
-  { isLooping, volume }: { isLooping: boolean; volume: number },
-): Playback {
+function startPlayback(asset: AudioAsset, { isLooping }: { isLooping: boolean }): Playback {
   // Speech shares the iOS audio session, and is cut off if a player deactivates it.
   let player: AudioPlayer | null = createAudioPlayer(asset, { keepAudioSessionActive: true });
   const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
@@ -21,17 +18,9 @@ function startPlayback(
   }
 
   player.loop = isLooping;
-  player.volume = volume;
   player.play();
 
-  return {
-    pause: () => player?.pause(),
-    resume: () => player?.play(),
-    stop: stopPlayback,
-    setVolume: (nextVolume) => {
-      if (player) player.volume = nextVolume;
-    },
-  };
+  return { stop: stopPlayback };
 }
 
 export function createDeviceAudio(): Audio {
@@ -39,7 +28,7 @@ export function createDeviceAudio(): Audio {
   void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
 
   return {
-    playLoop: (asset, volume = 1) => startPlayback(asset, { isLooping: true, volume }),
-    playOnce: (asset, volume = 1) => startPlayback(asset, { isLooping: false, volume }),
+    playLoop: (asset) => startPlayback(asset, { isLooping: true }),
+    playOnce: (asset) => startPlayback(asset, { isLooping: false }),
   };
 }
