@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import { useTranslation } from 'react-i18next';
 import { calculateDaysLeft, UPCOMING_DAY_COUNT } from '../../domain/deadlines/countdown';
 import type { Deadline } from '../../domain/records/records';
@@ -13,9 +14,13 @@ import { useDailyFocus, type DailyFocusState } from './useDailyFocus';
 type TodayOverview = {
   dailyFocus: DailyFocusState;
   schedule: ScheduleItem[];
-  /** Due within a week, or passed and still open. */
-  deadlines: Deadline[];
+  /** Due within a week. */
+  upcomingDeadlines: Deadline[];
+  /** The passed assignments that are still open. */
+  passedDeadlines: Deadline[];
   studyBlocks: StudyBlockWithDeadline[];
+  /** Ignores `passedDeadlines`. */
+  isEmpty: boolean;
   /** The holiday's name or the rotation week, if either applies. */
   periodLabel: string | null;
 };
@@ -32,13 +37,19 @@ export function useTodayOverview(): TodayOverview | undefined {
   if (!dailyFocus || !timetable || !deadlines || !studyBlocks) return undefined;
 
   const week = findRotationWeek(timetable, today);
+  const schedule = buildSchedule(timetable, range);
+  const [passedDeadlines, upcomingDeadlines] = partition(
+    deadlines.filter(({ dueAt }) => (calculateDaysLeft(dueAt, now) ?? 0) <= UPCOMING_DAY_COUNT),
+    ({ dueAt }) => dueAt < now,
+  );
+
   return {
     dailyFocus,
-    schedule: buildSchedule(timetable, range),
-    deadlines: deadlines.filter(
-      ({ dueAt }) => (calculateDaysLeft(dueAt, now) ?? 0) <= UPCOMING_DAY_COUNT,
-    ),
+    schedule,
+    upcomingDeadlines,
+    passedDeadlines,
     studyBlocks,
+    isEmpty: schedule.length + upcomingDeadlines.length + studyBlocks.length === 0,
     periodLabel:
       findHoliday(timetable.holidays, today)?.name ?? (week && t('rotationWeek', { week })),
   };

@@ -18,10 +18,16 @@ it('shows the empty state without classes or deadlines', async () => {
   expect(await screen.findByText('A quiet day. Add a class or deadline?')).toBeOnTheScreen();
 });
 
+it('shows the empty state beside a passed assignment', async () => {
+  await renderApp({ records: [essay], now: '2027-03-15T08:00' });
+
+  expect(await screen.findByText(/^A quiet day/)).toBeOnTheScreen();
+});
+
 it('shows no empty state on a day that has only a study block', async () => {
   const exam = buildTestRecord('deadline', { dueAt: '2027-04-20T09:00' });
   await renderApp({
-    records: [exam, buildTestRecord('studyBlock', { start: '2027-03-10T16:00' })],
+    records: [exam, buildTestRecord('studyBlock')],
   });
 
   await screen.findByRole('button', { name: /^Study block,/ });
@@ -140,5 +146,28 @@ describe('daily focus', () => {
     await enterText('What matters today?', 'a'.repeat(121));
 
     expect(screen.getByText(/room for 120 characters/)).toBeOnTheScreen();
+  });
+});
+
+describe('the notice of an expired trial', () => {
+  const account = { trialEndsAt: '2027-03-09T12:00:00.000Z' };
+  const noticeText = /^Your week of Plus has ended/;
+
+  it('can be dismissed', async () => {
+    await renderApp({ account });
+    await screen.findByText(noticeText);
+
+    await pressButton('Got it');
+
+    expect(screen.queryByText(noticeText)).toBeNull();
+  });
+
+  it('is hidden after 7 days', async () => {
+    const { setNow } = await renderApp({ account });
+    await screen.findByText(noticeText);
+
+    await setNow('2027-03-18T08:00');
+
+    expect(screen.queryByText(noticeText)).toBeNull();
   });
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import isEmpty from 'lodash/isEmpty';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +11,10 @@ import { getDayPeriod } from '../../domain/time/getDayPeriod';
 import { getDatePart, getTimePart } from '../../domain/time/localTime';
 import { useAccount } from '../../features/account/useAccount';
 import { ExpiredTokenNotice } from '../../features/auth/ExpiredTokenNotice';
+import { CollapsedDeadlineList } from '../../features/deadlines/CollapsedDeadlineList';
 import { TodayHabits } from '../../features/habits/TodayHabits';
 import { MoodCard } from '../../features/mood/MoodCard';
+import { ExpiredTrialNotice } from '../../features/plus/ExpiredTrialNotice';
 import { ReminderNotices } from '../../features/reminders/ReminderNotices';
 import { TodayStudyBlocks } from '../../features/revision/TodayStudyBlocks';
 import { DailyFocusCard } from '../../features/today/DailyFocusCard';
@@ -49,10 +51,16 @@ export function TodayScreen(): ReactElement {
         <>
           <ExpiredTokenNotice />
           <DailyFocusCard key={overview.dailyFocus.focus.date} {...overview.dailyFocus} />
+          <ExpiredTrialNotice />
           <ReminderNotices />
           <TodaySchedule schedule={overview.schedule} />
-          <UpcomingDeadlines deadlines={overview.deadlines} />
-          {[overview.schedule, overview.deadlines, overview.studyBlocks].every(isEmpty) && (
+          <UpcomingDeadlines deadlines={overview.upcomingDeadlines} />
+          <CollapsedDeadlineList
+            title={t('stillOpen', { count: overview.passedDeadlines.length })}
+            icon={Inbox}
+            deadlines={overview.passedDeadlines}
+          />
+          {overview.isEmpty && (
             <EmptyState
               title={t('empty.title')}
               actions={[
