@@ -53,3 +53,12 @@ it.each([
 ])('formats %i minutes as %s', (minutes, expectedText) => {
   expect(createTestFormatter('en').formatDuration(minutes)).toBe(expectedText);
 });
+
+it.each([
+  ['09:00', '10:30', /^9:00–10:30\sam$/],
+  ['11:30', '12:15', /^11:30\sam–12:15\spm$/],
+])('shows the range %s to %s on a 12-hour device', (startTime, endTime, expectedPattern) => {
+  const { formatTimeRange } = createTestFormatter('en', { uses24HourClock: false });
+
+  expect(formatTimeRange(startTime, endTime)).toMatch(expectedPattern);
+});

@@ -121,6 +121,14 @@ export function createFormatter(
     return twelveHourFormat.format(new Date(`${REFERENCE_MONDAY}T${time}:00Z`));
   }
 
+  /** A 12-hour range within one half of the day names that half once: `9:00–10:30 AM`. */
+  function formatTimeRange(startTime: LocalTime, endTime: LocalTime): string {
+    const startText = formatTime(startTime);
+    const endText = formatTime(endTime);
+    const suffix = /\D*$/.exec(endText)?.[0] ?? '';
+    return `${startText.replace(suffix, '')}–${endText}`;
+  }
+
   function formatDuration(totalMinutes: number): string {
     const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
     const minutes = totalMinutes % MINUTES_PER_HOUR;
@@ -142,7 +150,7 @@ export function createFormatter(
       `${formatDate(getDatePart(dateTime), style)}, ${formatTime(getTimePart(dateTime))}`,
     formatWeekday: (weekday, style = 'weekday') =>
       formatDate(addDaysToDate(REFERENCE_MONDAY, weekday - 1), style),
-    formatTimeRange: (startTime, endTime) => `${formatTime(startTime)}–${formatTime(endTime)}`,
+    formatTimeRange,
     formatNumber: (value) => numberFormat.format(value),
     formatMoney: (amountCents, currency) => getMoneyFormat(currency).format(amountCents / 100),
   };

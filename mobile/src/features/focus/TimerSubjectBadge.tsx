@@ -16,7 +16,8 @@ export function TimerSubjectBadge({
   const getSubject = useSubjectLookup();
   const { name, icon, tint } = getSubject(subjectId);
   const { container, content } = useTheme().tints[tint];
-  const label = joinDetails(subjectId && name, studyBlock?.title);
+  const title = studyBlock?.title ?? '';
+  const label = title.includes(name) ? title : joinDetails(subjectId && name, title);
 
   if (!label) return null;
   return (

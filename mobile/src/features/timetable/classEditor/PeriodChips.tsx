@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Chip } from '../../../components/form/Chip';
 import type { TimeRange } from '../../../domain/time/timeRange';
 import { getPeriodKey, isSamePeriod } from '../../../domain/timetable/periods';
@@ -14,6 +14,13 @@ type PeriodChipsProps = {
 
 export function PeriodChips({ periods, value, onChange }: PeriodChipsProps): ReactElement | null {
   const { formatTimeRange } = useFormatter();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [initialValue] = useState(value);
+
+  function scrollToChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, layout.x - layout.width), animated: false });
+  }
+
   if (periods.length === 0) return null;
   return (
     <ScrollView
@@ -24,12 +31,20 @@ export function PeriodChips({ periods, value, onChange }: PeriodChipsProps): Rea
       contentContainerStyle={styles.content}
     >
       {periods.map((period) => (
-        <Chip
+        <View
           key={getPeriodKey(period)}
-          label={formatTimeRange(period.startTime, period.endTime)}
-          isSelected={isSamePeriod(period, value)}
-          onPress={() => onChange(period)}
-        />
+          onLayout={
+            isSamePeriod(period, initialValue) && isSamePeriod(period, value)
+              ? scrollToChip
+              : undefined
+          }
+        >
+          <Chip
+            label={formatTimeRange(period.startTime, period.endTime)}
+            isSelected={isSamePeriod(period, value)}
+            onPress={() => onChange(period)}
+          />
+        </View>
       ))}
     </ScrollView>
   );

@@ -20,19 +20,23 @@ export function HolidayList({ holidays }: { holidays: Holiday[] }): ReactElement
   const { formatRangeWithYear } = useTimetableFormatter();
   const [includesPast, setIncludesPast] = useState(false);
   const visibleHolidays = holidays.filter(({ endDate }) => includesPast || endDate >= today);
+  const isEmpty = visibleHolidays.length === 0;
+  const addAction = {
+    label: t('common:actions.add'),
+    spokenLabel: t('holiday.newTitle'),
+    icon: Plus,
+    onPress: () => navigation.navigate('HolidayEditor', {}),
+  };
 
   return (
-    <Section
-      title={t('holiday.holidays')}
-      action={{
-        label: t('common:actions.add'),
-        spokenLabel: t('holiday.newTitle'),
-        icon: Plus,
-        onPress: () => navigation.navigate('HolidayEditor', {}),
-      }}
-    >
-      {visibleHolidays.length === 0 && (
-        <EmptyState icon={TreePalm} tint="yellow" title={t('holiday.empty')} />
+    <Section title={t('holiday.holidays')} action={isEmpty ? undefined : addAction}>
+      {isEmpty && (
+        <EmptyState
+          icon={TreePalm}
+          tint="yellow"
+          title={t('holiday.empty')}
+          actions={[{ ...addAction, label: t('holiday.newTitle') }]}
+        />
       )}
       <ListCard>
         {visibleHolidays.map(({ id, name, startDate, endDate }) => (
