@@ -36,6 +36,8 @@ type DeviceOptions = {
 type Fixtures = {
   /** Creates an account that has completed Setup, through HTTP. */
   createAccount: (options?: AccountOptions) => Promise<TestAccount>;
+  /** Creates the browser context that stands in for a device. */
+  createContext: (options?: BrowserContextOptions) => Promise<BrowserContext>;
   /** Opens the app, signed out, on a new device. */
   openDevice: (options?: DeviceOptions) => Promise<Page>;
   /** Opens Today on a new device, signed in to `account` or to a new account. */
@@ -72,12 +74,14 @@ export const test = baseTest.extend<Fixtures, { server: DevServer }>({
       return { id: account.id, email, token };
     }),
 
-  openDevice: async ({ browser, server }, provide) => {
+  createContext: ({ browser }, provide) => provide((options) => browser.newContext(options)),
+
+  openDevice: async ({ createContext, server }, provide) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
 
     await provide(async ({ parameters, contextOptions } = {}) => {
-      const context = await browser.newContext(contextOptions);
+      const context = await createContext(contextOptions);
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => uncaughtErrors.push(error));

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme, type ThemeTintName } from '../theme/ThemeProvider';
 import { radius, spacing } from '../theme/tokens';
@@ -8,7 +8,11 @@ import { Icon } from './Icon';
 
 export type BadgeProps = { label: string; tint?: ThemeTintName; icon?: LucideIcon };
 
-export function Badge({ label, tint = 'neutral', icon }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({
+  label,
+  tint = 'neutral',
+  icon,
+}: BadgeProps): ReactElement {
   const { container, content } = useTheme().tints[tint];
   return (
     <View style={[styles.badge, { backgroundColor: container }]}>
@@ -18,7 +22,7 @@ export function Badge({ label, tint = 'neutral', icon }: BadgeProps): ReactEleme
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -5,6 +5,7 @@ import { spacing } from '../theme/tokens';
 import { useContentPadding } from './layout/ScreenScrollView';
 import { ListCardItem } from './ListCard';
 import { SectionHeader } from './Section';
+import { useDeferredDrawDistance } from './useDeferredDrawDistance';
 
 type HeaderProps = ComponentProps<typeof SectionHeader>;
 
@@ -61,6 +62,7 @@ export function CardSectionList<Item extends { id: string }>({
 
   return (
     <FlashList
+      {...useDeferredDrawDistance()}
       data={flattenSections(sections)}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getDayOfMonth, type LocalDate } from '../domain/time/localDate';
 import { useFormatter } from '../i18n/LocaleProvider';
@@ -25,25 +25,18 @@ type LogCalendarProps = {
   onDayPress: (date: LocalDate) => void;
 };
 
-/** A month of a daily log. Days up to today can be pressed, and a day without an entry is plain. */
-export function LogCalendar({
-  month,
-  dayRole,
-  getMarker,
-  onDayPress,
-}: LogCalendarProps): ReactElement {
+type DayButtonProps = Pick<LogCalendarProps, 'dayRole' | 'onDayPress'> & Partial<DayMarker> & { date: LocalDate };
+
+const DayButton = memo(function DayButton({ date, icon, tint: tintName, spokenLabel, dayRole, onDayPress }: DayButtonProps): ReactElement {
   const { colors, tints } = useTheme();
   const { formatDate } = useFormatter();
   const today = useToday();
-
-  function renderDay(date: LocalDate): ReactElement {
-    const marker = getMarker(date);
-    const tint = marker && tints[marker.tint];
-    return (
+  const tint = tintName && tints[tintName];
+  return (
       <AppPressable
         role={dayRole}
-        aria-checked={dayRole === 'checkbox' ? marker !== undefined : undefined}
-        label={joinSpoken(formatDate(date), marker?.spokenLabel)}
+        aria-checked={dayRole === 'checkbox' ? icon !== undefined : undefined}
+        label={joinSpoken(formatDate(date), spokenLabel)}
         disabled={date > today}
         haptic="selection"
         onPress={() => onDayPress(date)}
@@ -55,15 +48,26 @@ export function LogCalendar({
         ]}
       >
         <AppText
-          variant={marker ? 'labelStrong' : 'caption'}
+          variant={icon ? 'labelStrong' : 'caption'}
           color={tint?.content ?? colors.text}
           maxFontSizeMultiplier={1.4}
         >
           {getDayOfMonth(date)}
         </AppText>
-        {marker && <Icon icon={marker.icon} size={18} color={tint?.content} strokeWidth={2} />}
+        {icon && <Icon icon={icon} size={18} color={tint?.content} strokeWidth={2} />}
       </AppPressable>
-    );
+  );
+});
+
+/** A month of a daily log. Days up to today can be pressed, and a day without an entry is plain. */
+export function LogCalendar({
+  month,
+  dayRole,
+  getMarker,
+  onDayPress,
+}: LogCalendarProps): ReactElement {
+  function renderDay(date: LocalDate): ReactElement {
+    return <DayButton {...getMarker(date)} date={date} dayRole={dayRole} onDayPress={onDayPress} />;
   }
 
   return (

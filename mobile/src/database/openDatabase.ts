@@ -68,7 +68,8 @@ export async function openDatabase(
   accountId: string,
 ): Promise<Database> {
   const connection = await sqlite.openDatabase(getDatabaseFileName(accountId));
-  await connection.executeScript('PRAGMA journal_mode = WAL');
+  // This is the file's only connection, so statements need not lock it or validate the page cache.
+  await connection.executeScript('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
   await applyMigrations(connection);
 
   const lock = createReadWriteLock();

@@ -8,12 +8,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Sun from 'lucide-react-native/icons/sun';
-import { useContext, type ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppPressable } from '../components/AppPressable';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { createHeightHandler } from '../components/layout/createHeightHandler';
 import { RunningTimerBar } from '../features/focus/RunningTimerBar';
 import { useTheme } from '../theme/ThemeProvider';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
@@ -28,14 +29,14 @@ const TAB_ICONS = {
 
 type TabName = keyof typeof TAB_ICONS;
 
-function TabButton({
+const TabButton = memo(function TabButton({
   name,
   isSelected,
-  onPress,
+  onSelect,
 }: {
   name: TabName;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (name: TabName) => void;
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -45,7 +46,7 @@ function TabButton({
       aria-selected={isSelected}
       label={t(`tabs.${name}`)}
       haptic="selection"
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={styles.tab}
     >
       <Icon
@@ -64,7 +65,7 @@ function TabButton({
       <View style={[styles.indicator, isSelected && { backgroundColor: colors.primary }]} />
     </AppPressable>
   );
-}
+});
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors, isDark } = useTheme();
@@ -75,7 +76,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 
   return (
     <View
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      onLayout={createHeightHandler(reportHeight)}
       style={[styles.container, { paddingBottom }]}
     >
       <View
@@ -98,7 +99,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
             key={route.key}
             name={route.name as TabName}
             isSelected={index === state.index}
-            onPress={() => navigation.navigate(route.name)}
+            onSelect={navigation.navigate}
           />
         ))}
       </View>

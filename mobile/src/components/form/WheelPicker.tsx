@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { useRef, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useRef, type ReactElement } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -14,7 +14,42 @@ import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 
 const ROW_HEIGHT = MIN_TOUCH_SIZE;
-const EDGE_HEIGHT = ROW_HEIGHT * 2;
+const EDGE_ROW_COUNT = 2;
+const EDGE_HEIGHT = ROW_HEIGHT * EDGE_ROW_COUNT;
+
+type WheelRowProps = {
+  label: string;
+  index: number;
+  isSelected: boolean;
+  onPress: (index: number) => void;
+};
+
+/** Memoized, because the selection changes many times during one scroll. */
+const WheelRow = memo(function WheelRow({
+  label,
+  index,
+  isSelected,
+  onPress,
+}: WheelRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <AppPressable
+      role="radio"
+      aria-checked={isSelected}
+      label={label}
+      onPress={() => onPress(index)}
+      style={[styles.row, { top: EDGE_HEIGHT + index * ROW_HEIGHT }]}
+    >
+      <AppText
+        variant={isSelected ? 'title' : 'body'}
+        color={isSelected ? colors.primary : colors.textSecondary}
+        maxFontSizeMultiplier={1.4}
+      >
+        {label}
+      </AppText>
+    </AppPressable>
+  );
+});
 
 type WheelPickerProps = {
   label: string;
@@ -33,11 +68,16 @@ export function WheelPicker({
   const { colors } = useTheme();
   const { haptics } = useServices();
   const scrollViewRef = useRef<ScrollView>(null);
+  // The first frame holds only the visible rows.
+  const maxRowDistance = useDeferredValue(Infinity, EDGE_ROW_COUNT);
 
-  function scrollToIndex(index: number): void {
-    scrollViewRef.current?.scrollTo({ y: index * ROW_HEIGHT, animated: false });
-    onSelect(index);
-  }
+  const scrollToIndex = useCallback(
+    (index: number) => {
+      scrollViewRef.current?.scrollTo({ y: index * ROW_HEIGHT, animated: false });
+      onSelect(index);
+    },
+    [onSelect],
+  );
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const index = clamp(
@@ -60,28 +100,22 @@ export function WheelPicker({
         decelerationRate="fast"
         scrollEventThrottle={16}
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ height: optionLabels.length * ROW_HEIGHT + EDGE_HEIGHT * 2 }}
         onContentSizeChange={() => scrollToIndex(selectedIndex)}
         onScroll={handleScroll}
       >
-        {optionLabels.map((optionLabel, index) => (
-          <AppPressable
-            key={optionLabel}
-            role="radio"
-            aria-checked={index === selectedIndex}
-            label={optionLabel}
-            onPress={() => scrollToIndex(index)}
-            style={styles.row}
-          >
-            <AppText
-              variant={index === selectedIndex ? 'title' : 'body'}
-              color={index === selectedIndex ? colors.primary : colors.textSecondary}
-              maxFontSizeMultiplier={1.4}
-            >
-              {optionLabel}
-            </AppText>
-          </AppPressable>
-        ))}
+        {optionLabels.map(
+          (optionLabel, index) =>
+            Math.abs(index - selectedIndex) <= maxRowDistance && (
+              <WheelRow
+                key={optionLabel}
+                label={optionLabel}
+                index={index}
+                isSelected={index === selectedIndex}
+                onPress={scrollToIndex}
+              />
+            ),
+        )}
       </ScrollView>
     </View>
   );
@@ -96,6 +130,11 @@ const styles = StyleSheet.create({
     height: ROW_HEIGHT,
     borderRadius: radius.control,
   },
-  content: { paddingVertical: EDGE_HEIGHT },
-  row: { height: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  row: {
+    position: 'absolute',
+    width: '100%',
+    height: ROW_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

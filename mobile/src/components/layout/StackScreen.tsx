@@ -11,6 +11,7 @@ import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
+import { createHeightHandler } from './createHeightHandler';
 import { Footer } from './Footer';
 import { ScreenFrame } from './ScreenFrame';
 import { BottomInsetContext, ScreenScrollView } from './ScreenScrollView';
@@ -74,9 +75,7 @@ export function StackScreen({
       </BottomInsetContext>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottom }}>
-          <Footer onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-            {footer}
-          </Footer>
+          <Footer onLayout={createHeightHandler(setFooterHeight)}>{footer}</Footer>
         </KeyboardStickyView>
       ) : null}
     </ScreenFrame>

@@ -14,6 +14,12 @@ export type Ingredient = {
   item: ShoppingItem | undefined;
 };
 
+/** One ingredient a line. A text of one line is split at each comma that a space follows. */
+export function parseIngredients(text: string): string[] {
+  const lines = parseItemLines(text);
+  return lines.length === 1 ? parseItemLines(text.replaceAll(', ', '\n')) : lines;
+}
+
 /** Each distinct ingredient of `meals`, with the needed ones first. */
 export function listIngredients(
   meals: Meal[],

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
@@ -12,7 +12,11 @@ import { useToday } from '../../services/useClock';
 import { CATEGORY_STYLES } from './categoryStyles';
 import { useAmountFormatter } from './useAmountFormatter';
 
-export function BudgetEntryRow({ entry }: { entry: BudgetEntry }): ReactElement {
+export const BudgetEntryRow = memo(function BudgetEntryRow({
+  entry,
+}: {
+  entry: BudgetEntry;
+}): ReactElement {
   const { t } = useTranslation('budget');
   const navigation = useNavigation();
   const { formatRelativeDate } = useFormatter();
@@ -40,4 +44,4 @@ export function BudgetEntryRow({ entry }: { entry: BudgetEntry }): ReactElement 
       onPress={() => navigation.navigate('BudgetEntryEditor', { entryId: entry.id })}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
@@ -19,7 +19,7 @@ import { useAmountFormatter } from './useAmountFormatter';
 
 type CategoryBreakdownProps = { breakdown: Breakdown; month: DateRange; isIncome: boolean };
 
-export function CategoryBreakdown({
+export const CategoryBreakdown = memo(function CategoryBreakdown({
   breakdown: { categories, totalCents },
   month,
   isIncome,
@@ -59,7 +59,7 @@ export function CategoryBreakdown({
       </ListCard>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

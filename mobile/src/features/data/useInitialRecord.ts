@@ -7,8 +7,8 @@ export function useInitialRecord<Type extends EntityType>(
   entityType: Type,
   id: string | undefined,
 ): EntityRecord<Type> | null | undefined {
-  const record = useRecord(entityType, id);
-  const [initialRecord, setInitialRecord] = useState(record);
+  const [initialRecord, setInitialRecord] = useState<EntityRecord<Type> | null>();
+  const record = useRecord(entityType, initialRecord === undefined ? id : null);
   if (initialRecord === undefined && record !== undefined) setInitialRecord(record);
   return initialRecord;
 }

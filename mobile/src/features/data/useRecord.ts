@@ -10,6 +10,7 @@ export function useRecord<Type extends EntityType>(
   const record = useDatabaseQuery({
     key: ['record', entityType, id],
     dependsOn: [entityType],
+    isEnabled: Boolean(id),
     read: async (orm) => {
       const [row] = id ? await readRows(orm, entityType, [id]) : [];
       return (row ?? null) as EntityRecord<Type> | null;

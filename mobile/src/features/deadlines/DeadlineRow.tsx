@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Checkbox } from '../../components/form/Checkbox';
 import { IconTile } from '../../components/IconTile';
@@ -21,7 +21,10 @@ type DeadlineRowProps = {
   detail?: 'subject' | 'dueDate';
 };
 
-export function DeadlineRow({ deadline, detail = 'subject' }: DeadlineRowProps): ReactElement {
+export const DeadlineRow = memo(function DeadlineRow({
+  deadline,
+  detail = 'subject',
+}: DeadlineRowProps): ReactElement {
   const { t } = useTranslation('deadlines');
   const navigation = useNavigation();
   const commitChanges = useCommitChanges();
@@ -66,4 +69,4 @@ export function DeadlineRow({ deadline, detail = 'subject' }: DeadlineRowProps):
       onPress={() => navigation.navigate('DeadlineEditor', { deadlineId: deadline.id })}
     />
   );
-}
+});

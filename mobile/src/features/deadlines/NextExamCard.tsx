@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -17,7 +17,7 @@ import { useDeadlineProgress } from '../revision/useStudyBlocks';
 import { useSubjectLookup } from '../subjects/SubjectsProvider';
 import { useDeadlineFormatter } from './useDeadlineFormatter';
 
-export function NextExamCard({ exam }: { exam: Deadline }): ReactElement {
+export const NextExamCard = memo(function NextExamCard({ exam }: { exam: Deadline }): ReactElement {
   const { t } = useTranslation('deadlines');
   const navigation = useNavigation();
   const { formatCountdown, formatDue } = useDeadlineFormatter();
@@ -70,7 +70,7 @@ export function NextExamCard({ exam }: { exam: Deadline }): ReactElement {
       {progress && <RevisionProgressBar progress={progress} trackColor={colors.surface} />}
     </PressableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dayCount: { marginVertical: -spacing.xs },

@@ -10,6 +10,7 @@ import { ListCardItem } from '../../components/ListCard';
 import { SectionHeader } from '../../components/Section';
 import { Column } from '../../components/Stack';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useDeferredDrawDistance } from '../../components/useDeferredDrawDistance';
 import type { DeckSummary } from '../../domain/flashcards/reviewLoad';
 import type { Card } from '../../domain/records/records';
 import { useFormatter } from '../../i18n/LocaleProvider';
@@ -60,6 +61,7 @@ export function CardList({ summary }: { summary: DeckSummary }): ReactElement {
     <>
       <CardSearchField value={searchText} onChange={searchCards} />
       <FlashList
+        {...useDeferredDrawDistance()}
         ref={listRef}
         data={cards}
         keyExtractor={({ id }) => id}

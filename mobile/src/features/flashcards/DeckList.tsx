@@ -7,6 +7,7 @@ import { useContentPadding } from '../../components/layout/ScreenScrollView';
 import { ListCardItem } from '../../components/ListCard';
 import { SectionHeader } from '../../components/Section';
 import { Column } from '../../components/Stack';
+import { useDeferredDrawDistance } from '../../components/useDeferredDrawDistance';
 import type { DeckSummary } from '../../domain/flashcards/reviewLoad';
 import { DeckRow } from './DeckRow';
 import { ReviewLoadCard } from './ReviewLoadCard';
@@ -17,6 +18,7 @@ export function DeckList({ summaries }: { summaries: DeckSummary[] }): ReactElem
 
   return (
     <FlashList
+      {...useDeferredDrawDistance()}
       data={summaries}
       keyExtractor={({ deck }) => deck.id}
       renderItem={({ item, index }) => (

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tile } from '../../components/Tile';
 import { calculateReviewLoad } from '../../domain/flashcards/reviewLoad';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useDeckSummaries } from './useFlashcards';
 
-export function FlashcardsTile(): ReactElement {
+export const FlashcardsTile = memo(function FlashcardsTile(): ReactElement {
   const { t } = useTranslation('flashcards');
   const { formatNumber } = useFormatter();
   const navigation = useNavigation();
@@ -30,4 +30,4 @@ export function FlashcardsTile(): ReactElement {
       onPress={() => navigation.navigate('Flashcards')}
     />
   );
-}
+});

@@ -6,6 +6,7 @@ import { toLocalDate } from '../../domain/time/localDate';
 import { useServices } from '../../services/ServicesContext';
 import { useToday } from '../../services/useClock';
 import { useDatabaseQuery } from '../data/useDatabaseQuery';
+import { useQueryMeta } from '../data/useQueryMeta';
 import { useSession } from '../session/sessionContext';
 import { CARD_PAGE_SIZE, readCardPage, readDeckSummaries, readReviewQueue } from './cardQueries';
 
@@ -33,7 +34,7 @@ export function useCardPages(
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (lastPage) => lastPage[CARD_PAGE_SIZE - 1]?.id,
     select: ({ pages }) => pages.flat(),
-    meta: { dependsOn: ['card'] },
+    meta: useQueryMeta(['card']),
     placeholderData: keepPreviousData,
     throwOnError: true,
   });

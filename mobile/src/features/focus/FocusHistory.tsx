@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { DeferredContent } from '../../components/DeferredContent';
 import { IconIllustration } from '../../components/IconIllustration';
 import { PeriodPager } from '../../components/PeriodPager';
 import { Section } from '../../components/Section';
@@ -41,7 +42,9 @@ export const FocusHistory = memo(function FocusHistory(): ReactElement | null {
           )}
         </Card>
       </Section>
-      {sessions.length > 0 && <FocusSessionList key={week.start} sessions={sessions} />}
+      <DeferredContent>
+        {sessions.length > 0 && <FocusSessionList key={week.start} sessions={sessions} />}
+      </DeferredContent>
     </>
   );
 });

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tile } from '../../components/Tile';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
 import { useFocusSessions } from './useFocusSessions';
 
-export function FocusTile(): ReactElement {
+export const FocusTile = memo(function FocusTile(): ReactElement {
   const { t } = useTranslation('focus');
   const navigation = useNavigation();
   const { formatDuration } = useFormatter();
@@ -26,4 +26,4 @@ export function FocusTile(): ReactElement {
       onPress={() => navigation.navigate('Focus', {})}
     />
   );
-}
+});

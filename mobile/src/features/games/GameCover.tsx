@@ -1,5 +1,5 @@
 import chunk from 'lodash/chunk';
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -124,7 +124,7 @@ const ARTWORKS: Record<GameId, ComponentType<ArtworkProps>> = {
   ),
 };
 
-export function GameCover({
+export const GameCover = memo(function GameCover({
   gameId,
   size,
 }: {
@@ -139,7 +139,7 @@ export function GameCover({
       <Artwork color={content} scale={ARTWORK_SCALES[size] * windowScale} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Puzzle from 'lucide-react-native/icons/puzzle';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 
-export function GamesRow(): ReactElement {
+export const GamesRow = memo(function GamesRow(): ReactElement {
   const { t } = useTranslation('games');
   const navigation = useNavigation();
   return (
@@ -19,4 +19,4 @@ export function GamesRow(): ReactElement {
       />
     </ListCard>
   );
-}
+});

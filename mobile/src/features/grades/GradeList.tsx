@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
@@ -15,7 +15,7 @@ import { useSubjectLookup } from '../subjects/SubjectsProvider';
 
 const PAGE_SIZE = 12;
 
-function GradeRow({ grade }: { grade: Grade }): ReactElement {
+const GradeRow = memo(function GradeRow({ grade }: { grade: Grade }): ReactElement {
   const { t } = useTranslation('grades');
   const { formatDate, formatNumber } = useFormatter();
   const navigation = useNavigation();
@@ -39,7 +39,7 @@ function GradeRow({ grade }: { grade: Grade }): ReactElement {
       onPress={() => navigation.navigate('GradeEditor', { gradeId: grade.id })}
     />
   );
-}
+});
 
 /** Takes `grades` oldest first and shows them newest first, a page at a time. */
 export function GradeList({ grades }: { grades: Grade[] }): ReactElement {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tile } from '../../components/Tile';
 import { calculateOverallAverage } from '../../domain/grades/averages';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useGradeSummaries } from './useGrades';
 
-export function GradesTile(): ReactElement {
+export const GradesTile = memo(function GradesTile(): ReactElement {
   const { t } = useTranslation('grades');
   const { formatNumber } = useFormatter();
   const navigation = useNavigation();
@@ -24,4 +24,4 @@ export function GradesTile(): ReactElement {
       onPress={() => navigation.navigate('Grades')}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -41,7 +41,7 @@ function HabitTile({ progress }: { progress: HabitProgress }): ReactElement {
   );
 }
 
-export function TodayHabits(): ReactElement | null {
+export const TodayHabits = memo(function TodayHabits(): ReactElement | null {
   const { t } = useTranslation('habits');
   const weeklyProgress = useWeeklyProgress();
 
@@ -55,7 +55,7 @@ export function TodayHabits(): ReactElement | null {
       </TileGrid>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

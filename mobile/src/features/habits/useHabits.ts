@@ -16,27 +16,30 @@ import { useCommitChanges } from '../data/useCommitChanges';
 import { useDatabaseQuery } from '../data/useDatabaseQuery';
 
 /** In order of creation. */
+export async function readHabits(orm: Orm): Promise<Habit[]> {
+  return orm.select().from(habits).orderBy(habits.id);
+}
+
+/** Without `habitId`, the logs of every habit. */
+export async function readHabitLogs(orm: Orm, { start, end }: DateRange, habitId?: string): Promise<HabitLog[]> {
+  const habitCondition = habitId ? eq(habitLogs.habitId, habitId) : undefined;
+  return orm.select().from(habitLogs).where(and(between(habitLogs.date, start, end), habitCondition));
+}
+
 export function useHabits(): Habit[] | undefined {
   return useDatabaseQuery({
     key: ['habits'],
     dependsOn: ['habit'],
-    read: (orm) => orm.select().from(habits).orderBy(habits.id),
+    read: readHabits,
   });
 }
 
-/** Without `habitId`, the logs of every habit. */
-export function useHabitLogs({ start, end }: DateRange, habitId?: string): HabitLog[] | undefined {
+export function useHabitLogs(range: DateRange, habitId?: string): HabitLog[] | undefined {
   return useDatabaseQuery({
-    key: ['habitLogs', start, end, habitId],
+    key: ['habitLogs', range, habitId],
     dependsOn: ['habitLog'],
     keepsPreviousResult: true,
-    read: (orm) => {
-      const habitCondition = habitId ? eq(habitLogs.habitId, habitId) : undefined;
-      return orm
-        .select()
-        .from(habitLogs)
-        .where(and(between(habitLogs.date, start, end), habitCondition));
-    },
+    read: (orm) => readHabitLogs(orm, range, habitId),
   });
 }
 

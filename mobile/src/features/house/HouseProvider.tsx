@@ -12,7 +12,8 @@ import { useStoredHouse } from './useStoredHouse';
 
 const MEMBER_TINTS: TintName[] = ['yellow', 'blue', 'pink', 'teal', 'purple', 'orange', 'green'];
 
-type MemberAppearance = { name: string; imageUri: string | null; tint: TintName };
+/** `name` is empty for a member without one. `label` is never empty, and unique in the house. */
+type MemberAppearance = { name: string; label: string; imageUri: string | null; tint: TintName };
 
 type HouseContextValue = {
   house: House;
@@ -41,15 +42,16 @@ export function HouseProvider({
 
   const value = useMemo<HouseContextValue>(() => {
     // The account's own name and avatar may have edits that the server has not received.
-    const names = listMemberNames(
-      house.members.map(({ id, displayName }) => (id === accountId ? accountName : displayName)),
-      t('member.unnamed'),
+    const names = house.members.map(({ id, displayName }) =>
+      id === accountId ? accountName : displayName,
     );
+    const labels = listMemberNames(names, t('member.unnamed'));
     const appearancesById = new Map<string, MemberAppearance>(
       house.members.map(({ id, avatarUrl }, index) => [
         id,
         {
           name: names[index] ?? '',
+          label: labels[index] ?? '',
           imageUri: id === accountId ? accountAvatarUri : resolveAvatarUrl(apiUrl, avatarUrl),
           tint: MEMBER_TINTS[index] ?? 'gray',
         },
@@ -61,7 +63,7 @@ export function HouseProvider({
       memberIds: house.members.map(({ id }) => id),
       getMemberAppearance: (id) => appearancesById.get(id),
       getMemberLabel: (id) =>
-        id === accountId ? t('member.you') : (appearancesById.get(id)?.name ?? t('member.former')),
+        id === accountId ? t('member.you') : (appearancesById.get(id)?.label ?? t('member.former')),
     };
   }, [accountAvatarUri, accountId, accountName, apiUrl, house, t]);
 

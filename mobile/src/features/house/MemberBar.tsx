@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
@@ -18,7 +18,7 @@ import { useInvitation } from './useInvitation';
 
 const MAX_AVATAR_COUNT = 4;
 
-export function MemberBar(): ReactElement {
+export const MemberBar = memo(function MemberBar(): ReactElement {
   const { t } = useTranslation('house');
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -48,7 +48,7 @@ export function MemberBar(): ReactElement {
       </PressableCard>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   avatars: {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
@@ -24,7 +24,12 @@ type MealCellProps = {
   isStacked: boolean;
 };
 
-export function MealCell({ date, slot, text, isStacked }: MealCellProps): ReactElement {
+export const MealCell = memo(function MealCell({
+  date,
+  slot,
+  text,
+  isStacked,
+}: MealCellProps): ReactElement {
   const { t } = useTranslation('meals');
   const { colors, tints } = useTheme();
   const { formatDate } = useFormatter();
@@ -62,7 +67,7 @@ export function MealCell({ date, slot, text, isStacked }: MealCellProps): ReactE
       {isEmpty && <Icon icon={Plus} size={16} color={colors.outline} />}
     </AppPressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: {

@@ -9,13 +9,13 @@ import { joinDetails } from '../../components/joinText';
 import { EditorLayout } from '../../components/layout/EditorLayout';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { parseIngredients } from '../../domain/meals/ingredients';
 import type { MealSlot } from '../../domain/meals/mealPlan';
 import { filterSuggestions, type MealSuggestion } from '../../domain/meals/suggestions';
 import { deleteRecord, saveRecord } from '../../domain/records/changes';
 import { FIELD_LIMITS } from '../../domain/records/fieldRules.generated';
 import { buildMealId } from '../../domain/records/naturalIds';
 import type { Meal } from '../../domain/records/records';
-import { parseItemLines } from '../../domain/shopping/shoppingItems';
 import type { LocalDate } from '../../domain/time/localDate';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
@@ -42,7 +42,7 @@ export function MealEditor({ date, slot, meal, suggestions }: MealEditorProps): 
       addsToShoppingList: false,
     },
     buildChanges: async ({ text, ingredients, addsToShoppingList }) => {
-      const lines = parseItemLines(ingredients);
+      const lines = parseIngredients(ingredients);
       const record = {
         id: buildMealId(date, slot),
         date,
@@ -99,7 +99,7 @@ export function MealEditor({ date, slot, meal, suggestions }: MealEditorProps): 
         label={t('editor.ingredients')}
         placeholder={t('editor.ingredientsPlaceholder')}
         maxLength={FIELD_LIMITS.meal.ingredients.maxLength}
-        validate={validateItemLines}
+        validate={(text) => validateItemLines(parseIngredients(text))}
         multiline
         numberOfLines={5}
       />

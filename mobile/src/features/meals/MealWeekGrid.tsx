@@ -1,6 +1,6 @@
 import keyBy from 'lodash/keyBy';
 import upperFirst from 'lodash/upperFirst';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -56,7 +56,7 @@ function DayLabel({ date }: { date: LocalDate }): ReactElement {
   );
 }
 
-export function MealWeekGrid({ range, meals }: MealPlan): ReactElement {
+export const MealWeekGrid = memo(function MealWeekGrid({ range, meals }: MealPlan): ReactElement {
   const isStacked = useIsNarrowLayout();
   const Slots = isStacked ? Column : Row;
   const mealsById = keyBy(meals, 'id');
@@ -64,8 +64,8 @@ export function MealWeekGrid({ range, meals }: MealPlan): ReactElement {
   return (
     <Column gap={isStacked ? 'lg' : 'xs'} style={styles.grid}>
       {!isStacked && <SlotHeadings />}
-      {listDates(range).map((date) => (
-        <Row key={date} gap="xs" align={isStacked ? 'flex-start' : 'center'}>
+      {listDates(range).map((date, dayIndex) => (
+        <Row key={dayIndex} gap="xs" align={isStacked ? 'flex-start' : 'center'}>
           <DayLabel date={date} />
           <Slots gap="xs" align="stretch" isFlexible>
             {MEAL_SLOTS.map((slot) => (
@@ -82,7 +82,7 @@ export function MealWeekGrid({ range, meals }: MealPlan): ReactElement {
       ))}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: spacing.xs },

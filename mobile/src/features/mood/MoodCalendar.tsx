@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LogCalendar, type DayMarker } from '../../components/LogCalendar';
 import type { PagedPeriod } from '../../components/usePeriodPager';
@@ -17,6 +17,7 @@ export function MoodCalendar({
 }): ReactElement {
   const { t } = useTranslation('mood');
   const navigation = useNavigation();
+  const openEditor = useCallback((date: LocalDate) => navigation.navigate('MoodEditor', { date }), [navigation]);
 
   function getMarker(date: LocalDate): DayMarker | undefined {
     const mood = moods.find((record) => record.date === date);
@@ -30,7 +31,7 @@ export function MoodCalendar({
       month={month}
       dayRole="button"
       getMarker={getMarker}
-      onDayPress={(date) => navigation.navigate('MoodEditor', { date })}
+      onDayPress={openEditor}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -14,7 +14,7 @@ import { useRecord } from '../data/useRecord';
 import { MoodPicker } from './MoodPicker';
 
 /** Today's check-in. One press stores the score, after which a note can be added. */
-export function MoodCard(): ReactElement | null {
+export const MoodCard = memo(function MoodCard(): ReactElement | null {
   const { t } = useTranslation('mood');
   const navigation = useNavigation();
   const commitChanges = useCommitChanges();
@@ -52,7 +52,7 @@ export function MoodCard(): ReactElement | null {
       ) : null}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The negative margins keep the options in position when the button appears.

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -13,7 +13,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { MOOD_APPEARANCE } from './moodAppearance';
 
 /** The number of days at each level. It doubles as the legend of the calendar. */
-export function MoodDistribution({ moods }: { moods: Mood[] }): ReactElement {
+export const MoodDistribution = memo(function MoodDistribution({ moods }: { moods: Mood[] }): ReactElement {
   const { t } = useTranslation(['mood', 'wellbeing']);
   const { tints } = useTheme();
   const levelCounts = countMoodLevels(moods).reverse();
@@ -41,7 +41,7 @@ export function MoodDistribution({ moods }: { moods: Mood[] }): ReactElement {
       </Card>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   label: { minWidth: 64 },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import upperFirst from 'lodash/upperFirst';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
@@ -11,7 +11,7 @@ import type { Mood } from '../../domain/records/records';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { MOOD_APPEARANCE } from './moodAppearance';
 
-export function MoodNotes({ moods }: { moods: Mood[] }): ReactElement | null {
+export const MoodNotes = memo(function MoodNotes({ moods }: { moods: Mood[] }): ReactElement | null {
   const { t } = useTranslation('mood');
   const navigation = useNavigation();
   const { formatDate } = useFormatter();
@@ -33,4 +33,4 @@ export function MoodNotes({ moods }: { moods: Mood[] }): ReactElement | null {
       </ListCard>
     </Section>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy';
 import upperFirst from 'lodash/upperFirst';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardSectionList } from '../../components/CardSectionList';
 import { IconTile } from '../../components/IconTile';
@@ -14,7 +14,7 @@ import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
 import { KIND_STYLES } from './kindStyles';
 
-function MovementRow({ movement }: { movement: Movement }): ReactElement {
+const MovementRow = memo(function MovementRow({ movement }: { movement: Movement }): ReactElement {
   const { t } = useTranslation('movement');
   const navigation = useNavigation();
   const { formatDuration, formatRelativeDate } = useFormatter();
@@ -30,7 +30,7 @@ function MovementRow({ movement }: { movement: Movement }): ReactElement {
       onPress={() => navigation.navigate('MovementEditor', { movementId: movement.id, kind })}
     />
   );
-}
+});
 
 type MovementHistoryProps = {
   weeks: MovementWeek[];

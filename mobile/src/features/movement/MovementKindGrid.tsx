@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import chunk from 'lodash/chunk';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppPressable } from '../../components/AppPressable';
@@ -16,7 +16,7 @@ import { KIND_STYLES } from './kindStyles';
 const ROW_COUNT = 2;
 
 /** One button per kind, each of which opens a new entry. */
-export function MovementKindGrid(): ReactElement {
+export const MovementKindGrid = memo(function MovementKindGrid(): ReactElement {
   const { t } = useTranslation('movement');
   const navigation = useNavigation();
 
@@ -43,7 +43,7 @@ export function MovementKindGrid(): ReactElement {
       </Card>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: spacing.sm },

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Wind from 'lucide-react-native/icons/wind';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -43,7 +43,7 @@ function EntryCard({ title, subtitle, icon, tint, onPress }: EntryCardProps): Re
   );
 }
 
-export function RelaxationCards(): ReactElement {
+export const RelaxationCards = memo(function RelaxationCards(): ReactElement {
   const { t } = useTranslation(['breathing', 'meditation']);
   const navigation = useNavigation();
   return (
@@ -67,7 +67,7 @@ export function RelaxationCards(): ReactElement {
       />
     </TileGrid>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, minWidth: '47%', gap: 0, padding: spacing.md + spacing.xxs },

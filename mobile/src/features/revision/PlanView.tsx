@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { DeferredContent } from '../../components/DeferredContent';
 import type { PlanSummary } from '../../domain/revision/planStatus';
 import { findNextBlock } from '../../domain/revision/studyBlocks';
 import { getDatePart } from '../../domain/time/localTime';
@@ -68,7 +69,9 @@ export function PlanView({
         onSelectDate={setChosenDate}
       />
       <DayAgenda data={data} date={selectedDate} drag={drag} />
-      <ProgressList progressList={summary.progressList} />
+      <DeferredContent>
+        <ProgressList progressList={summary.progressList} />
+      </DeferredContent>
     </PlanFrame>
   );
 }

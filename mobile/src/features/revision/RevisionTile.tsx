@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tile } from '../../components/Tile';
 import type { StudyBlock } from '../../domain/records/records';
@@ -8,7 +8,7 @@ import { getDatePart } from '../../domain/time/localTime';
 import { useToday } from '../../services/useClock';
 import { usePlanBlocks } from './useStudyBlocks';
 
-export function RevisionTile(): ReactElement {
+export const RevisionTile = memo(function RevisionTile(): ReactElement {
   const { t } = useTranslation('revision');
   const navigation = useNavigation();
   const today = useToday();
@@ -30,4 +30,4 @@ export function RevisionTile(): ReactElement {
       onPress={() => navigation.navigate('RevisionPlan')}
     />
   );
-}
+});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { joinDetails, joinSpoken } from '../../components/joinText';
@@ -14,7 +14,11 @@ import { useSubjectLookup } from '../subjects/SubjectsProvider';
 import { BlockCheckbox } from './BlockCheckbox';
 import { useBlockFormatter } from './useBlockFormatter';
 
-function TodayBlockRow({ block }: { block: StudyBlockWithDeadline }): ReactElement {
+const TodayBlockRow = memo(function TodayBlockRow({
+  block,
+}: {
+  block: StudyBlockWithDeadline;
+}): ReactElement {
   const { t } = useTranslation('revision');
   const navigation = useNavigation();
   const formatBlockHours = useBlockFormatter();
@@ -41,7 +45,7 @@ function TodayBlockRow({ block }: { block: StudyBlockWithDeadline }): ReactEleme
       onPress={() => navigation.navigate('StudyBlockEditor', { studyBlockId: block.id })}
     />
   );
-}
+});
 
 export function TodayStudyBlocks({
   blocks,

@@ -52,6 +52,14 @@ export function PositionField({
 
   return (
     <Section title={t('editor.position')}>
+      <Button
+        variant="tonal"
+        size="small"
+        icon={LocateFixed}
+        label={t('location.use')}
+        isLoading={isLocating}
+        onPress={locateUser}
+      />
       <Hint icon={MapPinIcon} text={t(value ? 'editor.movePinHint' : 'editor.setPinHint')} />
       <View style={styles.map}>
         <MapCard
@@ -61,14 +69,6 @@ export function PositionField({
           onPress={handleMapPress}
         />
       </View>
-      <Button
-        variant="tonal"
-        size="small"
-        icon={LocateFixed}
-        label={t('location.use')}
-        isLoading={isLocating}
-        onPress={locateUser}
-      />
     </Section>
   );
 }

@@ -1,6 +1,7 @@
 import Building from 'lucide-react-native/icons/building';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeferredContent } from '../../components/DeferredContent';
 import { Chip, ChipGroup } from '../../components/form/Chip';
 import { FormTextField } from '../../components/form/FormTextField';
 import { ValidationMessage } from '../../components/form/ValidationMessage';
@@ -123,12 +124,14 @@ export function RoomEditor({ room }: { room: Room | null }): ReactElement {
         value={values.slotGroups}
         onChange={(slotGroups) => setValues({ slotGroups })}
       />
-      <PositionField
+      <DeferredContent>
+<PositionField
         mapRef={mapRef}
         roomName={values.name}
         value={values.position}
         onChange={(position) => setValues({ position })}
       />
+</DeferredContent>
     </EditorLayout>
   );
 }

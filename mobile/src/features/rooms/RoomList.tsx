@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
 import partition from 'lodash/partition';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { CardSectionList } from '../../components/CardSectionList';
@@ -39,7 +39,11 @@ function AvailabilitySummary({
   );
 }
 
-export function RoomList({ rooms, isFreeOnly, onSelect }: RoomListProps): ReactElement {
+export const RoomList = memo(function RoomList({
+  rooms,
+  isFreeOnly,
+  onSelect,
+}: RoomListProps): ReactElement {
   const { t } = useTranslation('rooms');
   const getBadge = useAvailabilityBadge();
   const formatDistance = useFormatDistance();
@@ -78,4 +82,4 @@ export function RoomList({ rooms, isFreeOnly, onSelect }: RoomListProps): ReactE
       renderItem={renderRoom}
     />
   );
-}
+});

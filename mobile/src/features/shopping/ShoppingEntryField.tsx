@@ -32,8 +32,8 @@ export function ShoppingEntryField({
   const [message, setMessage] = useState<string>();
 
   async function addItems(text: string): Promise<void> {
-    const validationMessage = validateItemLines(text);
     const texts = parseItemLines(text);
+    const validationMessage = validateItemLines(texts);
     setMessage(validationMessage);
     // The field clears before the write, so that the next item's first letters are not lost.
     setDraft(validationMessage ? text : '');

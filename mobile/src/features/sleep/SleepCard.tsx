@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Moon from 'lucide-react-native/icons/moon';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -26,7 +26,7 @@ type SleepCardProps = {
 };
 
 /** Opens the editor until last night is logged, and the sleep log afterwards. */
-export function SleepCard({ range, sleeps }: SleepCardProps): ReactElement {
+export const SleepCard = memo(function SleepCard({ range, sleeps }: SleepCardProps): ReactElement {
   const { t } = useTranslation('sleep');
   const navigation = useNavigation();
   const { formatDuration } = useFormatter();
@@ -76,7 +76,7 @@ export function SleepCard({ range, sleeps }: SleepCardProps): ReactElement {
       {chart}
     </PressableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

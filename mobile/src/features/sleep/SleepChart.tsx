@@ -1,5 +1,5 @@
 import upperFirst from 'lodash/upperFirst';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { BarChart, type Bar } from '../../components/chart/BarChart';
 import { joinSpoken } from '../../components/joinText';
 import type { Sleep } from '../../domain/records/records';
@@ -19,7 +19,7 @@ const LAYOUTS = {
 
 type SleepChartProps = { range: DateRange; sleeps: Sleep[]; size: keyof typeof LAYOUTS };
 
-export function SleepChart({ range, sleeps, size }: SleepChartProps): ReactElement {
+export const SleepChart = memo(function SleepChart({ range, sleeps, size }: SleepChartProps): ReactElement {
   const { formatDate, formatDuration } = useFormatter();
   const formatCompactDuration = useCompactDuration();
   const today = useToday();
@@ -46,4 +46,4 @@ export function SleepChart({ range, sleeps, size }: SleepChartProps): ReactEleme
       minScaleValue={MIN_SCALE_MINUTES}
     />
   );
-}
+});

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import upperFirst from 'lodash/upperFirst';
 import Moon from 'lucide-react-native/icons/moon';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
@@ -17,7 +17,7 @@ import { useCompactDuration } from './useCompactDuration';
 import { useSleepTimesFormatter } from './useSleepTimesFormatter';
 
 /** One row for each wake date of `range` up to today, newest first, with or without a record. */
-export function SleepList({ range, sleeps }: { range: DateRange; sleeps: Sleep[] }): ReactElement {
+export const SleepList = memo(function SleepList({ range, sleeps }: { range: DateRange; sleeps: Sleep[] }): ReactElement {
   const { t } = useTranslation('sleep');
   const navigation = useNavigation();
   const { formatRelativeDate } = useFormatter();
@@ -47,4 +47,4 @@ export function SleepList({ range, sleeps }: { range: DateRange; sleeps: Sleep[]
       </ListCard>
     </Section>
   );
-}
+});

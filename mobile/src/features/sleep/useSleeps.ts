@@ -1,21 +1,23 @@
 import { between, desc, lt } from 'drizzle-orm';
+import type { Orm } from '../../database/openDatabase';
 import { sleeps } from '../../database/tables/wellbeing.tables';
 import type { Sleep } from '../../domain/records/records';
 import type { DateRange, LocalDate } from '../../domain/time/localDate';
 import { useDatabaseQuery } from '../data/useDatabaseQuery';
 
+export type SleepLog = { range: DateRange; sleeps: Sleep[] };
+
 /** The records whose wake date is in the range. */
-export function useSleeps({ start, end }: DateRange): Sleep[] | undefined {
+export async function readSleeps(orm: Orm, { start, end }: DateRange): Promise<Sleep[]> {
+  return orm.select().from(sleeps).where(between(sleeps.date, start, end)).orderBy(sleeps.date);
+}
+
+export function useSleepLog(range: DateRange): SleepLog | undefined {
   return useDatabaseQuery({
-    key: ['sleeps', start, end],
+    key: ['sleepLog', range],
     dependsOn: ['sleep'],
     keepsPreviousResult: true,
-    read: (orm) =>
-      orm
-        .select()
-        .from(sleeps)
-        .where(between(sleeps.date, start, end))
-        .orderBy(sleeps.date),
+    read: async (orm) => ({ range, sleeps: await readSleeps(orm, range) }),
   });
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
@@ -14,7 +14,7 @@ import { useNow } from '../../services/useClock';
 import { useDeadlineFormatter } from '../deadlines/useDeadlineFormatter';
 import { useSubjectLookup, useSubjects } from './SubjectsProvider';
 
-export function SubjectList({
+export const SubjectList = memo(function SubjectList({
   outstandingDeadlines,
 }: {
   outstandingDeadlines: Deadline[];
@@ -61,4 +61,4 @@ export function SubjectList({
       </ListCard>
     </Section>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BadgeProps } from '../../components/Badge';
 import { ListCard } from '../../components/ListCard';
@@ -14,7 +14,11 @@ import { useFormatter } from '../../i18n/LocaleProvider';
 import { useNow } from '../../services/useClock';
 import { ScheduleRow } from '../schedule/ScheduleRow';
 
-export function TodaySchedule({ schedule }: { schedule: ScheduleItem[] }): ReactElement | null {
+export const TodaySchedule = memo(function TodaySchedule({
+  schedule,
+}: {
+  schedule: ScheduleItem[];
+}): ReactElement | null {
   const { t } = useTranslation('today');
   const { formatDuration } = useFormatter();
   const now = useNow();
@@ -40,4 +44,4 @@ export function TodaySchedule({ schedule }: { schedule: ScheduleItem[] }): React
       </ListCard>
     </Section>
   );
-}
+});

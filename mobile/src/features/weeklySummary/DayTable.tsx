@@ -1,5 +1,5 @@
 import upperFirst from 'lodash/upperFirst';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -106,7 +106,7 @@ function DayRow({ day, maxFocusMinutes, maxSleepMinutes }: DayRowProps): ReactEl
 }
 
 /** The four metrics side by side for each day up to today. A cell without a record is blank. */
-export function DayTable({ days }: { days: DaySummary[] }): ReactElement {
+export const DayTable = memo(function DayTable({ days }: { days: DaySummary[] }): ReactElement {
   const { t } = useTranslation('wellbeing');
   const today = useToday();
   const elapsedDays = days.filter(({ date }) => date <= today);
@@ -128,7 +128,7 @@ export function DayTable({ days }: { days: DaySummary[] }): ReactElement {
       </ListCard>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingVertical: spacing.xs },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { METRIC_APPEARANCE } from './metricAppearance';
 
-export function HistoryLinks(): ReactElement {
+export const HistoryLinks = memo(function HistoryLinks(): ReactElement {
   const { t } = useTranslation(['wellbeing', 'mood', 'sleep']);
   const navigation = useNavigation();
   return (
@@ -35,4 +35,4 @@ export function HistoryLinks(): ReactElement {
       </ListCard>
     </Section>
   );
-}
+});

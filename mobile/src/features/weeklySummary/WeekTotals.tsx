@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -35,7 +35,7 @@ function TotalCard({ title, icon, tint, isEmpty, value, detail }: TotalCardProps
   );
 }
 
-export function WeekTotals({ summary }: { summary: WeeklySummary }): ReactElement {
+export const WeekTotals = memo(function WeekTotals({ summary }: { summary: WeeklySummary }): ReactElement {
   const { focus, sleep, mood, loggedHabits } = summary;
   const { t } = useTranslation(['wellbeing', 'sleep', 'mood', 'habits']);
   const formatCompactDuration = useCompactDuration();
@@ -72,7 +72,7 @@ export function WeekTotals({ summary }: { summary: WeeklySummary }): ReactElemen
       />
     </TileGrid>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs, paddingVertical: spacing.md },

@@ -44,8 +44,16 @@ export function BudgetScreen(): ReactElement {
               <PagerCard {...pagerProps}>
                 <MonthSummary {...budgetMonth} />
               </PagerCard>
-              <CategoryBreakdown breakdown={budgetMonth.spending} month={month} isIncome={false} />
-              <CategoryBreakdown breakdown={budgetMonth.income} month={month} isIncome />
+              <CategoryBreakdown
+                breakdown={budgetMonth.spending}
+                month={budgetMonth.month}
+                isIncome={false}
+              />
+              <CategoryBreakdown
+                breakdown={budgetMonth.income}
+                month={budgetMonth.month}
+                isIncome
+              />
               {isEmpty && (
                 <EmptyState
                   icon={Wallet}

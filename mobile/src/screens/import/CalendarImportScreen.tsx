@@ -30,16 +30,13 @@ export function CalendarImportScreen(): ReactElement {
         />
       }
     >
-      {isLoading ? (
-        <ImportProgress progress={progress} />
-      ) : (
-        <FilePrompt
-          icon={CalendarArrowDown}
-          title={t('intro.title')}
-          message={t('intro.message')}
-          error={error}
-        />
-      )}
+      <FilePrompt
+        icon={CalendarArrowDown}
+        title={t('intro.title')}
+        message={t('intro.message')}
+        error={error}
+      />
+      {isLoading && <ImportProgress progress={progress} />}
     </StackScreen>
   );
 }

@@ -84,13 +84,20 @@ describe.each([breathingRoute, playerRoute].map((route) => [route[0], route]))(
 );
 
 describe('breathing', () => {
-  it('plays a haptic effect and no speech for each phase by default', async () => {
+  it('plays a haptic effect for each phase by default', async () => {
     const services = await renderRunningSession(breathingRoute);
 
     await advanceSeconds(services, 1);
     await advanceSeconds(services, 4);
 
     expect(services.haptics.playedEffects).toEqual(['impact', 'impact']);
+  });
+
+  it('does not speak by default', async () => {
+    const services = await renderRunningSession(breathingRoute);
+
+    await advanceSeconds(services, 5);
+
     expect(services.speech.calls).toEqual([]);
   });
 

@@ -1,6 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeferredContent } from '../../components/DeferredContent';
 import { IconTile } from '../../components/IconTile';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { ListCard } from '../../components/ListCard';
@@ -35,8 +36,10 @@ export function SettingsScreen(): ReactElement {
           <CurrencyRow />
         </ListCard>
       </Section>
-      <ExportSection />
-      <AccountSection />
+      <DeferredContent>
+        <ExportSection />
+        <AccountSection />
+      </DeferredContent>
     </StackScreen>
   );
 }

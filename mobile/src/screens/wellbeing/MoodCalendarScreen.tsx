@@ -7,24 +7,24 @@ import { MOOD_APPEARANCE } from '../../features/mood/moodAppearance';
 import { MoodCalendar } from '../../features/mood/MoodCalendar';
 import { MoodDistribution } from '../../features/mood/MoodDistribution';
 import { MoodNotes } from '../../features/mood/MoodNotes';
-import { useMoods } from '../../features/mood/useMoods';
+import { useMoodLog } from '../../features/mood/useMoods';
 
 export function MoodCalendarScreen(): ReactElement {
   const { t } = useTranslation('mood');
   const month = usePeriodPager('month');
-  const moods = useMoods(month.range);
+  const log = useMoodLog(month.range);
 
   return (
     <StackScreen title={t('calendar.title')}>
-      {moods && (
+      {log && (
         <>
-          <MoodCalendar month={month} moods={moods} />
-          {moods.length === 0 ? (
+          <MoodCalendar month={{ ...month, range: log.range }} moods={log.moods} />
+          {log.moods.length === 0 ? (
             <EmptyState {...MOOD_APPEARANCE.okay} title={t('calendar.empty')} />
           ) : (
-            <MoodDistribution moods={moods} />
+            <MoodDistribution moods={log.moods} />
           )}
-          <MoodNotes moods={moods} />
+          <MoodNotes moods={log.moods} />
         </>
       )}
     </StackScreen>

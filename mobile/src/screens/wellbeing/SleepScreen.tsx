@@ -9,27 +9,27 @@ import { usePeriodPager } from '../../components/usePeriodPager';
 import { SleepAverageCard } from '../../features/sleep/SleepAverageCard';
 import { SleepChart } from '../../features/sleep/SleepChart';
 import { SleepList } from '../../features/sleep/SleepList';
-import { useSleeps } from '../../features/sleep/useSleeps';
+import { useSleepLog } from '../../features/sleep/useSleeps';
 
 export function SleepScreen(): ReactElement {
   const { t } = useTranslation('sleep');
   const { range, pagerProps } = usePeriodPager('week');
-  const sleeps = useSleeps(range);
+  const log = useSleepLog(range);
 
   return (
     <StackScreen title={t('title')}>
       <PeriodPager {...pagerProps} />
-      {sleeps && (
+      {log && (
         <>
-          <SleepAverageCard sleeps={sleeps} />
+          <SleepAverageCard sleeps={log.sleeps} />
           <Card>
-            {sleeps.length === 0 ? (
+            {log.sleeps.length === 0 ? (
               <EmptyState icon={MoonStar} tint="blue" title={t('empty')} />
             ) : (
-              <SleepChart range={range} sleeps={sleeps} size="large" />
+              <SleepChart {...log} size="large" />
             )}
           </Card>
-          <SleepList range={range} sleeps={sleeps} />
+          <SleepList {...log} />
         </>
       )}
     </StackScreen>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeferredContent } from '../../components/DeferredContent';
 import { EmptyState } from '../../components/EmptyState';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { PeriodPager } from '../../components/PeriodPager';
@@ -39,7 +40,9 @@ export function WeeklySummaryScreen(): ReactElement {
           <WeekDescription summary={summary} />
           <WeekTotals summary={summary} />
           <DayTable days={summary.days} />
-          <LoggedHabitList loggedHabits={summary.loggedHabits} />
+          <DeferredContent>
+<LoggedHabitList loggedHabits={summary.loggedHabits} />
+</DeferredContent>
         </>
       )}
     </StackScreen>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeferredContent } from '../../components/DeferredContent';
 import { IconButton } from '../../components/IconButton';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { addDaysToDate, DAYS_PER_WEEK } from '../../domain/time/localDate';
@@ -10,7 +11,7 @@ import { useWeeklyProgress } from '../../features/habits/useHabits';
 import { MoodCard } from '../../features/mood/MoodCard';
 import { RelaxationCards } from '../../features/relaxation/RelaxationCards';
 import { SleepCard } from '../../features/sleep/SleepCard';
-import { useSleeps } from '../../features/sleep/useSleeps';
+import { useSleepLog } from '../../features/sleep/useSleeps';
 import { HistoryLinks } from '../../features/weeklySummary/HistoryLinks';
 import { useToday } from '../../services/useClock';
 
@@ -18,8 +19,7 @@ export function WellbeingScreen(): ReactElement {
   const { t } = useTranslation(['common', 'wellbeing']);
   const navigation = useNavigation();
   const today = useToday();
-  const lastSevenDays = { start: addDaysToDate(today, 1 - DAYS_PER_WEEK), end: today };
-  const sleeps = useSleeps(lastSevenDays);
+  const sleepLog = useSleepLog({ start: addDaysToDate(today, 1 - DAYS_PER_WEEK), end: today });
   const weeklyProgress = useWeeklyProgress();
 
   return (
@@ -34,13 +34,13 @@ export function WellbeingScreen(): ReactElement {
         />
       }
     >
-      {sleeps && weeklyProgress && (
+      {sleepLog && weeklyProgress && (
         <>
           <MoodCard />
           <RelaxationCards />
-          <SleepCard range={lastSevenDays} sleeps={sleeps} />
+          <SleepCard {...sleepLog} />
           <HabitSection weeklyProgress={weeklyProgress} />
-          <HistoryLinks />
+          <DeferredContent><HistoryLinks /></DeferredContent>
         </>
       )}
     </TabScreen>

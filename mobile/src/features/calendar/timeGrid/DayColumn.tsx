@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Column } from '../../../components/Stack';
 import { assignLanes } from '../../../domain/calendar/assignLanes';
 import type { CalendarDay } from '../../../domain/calendar/calendarDays';
@@ -8,9 +8,14 @@ import { useItemPresenter } from '../useItemPresenter';
 import { ItemBlock } from './ItemBlock';
 import { SlotLayer } from './SlotLayer';
 
-type DayColumnProps = { day: CalendarDay; scale: TimeScale; width: number; fontScale: number };
+type DayColumnProps = TimeScale & { day: CalendarDay; width: number; fontScale: number };
 
-export function DayColumn({ day, scale, width, fontScale }: DayColumnProps): ReactElement {
+export const DayColumn = memo(function DayColumn({
+  day,
+  width,
+  fontScale,
+  ...scale
+}: DayColumnProps): ReactElement {
   const presentItem = useItemPresenter();
   return (
     <Column isFlexible>
@@ -26,4 +31,4 @@ export function DayColumn({ day, scale, width, fontScale }: DayColumnProps): Rea
       ))}
     </Column>
   );
-}
+});

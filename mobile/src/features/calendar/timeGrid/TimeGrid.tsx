@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { createHeightHandler } from '../../../components/layout/createHeightHandler';
 import type { CalendarDay } from '../../../domain/calendar/calendarDays';
 import { isTimedItem } from '../../../domain/calendar/calendarItems';
 import { createTimeScale, getTimeOffset } from '../../../domain/calendar/timeScale';
@@ -54,7 +55,7 @@ export function TimeGrid({ days, minHourHeight }: TimeGridProps): ReactElement {
     <ScrollView
       ref={scrollViewRef}
       showsVerticalScrollIndicator={false}
-      onLayout={({ nativeEvent }) => setScrollViewHeight(nativeEvent.layout.height)}
+      onLayout={createHeightHandler(setScrollViewHeight)}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       <View style={{ height }}>
@@ -65,13 +66,7 @@ export function TimeGrid({ days, minHourHeight }: TimeGridProps): ReactElement {
           )}
           {/* Index keys let the next page update these views instead of mounting new ones. */}
           {days.map((day, index) => (
-            <DayColumn
-              key={index}
-              day={day}
-              scale={scale}
-              width={columnWidth}
-              fontScale={fontScale}
-            />
+            <DayColumn key={index} {...scale} day={day} width={columnWidth} fontScale={fontScale} />
           ))}
           {items.length === 0 && (
             <Card

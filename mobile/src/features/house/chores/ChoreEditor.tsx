@@ -61,6 +61,7 @@ export function ChoreEditor({ chore }: { chore: Chore | null }): ReactElement {
       />
       <DateField
         label={t('common:time.date')}
+        dateStyle="weekdayDayMonth"
         value={values.dueOn}
         onChange={(dueOn) => setValues({ dueOn })}
       />

@@ -1,6 +1,6 @@
 import partition from 'lodash/partition';
 import BrushCleaning from 'lucide-react-native/icons/brush-cleaning';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardSectionList } from '../../../components/CardSectionList';
 import { EmptyState } from '../../../components/EmptyState';
@@ -9,7 +9,7 @@ import { useToday } from '../../../services/useClock';
 import { ChoreRow } from './ChoreRow';
 import { useChores } from './useChores';
 
-export function ChoreList(): ReactElement | null {
+export const ChoreList = memo(function ChoreList(): ReactElement | null {
   const { t } = useTranslation('house');
   const today = useToday();
   const choreLists = useChores();
@@ -40,4 +40,4 @@ export function ChoreList(): ReactElement | null {
       renderItem={(chore) => <ChoreRow chore={chore} />}
     />
   );
-}
+});

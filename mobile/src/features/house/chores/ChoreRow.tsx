@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Checkbox } from '../../../components/form/Checkbox';
 import { joinDetails } from '../../../components/joinText';
@@ -13,7 +13,7 @@ import { useHouse } from '../HouseProvider';
 import { MemberAvatar } from '../MemberAvatar';
 import { formatRepeatInterval } from './formatRepeatInterval';
 
-export function ChoreRow({ chore }: { chore: Chore }): ReactElement {
+export const ChoreRow = memo(function ChoreRow({ chore }: { chore: Chore }): ReactElement {
   const { t } = useTranslation('house');
   const { formatRelativeDate } = useFormatter();
   const navigation = useNavigation();
@@ -48,4 +48,4 @@ export function ChoreRow({ chore }: { chore: Chore }): ReactElement {
       onPress={() => navigation.navigate('ChoreEditor', { choreId: chore.id })}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import Scale from 'lucide-react-native/icons/scale';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardSectionList } from '../../../components/CardSectionList';
 import { EmptyState } from '../../../components/EmptyState';
@@ -10,7 +10,7 @@ import { CostOverview } from './CostOverview';
 import { useCostFormatter } from './useCostFormatter';
 import { useCostEntries, useCostSummary } from './useCosts';
 
-export function CostList(): ReactElement | null {
+export const CostList = memo(function CostList(): ReactElement | null {
   const { t } = useTranslation('house');
   const { formatMonth } = useCostFormatter();
   const summary = useCostSummary();
@@ -43,4 +43,4 @@ export function CostList(): ReactElement | null {
       onEndReached={loadNextPage}
     />
   );
-}
+});
