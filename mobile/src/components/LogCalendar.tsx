@@ -25,37 +25,45 @@ type LogCalendarProps = {
   onDayPress: (date: LocalDate) => void;
 };
 
-type DayButtonProps = Pick<LogCalendarProps, 'dayRole' | 'onDayPress'> & Partial<DayMarker> & { date: LocalDate };
+type DayButtonProps = Pick<LogCalendarProps, 'dayRole' | 'onDayPress'> &
+  Partial<DayMarker> & { date: LocalDate };
 
-const DayButton = memo(function DayButton({ date, icon, tint: tintName, spokenLabel, dayRole, onDayPress }: DayButtonProps): ReactElement {
+const DayButton = memo(function DayButton({
+  date,
+  icon,
+  tint: tintName,
+  spokenLabel,
+  dayRole,
+  onDayPress,
+}: DayButtonProps): ReactElement {
   const { colors, tints } = useTheme();
   const { formatDate } = useFormatter();
   const today = useToday();
   const tint = tintName && tints[tintName];
   return (
-      <AppPressable
-        role={dayRole}
-        aria-checked={dayRole === 'checkbox' ? icon !== undefined : undefined}
-        label={joinSpoken(formatDate(date), spokenLabel)}
-        disabled={date > today}
-        haptic="selection"
-        onPress={() => onDayPress(date)}
-        style={[
-          styles.day,
-          { backgroundColor: tint?.container },
-          date === today && { borderColor: tint?.content ?? colors.primary },
-          date > today && styles.disabled,
-        ]}
+    <AppPressable
+      role={dayRole}
+      aria-checked={dayRole === 'checkbox' ? icon !== undefined : undefined}
+      label={joinSpoken(formatDate(date), spokenLabel)}
+      disabled={date > today}
+      haptic="selection"
+      onPress={() => onDayPress(date)}
+      style={[
+        styles.day,
+        { backgroundColor: tint?.container },
+        date === today && { borderColor: tint?.content ?? colors.primary },
+        date > today && styles.disabled,
+      ]}
+    >
+      <AppText
+        variant={icon ? 'labelStrong' : 'caption'}
+        color={tint?.content ?? colors.text}
+        maxFontSizeMultiplier={1.4}
       >
-        <AppText
-          variant={icon ? 'labelStrong' : 'caption'}
-          color={tint?.content ?? colors.text}
-          maxFontSizeMultiplier={1.4}
-        >
-          {getDayOfMonth(date)}
-        </AppText>
-        {icon && <Icon icon={icon} size={18} color={tint?.content} strokeWidth={2} />}
-      </AppPressable>
+        {getDayOfMonth(date)}
+      </AppText>
+      {icon && <Icon icon={icon} size={18} color={tint?.content} strokeWidth={2} />}
+    </AppPressable>
   );
 });
 

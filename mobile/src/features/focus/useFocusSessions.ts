@@ -15,7 +15,11 @@ export async function readFocusSessions(orm: Orm, range: DateRange): Promise<Foc
   const startInstant = toStartInstant(range.start);
   const endInstant = toStartInstant(addDaysToDate(range.end, 1));
   const { startedAt } = focusSessions;
-  return orm.select().from(focusSessions).where(and(gte(startedAt, startInstant), lt(startedAt, endInstant))).orderBy(desc(startedAt));
+  return orm
+    .select()
+    .from(focusSessions)
+    .where(and(gte(startedAt, startInstant), lt(startedAt, endInstant)))
+    .orderBy(desc(startedAt));
 }
 
 /** When `range` changes, the previous result stays until the next one has loaded. */

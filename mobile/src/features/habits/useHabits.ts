@@ -21,9 +21,16 @@ export async function readHabits(orm: Orm): Promise<Habit[]> {
 }
 
 /** Without `habitId`, the logs of every habit. */
-export async function readHabitLogs(orm: Orm, { start, end }: DateRange, habitId?: string): Promise<HabitLog[]> {
+export async function readHabitLogs(
+  orm: Orm,
+  { start, end }: DateRange,
+  habitId?: string,
+): Promise<HabitLog[]> {
   const habitCondition = habitId ? eq(habitLogs.habitId, habitId) : undefined;
-  return orm.select().from(habitLogs).where(and(between(habitLogs.date, start, end), habitCondition));
+  return orm
+    .select()
+    .from(habitLogs)
+    .where(and(between(habitLogs.date, start, end), habitCondition));
 }
 
 export function useHabits(): Habit[] | undefined {

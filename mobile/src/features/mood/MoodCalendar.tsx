@@ -17,7 +17,10 @@ export function MoodCalendar({
 }): ReactElement {
   const { t } = useTranslation('mood');
   const navigation = useNavigation();
-  const openEditor = useCallback((date: LocalDate) => navigation.navigate('MoodEditor', { date }), [navigation]);
+  const openEditor = useCallback(
+    (date: LocalDate) => navigation.navigate('MoodEditor', { date }),
+    [navigation],
+  );
 
   function getMarker(date: LocalDate): DayMarker | undefined {
     const mood = moods.find((record) => record.date === date);
@@ -27,11 +30,6 @@ export function MoodCalendar({
   }
 
   return (
-    <LogCalendar
-      month={month}
-      dayRole="button"
-      getMarker={getMarker}
-      onDayPress={openEditor}
-    />
+    <LogCalendar month={month} dayRole="button" getMarker={getMarker} onDayPress={openEditor} />
   );
 }

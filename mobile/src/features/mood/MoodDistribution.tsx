@@ -13,7 +13,11 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { MOOD_APPEARANCE } from './moodAppearance';
 
 /** The number of days at each level. It doubles as the legend of the calendar. */
-export const MoodDistribution = memo(function MoodDistribution({ moods }: { moods: Mood[] }): ReactElement {
+export const MoodDistribution = memo(function MoodDistribution({
+  moods,
+}: {
+  moods: Mood[];
+}): ReactElement {
   const { t } = useTranslation(['mood', 'wellbeing']);
   const { tints } = useTheme();
   const levelCounts = countMoodLevels(moods).reverse();

@@ -11,7 +11,11 @@ import type { Mood } from '../../domain/records/records';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { MOOD_APPEARANCE } from './moodAppearance';
 
-export const MoodNotes = memo(function MoodNotes({ moods }: { moods: Mood[] }): ReactElement | null {
+export const MoodNotes = memo(function MoodNotes({
+  moods,
+}: {
+  moods: Mood[];
+}): ReactElement | null {
   const { t } = useTranslation('mood');
   const navigation = useNavigation();
   const { formatDate } = useFormatter();

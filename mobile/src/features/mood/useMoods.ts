@@ -9,7 +9,11 @@ type MoodLog = { range: DateRange; moods: Mood[] };
 
 /** Newest first. */
 export async function readMoods(orm: Orm, { start, end }: DateRange): Promise<Mood[]> {
-  return orm.select().from(moods).where(between(moods.date, start, end)).orderBy(desc(moods.date));
+  return orm
+    .select()
+    .from(moods)
+    .where(between(moods.date, start, end))
+    .orderBy(desc(moods.date));
 }
 
 export function useMoodLog(range: DateRange): MoodLog | undefined {

@@ -125,13 +125,13 @@ export function RoomEditor({ room }: { room: Room | null }): ReactElement {
         onChange={(slotGroups) => setValues({ slotGroups })}
       />
       <DeferredContent>
-<PositionField
-        mapRef={mapRef}
-        roomName={values.name}
-        value={values.position}
-        onChange={(position) => setValues({ position })}
-      />
-</DeferredContent>
+        <PositionField
+          mapRef={mapRef}
+          roomName={values.name}
+          value={values.position}
+          onChange={(position) => setValues({ position })}
+        />
+      </DeferredContent>
     </EditorLayout>
   );
 }

@@ -19,7 +19,11 @@ const LAYOUTS = {
 
 type SleepChartProps = { range: DateRange; sleeps: Sleep[]; size: keyof typeof LAYOUTS };
 
-export const SleepChart = memo(function SleepChart({ range, sleeps, size }: SleepChartProps): ReactElement {
+export const SleepChart = memo(function SleepChart({
+  range,
+  sleeps,
+  size,
+}: SleepChartProps): ReactElement {
   const { formatDate, formatDuration } = useFormatter();
   const formatCompactDuration = useCompactDuration();
   const today = useToday();

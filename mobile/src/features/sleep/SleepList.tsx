@@ -17,7 +17,13 @@ import { useCompactDuration } from './useCompactDuration';
 import { useSleepTimesFormatter } from './useSleepTimesFormatter';
 
 /** One row for each wake date of `range` up to today, newest first, with or without a record. */
-export const SleepList = memo(function SleepList({ range, sleeps }: { range: DateRange; sleeps: Sleep[] }): ReactElement {
+export const SleepList = memo(function SleepList({
+  range,
+  sleeps,
+}: {
+  range: DateRange;
+  sleeps: Sleep[];
+}): ReactElement {
   const { t } = useTranslation('sleep');
   const navigation = useNavigation();
   const { formatRelativeDate } = useFormatter();

@@ -9,7 +9,11 @@ export type SleepLog = { range: DateRange; sleeps: Sleep[] };
 
 /** The records whose wake date is in the range. */
 export async function readSleeps(orm: Orm, { start, end }: DateRange): Promise<Sleep[]> {
-  return orm.select().from(sleeps).where(between(sleeps.date, start, end)).orderBy(sleeps.date);
+  return orm
+    .select()
+    .from(sleeps)
+    .where(between(sleeps.date, start, end))
+    .orderBy(sleeps.date);
 }
 
 export function useSleepLog(range: DateRange): SleepLog | undefined {

@@ -35,7 +35,11 @@ function TotalCard({ title, icon, tint, isEmpty, value, detail }: TotalCardProps
   );
 }
 
-export const WeekTotals = memo(function WeekTotals({ summary }: { summary: WeeklySummary }): ReactElement {
+export const WeekTotals = memo(function WeekTotals({
+  summary,
+}: {
+  summary: WeeklySummary;
+}): ReactElement {
   const { focus, sleep, mood, loggedHabits } = summary;
   const { t } = useTranslation(['wellbeing', 'sleep', 'mood', 'habits']);
   const formatCompactDuration = useCompactDuration();

@@ -41,8 +41,8 @@ export function WeeklySummaryScreen(): ReactElement {
           <WeekTotals summary={summary} />
           <DayTable days={summary.days} />
           <DeferredContent>
-<LoggedHabitList loggedHabits={summary.loggedHabits} />
-</DeferredContent>
+            <LoggedHabitList loggedHabits={summary.loggedHabits} />
+          </DeferredContent>
         </>
       )}
     </StackScreen>

@@ -40,7 +40,9 @@ export function WellbeingScreen(): ReactElement {
           <RelaxationCards />
           <SleepCard {...sleepLog} />
           <HabitSection weeklyProgress={weeklyProgress} />
-          <DeferredContent><HistoryLinks /></DeferredContent>
+          <DeferredContent>
+            <HistoryLinks />
+          </DeferredContent>
         </>
       )}
     </TabScreen>
