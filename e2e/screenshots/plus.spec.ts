@@ -91,3 +91,10 @@ test('Paywall with an unresponsive store', async ({ openApp }) => {
   await expect(findText(page, 'Finding the prices…')).toBeVisible();
   await captureScreen(page, 'paywall-loading');
 });
+
+test('Today after the trial', async ({ openApp }) => {
+  const page = await openApp();
+  await setNow(page, '2027-03-18T10:20');
+  await expect(findButton(page, 'Got it')).toBeVisible();
+  await captureScreen(page, 'today-trial-ended');
+});

@@ -9,7 +9,7 @@ import { findNextBlock } from '../../domain/revision/studyBlocks';
 import { getDatePart } from '../../domain/time/localTime';
 import { useEntitlement } from '../plus/useEntitlement';
 import { DateDropTargets } from './DateDropTargets';
-import { DayAgenda } from './DayAgenda';
+import { PlanAgenda } from './PlanAgenda';
 import { PlanFrame } from './PlanFrame';
 import { PlanNotice } from './PlanNotice';
 import { PlanOverview } from './PlanOverview';
@@ -68,7 +68,7 @@ export function PlanView({
         selectedDate={selectedDate}
         onSelectDate={setChosenDate}
       />
-      <DayAgenda data={data} date={selectedDate} drag={drag} />
+      <PlanAgenda data={data} date={selectedDate} drag={drag} />
       <DeferredContent>
         <ProgressList progressList={summary.progressList} />
       </DeferredContent>

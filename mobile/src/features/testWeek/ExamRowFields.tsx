@@ -15,7 +15,7 @@ import { useToday } from '../../services/useClock';
 import { spacing } from '../../theme/tokens';
 import { useSubjectLookup } from '../subjects/SubjectsProvider';
 import { useSubjectPrompt } from '../subjects/useSubjectPrompt';
-import { GridCell } from './GridCell';
+import { ExamCell } from './ExamCell';
 
 type ExamRowFieldsProps = {
   row: ExamRow;
@@ -61,7 +61,7 @@ export function ExamRowFields({
     <Column gap="sm" style={styles.container}>
       <Row style={styles.row}>
         <Row isFlexible isWrapping gap="xs">
-          <GridCell
+          <ExamCell
             text={subject?.name ?? t('subjects:subject')}
             spokenLabel={joinSpoken(rowLabel, t('subjects:subject'), subject?.name)}
             icon={subject?.icon ?? Plus}
@@ -70,14 +70,14 @@ export function ExamRowFields({
             style={styles.subject}
           />
           <Row gap="xs" style={styles.dateTime}>
-            <GridCell
+            <ExamCell
               text={formatDate(row.date, 'shortWeekdayDayMonth')}
               spokenLabel={joinSpoken(rowLabel, t('common:time.date'), formatDate(row.date))}
               tint={subject && 'neutral'}
               onPress={pickDate}
               style={styles.date}
             />
-            <GridCell
+            <ExamCell
               text={formatTime(row.time)}
               spokenLabel={joinSpoken(rowLabel, t('common:time.time'), formatTime(row.time))}
               tint={subject && 'neutral'}

@@ -55,13 +55,18 @@ describe('the needed score card', () => {
     expect(await screen.findByText('Already there')).toBeOnTheScreen();
   });
 
-  it('opens on an out-of-reach next test and points to all remaining', async () => {
+  it('opens on the next test even when it is out of reach', async () => {
     await renderApp({ route, records: outOfReachRecords });
 
     expect(
       await screen.findByText('Out of reach this term — every point still counts'),
     ).toBeOnTheScreen();
-    expect(screen.getByText(/your target is within reach/)).toBeOnTheScreen();
+  });
+
+  it('points to all remaining when only that is within reach', async () => {
+    await renderApp({ route, records: outOfReachRecords });
+
+    expect(await screen.findByText(/your target is within reach/)).toBeOnTheScreen();
   });
 
   it('switches to all remaining deadlines', async () => {

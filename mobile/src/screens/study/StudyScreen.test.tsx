@@ -32,14 +32,17 @@ it('reaches deadlines without a subject through "No subject"', async () => {
   expect(await screen.findByRole('button', { name: /^Genetics,/ })).toBeOnTheScreen();
 });
 
-it('preselects an unused color and a fitting icon for a new subject', async () => {
+it.each([
+  ['an unused color', { color: 'blue' }],
+  ['an icon that fits the name', { icon: 'flask' }],
+])('preselects %s for a new subject', async (_, expectedFields) => {
   const { readRecords } = await renderApp({ route: ['SubjectEditor', {}], records });
 
   await enterText('Name', 'Chemistry');
   await pressButton('Save');
 
   expect(await readRecords('subject')).toContainEqual(
-    expect.objectContaining({ name: 'Chemistry', color: 'blue', icon: 'flask' }),
+    expect.objectContaining({ name: 'Chemistry', ...expectedFields }),
   );
 });
 

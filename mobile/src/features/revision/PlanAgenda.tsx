@@ -22,13 +22,13 @@ import type { BlockDrag, DragPosition } from './useBlockDrag';
 import type { DragEvent } from './useDragGesture';
 import type { RevisionData } from './useRevisionData';
 
-type DayAgendaProps = { data: RevisionData; date: LocalDate; drag: BlockDrag };
+type PlanAgendaProps = { data: RevisionData; date: LocalDate; drag: BlockDrag };
 
 function Timeline({
   data,
   rows,
   drag,
-}: Omit<DayAgendaProps, 'date'> & { rows: AgendaRow[] }): ReactElement {
+}: Omit<PlanAgendaProps, 'date'> & { rows: AgendaRow[] }): ReactElement {
   const rowHeights = useRef(new Map<string, number>());
   const { activeDrag, updateDrag, endDrag } = drag;
 
@@ -74,7 +74,7 @@ function Timeline({
   );
 }
 
-export function DayAgenda({ data, date, drag }: DayAgendaProps): ReactElement {
+export function PlanAgenda({ data, date, drag }: PlanAgendaProps): ReactElement {
   const { t } = useTranslation('revision');
   const { formatDuration, formatRelativeDate } = useFormatter();
   const rows = buildAgenda(data, date);

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { useTheme, type ThemeTintName } from '../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 
-type GridCellProps = {
+type ExamCellProps = {
   text: string;
   spokenLabel: string;
   icon?: LucideIcon;
@@ -17,14 +17,14 @@ type GridCellProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function GridCell({
+export function ExamCell({
   text,
   spokenLabel,
   icon,
   tint,
   onPress,
   style,
-}: GridCellProps): ReactElement {
+}: ExamCellProps): ReactElement {
   const { colors, tints } = useTheme();
   const tintColors = tint && tints[tint];
   return (
