@@ -21,7 +21,7 @@ import { MemberBar } from './MemberBar';
 import { SetupNotice } from './SetupNotice';
 
 const TABS = ['shopping', 'chores', 'costs'] as const;
-const EDITOR_ROUTES = { chores: 'ChoreEditor', costs: 'ExpenseEditor' } as const;
+const EDITOR_ROUTES = { chores: 'ChoreEditor', costs: 'NewExpense' } as const;
 
 const tabPreference: Preference<(typeof TABS)[number]> = {
   key: 'houseTab',

@@ -16,6 +16,8 @@ export const houseRoutes = {
   HouseEditor: { screen: withPlusGuard(HouseEditorScreen), options: sheetOptions },
   JoinHouse: { screen: withPlusGuard(JoinHouseScreen), options: sheetOptions },
   ChoreEditor: { screen: withPlusGuard(ChoreEditorScreen), options: sheetOptions },
-  ExpenseEditor: { screen: withPlusGuard(ExpenseEditorScreen), options: sheetOptions },
+  NewExpense: { screen: withPlusGuard(ExpenseEditorScreen), options: sheetOptions },
+  // Only the editor shows the date and the split, so an existing expense opens without Plus, read-only.
+  ExpenseEditor: { screen: withPlusGuard(ExpenseEditorScreen, ['expense']), options: sheetOptions },
   RepaymentEditor: { screen: withPlusGuard(RepaymentEditorScreen), options: sheetOptions },
 };

@@ -134,6 +134,23 @@ describe('members', () => {
 });
 
 describe('without Plus', () => {
+  it('keeps the split of an expense readable', async () => {
+    await renderHouse({ records: [EXPENSE], account: EXPIRED_TRIAL });
+
+    await pressButton(/split 2 ways/);
+
+    expect(await screen.findByRole('checkbox', { name: 'Split between, Jo' })).toBeChecked();
+  });
+
+  it('does not delete an expense', async () => {
+    const { readRecords } = await renderHouse({ records: [EXPENSE], account: EXPIRED_TRIAL });
+    await pressButton(/split 2 ways/);
+
+    await pressButton('Delete');
+
+    expect(await readRecords('expense')).toHaveLength(1);
+  });
+
   it('does not store a repayment', async () => {
     const { readRecords } = await renderHouse({ records: [EXPENSE], account: EXPIRED_TRIAL });
 
