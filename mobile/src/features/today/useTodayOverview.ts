@@ -1,4 +1,5 @@
 import partition from 'lodash/partition';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateDaysLeft, UPCOMING_DAY_COUNT } from '../../domain/deadlines/countdown';
 import type { Deadline } from '../../domain/records/records';
@@ -29,15 +30,18 @@ export function useTodayOverview(): TodayOverview | undefined {
   const { t } = useTranslation('schedule');
   const now = useNow();
   const today = useToday();
-  const range = { start: today, end: today };
+  const range = useMemo(() => ({ start: today, end: today }), [today]);
   const dailyFocus = useDailyFocus(today);
   const timetable = useTimetable(range);
+  const schedule = useMemo(
+    () => (timetable ? buildSchedule(timetable, range) : []),
+    [timetable, range],
+  );
   const deadlines = useOutstandingDeadlines();
   const studyBlocks = useTodayBlocks();
   if (!dailyFocus || !timetable || !deadlines || !studyBlocks) return undefined;
 
   const week = findRotationWeek(timetable, today);
-  const schedule = buildSchedule(timetable, range);
   const [passedDeadlines, upcomingDeadlines] = partition(
     deadlines.filter(({ dueAt }) => (calculateDaysLeft(dueAt, now) ?? 0) <= UPCOMING_DAY_COUNT),
     ({ dueAt }) => dueAt < now,

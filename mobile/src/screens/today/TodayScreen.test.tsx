@@ -1,6 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildTestRecord } from '../../../../dev/fixtures/testRecords';
-import { enterText, pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import {
+  advanceTimers,
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
+import { HIDDEN_REFETCH_DELAY_MS } from '../../features/data/useDatabaseQuery';
 
 const term = [buildTestRecord('semester'), buildTestRecord('subject')];
 const essay = buildTestRecord('deadline', { kind: 'assignment', title: 'Essay' });
@@ -88,6 +95,19 @@ describe('deadlines', () => {
     await pressControl('checkbox', 'Done: Essay');
 
     expect(await readRecords('deadline')).toMatchObject([{ status: 'done' }]);
+  });
+
+  it('updates a hidden tab after the visible one', async () => {
+    await renderApp({ records: [essay] });
+    await pressControl('tab', 'Calendar');
+    await screen.findByRole('button', { name: /^Essay,/ });
+    await pressControl('tab', 'Today');
+
+    await pressControl('checkbox', 'Done: Essay');
+    await advanceTimers(HIDDEN_REFETCH_DELAY_MS);
+    await pressControl('tab', 'Calendar');
+
+    expect(screen.getByRole('button', { name: /^Essay,.*Done/ })).toBeOnTheScreen();
   });
 
   it('reopens the assignment on Undo', async () => {
