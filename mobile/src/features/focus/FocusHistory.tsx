@@ -9,7 +9,7 @@ import { IconIllustration } from '../../components/IconIllustration';
 import { PeriodPager } from '../../components/PeriodPager';
 import { Section } from '../../components/Section';
 import { Column } from '../../components/Stack';
-import { usePastPeriod } from '../../components/usePastPeriod';
+import { usePeriodPager } from '../../components/usePeriodPager';
 import { summarizeFocusSessions } from '../../domain/focus/summarizeFocusSessions';
 import { spacing } from '../../theme/tokens';
 import { useSubjects } from '../subjects/SubjectsProvider';
@@ -21,7 +21,7 @@ import { useFocusSessions } from './useFocusSessions';
 export const FocusHistory = memo(function FocusHistory(): ReactElement | null {
   const { t } = useTranslation('focus');
   const subjectIds = useSubjects().map(({ id }) => id);
-  const { range: week, pagerProps } = usePastPeriod('week');
+  const { range: week, pagerProps } = usePeriodPager('week');
   const sessions = useFocusSessions(week);
 
   if (!sessions) return null;
