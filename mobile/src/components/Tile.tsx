@@ -27,6 +27,8 @@ type TileProps = {
   subtitle?: string;
   tint?: ThemeTintName;
   direction?: TileDirection;
+  /** Draws a lock on the icon, and is spoken in its place. */
+  lockLabel?: string;
   onPress: () => void;
 };
 
@@ -37,16 +39,17 @@ export function Tile({
   subtitle,
   tint,
   direction = 'horizontal',
+  lockLabel,
   onPress,
 }: TileProps): ReactElement {
   const sizeStyle = useTileSizeStyle(direction);
   return (
     <PressableCard
-      label={joinSpoken(title, subtitle)}
+      label={joinSpoken(title, subtitle, lockLabel)}
       onPress={onPress}
       style={[styles.tile, styles[direction], sizeStyle]}
     >
-      <IconTile icon={icon} tint={tint} />
+      <IconTile icon={icon} tint={tint} isLocked={lockLabel !== undefined} />
       <Column isFlexible={direction === 'horizontal'}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" numberOfLines={2}>

@@ -5,7 +5,6 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { OverlayHost } from '../components/overlay/OverlayHost';
 import { PromptProvider } from '../components/overlay/PromptProvider';
 import { SnackbarProvider } from '../components/overlay/SnackbarProvider';
-import { useTimerBarHeight } from '../features/focus/RunningTimerBar';
 import { EmailScreen } from '../screens/auth/EmailScreen';
 import { LoginCodeScreen } from '../screens/auth/LoginCodeScreen';
 import { SetupScreen } from '../screens/auth/SetupScreen';
@@ -91,7 +90,6 @@ const Navigation = createStaticNavigation(RootStack);
 
 export const RootNavigation = memo(function RootNavigation(): ReactElement {
   const { colors, isDark, isReducedMotion } = useTheme();
-  const timerBarHeight = useTimerBarHeight();
   const theme = useMemo<NavigationTheme>(
     () => ({
       ...DefaultTheme,
@@ -103,7 +101,7 @@ export const RootNavigation = memo(function RootNavigation(): ReactElement {
   );
 
   return (
-    <SnackbarProvider extraOffset={timerBarHeight}>
+    <SnackbarProvider>
       <Navigation ref={navigationRef} theme={theme} documentTitle={{ enabled: false }} />
     </SnackbarProvider>
   );

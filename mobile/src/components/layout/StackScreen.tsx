@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { useSnackbarClearance } from '../overlay/SnackbarProvider';
 import { Column, Row } from '../Stack';
 import { createHeightHandler } from './createHeightHandler';
 import { Footer } from './Footer';
@@ -45,6 +46,7 @@ export function StackScreen({
   const { bottom } = useSafeAreaInsets();
   const banner = useContext(ScreenBannerContext);
   const [footerHeight, setFooterHeight] = useState(0);
+  useSnackbarClearance(footerHeight);
 
   return (
     <ScreenFrame>

@@ -4,6 +4,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing, typography } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { useSnackbarClearance } from '../overlay/SnackbarProvider';
 import { Column, Row } from '../Stack';
 import { ScreenFrame } from './ScreenFrame';
 import { BottomInsetContext, ScreenScrollView } from './ScreenScrollView';
@@ -28,6 +29,7 @@ export function TabScreen({
   children,
 }: TabScreenProps): ReactElement {
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  useSnackbarClearance(tabBarHeight);
   return (
     <ScreenFrame>
       <Row gap="sm" style={styles.header}>

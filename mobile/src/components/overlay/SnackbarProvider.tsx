@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import uniqueId from 'lodash/uniqueId';
 import { createContext, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
@@ -14,17 +15,18 @@ import { useRequiredContext } from '../useRequiredContext';
 const VISIBLE_DURATION_MS = 4000;
 const VISIBLE_DURATION_WITH_ACTION_MS = 8000;
 
-/** Clears the tab bar and a footer button. */
-const BOTTOM_OFFSET = 92;
+/** Clears the footer button of a sheet. */
+const MIN_BOTTOM_OFFSET = 80;
 
 export type SnackbarRequest = { message: string; action?: { label: string; onPress: () => void } };
 
 type ShowSnackbar = (request: SnackbarRequest) => void;
-type SnackbarProps = SnackbarRequest & { extraOffset: number; onDismiss: () => void };
+type SnackbarProps = SnackbarRequest & { barHeight: number; onDismiss: () => void };
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
+const BarHeightContext = createContext<((height: number) => void) | null>(null);
 
-function Snackbar({ message, action, extraOffset, onDismiss }: SnackbarProps): ReactElement {
+function Snackbar({ message, action, barHeight, onDismiss }: SnackbarProps): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   useAnnouncement(message);
@@ -32,7 +34,10 @@ function Snackbar({ message, action, extraOffset, onDismiss }: SnackbarProps): R
   const snackbar = (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.container, { bottom: bottom + BOTTOM_OFFSET + extraOffset }]}
+      style={[
+        styles.container,
+        { bottom: Math.max(bottom + MIN_BOTTOM_OFFSET, barHeight) + spacing.sm },
+      ]}
     >
       <PaperSnackbar
         visible
@@ -59,14 +64,9 @@ function Snackbar({ message, action, extraOffset, onDismiss }: SnackbarProps): R
   );
 }
 
-type SnackbarProviderProps = {
-  /** The height of what floats above the tab bar. */
-  extraOffset: number;
-  children: ReactNode;
-};
-
-export function SnackbarProvider({ extraOffset, children }: SnackbarProviderProps): ReactElement {
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
   const [current, setCurrent] = useState<{ key: string; request: SnackbarRequest } | null>(null);
+  const [barHeight, setBarHeight] = useState(0);
   const showSnackbar = useCallback<ShowSnackbar>(
     (request) => setCurrent({ key: uniqueId(), request }),
     [],
@@ -74,12 +74,12 @@ export function SnackbarProvider({ extraOffset, children }: SnackbarProviderProp
 
   return (
     <SnackbarContext value={showSnackbar}>
-      {children}
+      <BarHeightContext value={setBarHeight}>{children}</BarHeightContext>
       {current && (
         <Snackbar
           key={current.key}
           {...current.request}
-          extraOffset={extraOffset}
+          barHeight={barHeight}
           onDismiss={() => setCurrent(null)}
         />
       )}
@@ -90,6 +90,12 @@ export function SnackbarProvider({ extraOffset, children }: SnackbarProviderProp
 /** Returns the function that shows a snackbar in place of the current one. */
 export function useSnackbar(): ShowSnackbar {
   return useRequiredContext(SnackbarContext, 'SnackbarProvider');
+}
+
+/** Keeps snackbars above a tab bar or footer of `height` while the calling screen is focused. */
+export function useSnackbarClearance(height: number): void {
+  const setBarHeight = useRequiredContext(BarHeightContext, 'SnackbarProvider');
+  useFocusEffect(useCallback(() => setBarHeight(height), [height, setBarHeight]));
 }
 
 const styles = StyleSheet.create({

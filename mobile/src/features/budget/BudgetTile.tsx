@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tile } from '../../components/Tile';
 import { getMonthRange } from '../../domain/time/localDate';
 import { useToday } from '../../services/useClock';
+import { PlusTile } from '../plus/PlusTile';
 import { useAmountFormatter } from './useAmountFormatter';
 import { useBudgetMonth, type BudgetMonth } from './useBudgetMonth';
 
@@ -25,7 +25,7 @@ export function BudgetTile(): ReactElement {
   }
 
   return (
-    <Tile
+    <PlusTile
       direction="vertical"
       icon={Wallet}
       tint="blue"

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { joinDetails, joinSpoken } from '../../components/joinText';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { useIsNarrowLayout } from '../../components/layout/useIsNarrowLayout';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { PageOffset, Period } from '../../domain/calendar/period';
 import { getYearText } from '../../domain/time/localDate';
 import type { RotationWeek } from '../../domain/timetable/rotation';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
-import { useIsNarrowWindow } from './calendarLayout';
 
 /** A longer title would wrap beside the three buttons and move them from page to page. */
 const MAX_HEADLINE_LENGTH = 12;
@@ -62,7 +62,7 @@ export function CalendarFrame({
   children,
 }: CalendarFrameProps): ReactElement {
   const { t } = useTranslation(['common', 'calendar']);
-  const isNarrowWindow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowLayout();
   const { caption, title } = usePeriodHeading(period, rotationWeek);
   useAnnouncement(joinSpoken(title, caption));
 

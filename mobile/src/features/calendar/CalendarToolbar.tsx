@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { IconButton } from '../../components/IconButton';
+import { useIsNarrowLayout } from '../../components/layout/useIsNarrowLayout';
 import { Column, Row } from '../../components/Stack';
 import { CALENDAR_VIEWS, type CalendarView } from '../../domain/calendar/period';
 import { spacing } from '../../theme/tokens';
 import { CALENDAR_ICONS } from './calendarIcons';
-import { useIsNarrowWindow } from './calendarLayout';
 
 type CalendarToolbarProps = { view: CalendarView; onChangeView: (view: CalendarView) => void };
 
 export function CalendarToolbar({ view, onChangeView }: CalendarToolbarProps): ReactElement {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
-  const isNarrowWindow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowLayout();
 
   return (
     <Row gap="sm" style={[styles.toolbar, isNarrowWindow && styles.narrow]}>

@@ -1,17 +1,9 @@
 import { useContext } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { BottomInsetContext } from '../../components/layout/ScreenScrollView';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 
 /** Text in a grid cell stops growing here. The month's list and spoken labels hold the full text. */
 export const MAX_GRID_FONT_SCALE = 1.4;
-
-const NARROW_WINDOW_WIDTH = 360;
-
-export function useIsNarrowWindow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < NARROW_WINDOW_WIDTH;
-}
 
 /** The padding that lets a view scroll clear of the tab bar and the floating Today button. */
 export function useBottomPadding(): number {

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tile } from '../../components/Tile';
 import { calculateReviewLoad } from '../../domain/flashcards/reviewLoad';
 import { useFormatter } from '../../i18n/LocaleProvider';
+import { PlusTile } from '../plus/PlusTile';
 import { useDeckSummaries } from './useFlashcards';
 
 export const FlashcardsTile = memo(function FlashcardsTile(): ReactElement {
@@ -23,7 +23,7 @@ export const FlashcardsTile = memo(function FlashcardsTile(): ReactElement {
   }
 
   return (
-    <Tile
+    <PlusTile
       icon={Layers}
       title={t('title')}
       subtitle={getSubtitle()}

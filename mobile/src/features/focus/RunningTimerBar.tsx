@@ -25,8 +25,6 @@ import { timerCleared } from './timerSlice';
 import { useCountdown } from './useCountdown';
 import { useTogglePause } from './useTimerActions';
 
-const BAR_HEIGHT_WITH_GAP = 64;
-
 type TimerBarProps = {
   icon: LucideIcon;
   progress: number;
@@ -102,12 +100,6 @@ function CountdownBar({ timer }: { timer: Timer }): ReactElement {
         />
       }
     />
-  );
-}
-
-export function useTimerBarHeight(): number {
-  return useAppSelector(({ timer }) =>
-    timer.activeTimer || timer.result ? BAR_HEIGHT_WITH_GAP : 0,
   );
 }
 

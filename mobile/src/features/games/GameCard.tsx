@@ -10,7 +10,7 @@ import { GameCover } from './GameCover';
 import { useBestScores } from './useGameResults';
 
 export function GameCard({ gameId }: { gameId: GameId }): ReactElement {
-  const { t } = useTranslation('games');
+  const { t } = useTranslation(['games', 'plus']);
   const navigation = useNavigation();
   const { plus } = useEntitlement();
   const bestScores = useBestScores();
@@ -18,7 +18,7 @@ export function GameCard({ gameId }: { gameId: GameId }): ReactElement {
   const { requiresPlus } = GAME_SETTINGS[gameId];
   const isLocked = requiresPlus && !plus;
   const details = [
-    isLocked && t('withPlus'),
+    isLocked && t('plus:withPlus'),
     score === undefined ? bestScores && !isLocked && t('notPlayed') : t('best', { score }),
   ];
 

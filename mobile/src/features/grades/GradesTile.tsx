@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tile } from '../../components/Tile';
 import { calculateOverallAverage } from '../../domain/grades/averages';
 import { useFormatter } from '../../i18n/LocaleProvider';
+import { PlusTile } from '../plus/PlusTile';
 import { useGradeSummaries } from './useGrades';
 
 export const GradesTile = memo(function GradesTile(): ReactElement {
@@ -17,7 +17,7 @@ export const GradesTile = memo(function GradesTile(): ReactElement {
     average === null ? t('addFirst') : t('averageValue', { score: formatNumber(average) });
 
   return (
-    <Tile
+    <PlusTile
       icon={ChartLine}
       title={t('title')}
       subtitle={summaries && subtitle}

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tile } from '../../components/Tile';
 import { findUpcomingChore } from '../../domain/house/chores';
 import { useToday } from '../../services/useClock';
 import { useAccount } from '../account/useAccount';
+import { PlusTile } from '../plus/PlusTile';
 import { useChores } from './chores/useChores';
 import { useBalanceFormatter } from './costs/useCostFormatter';
 import { useCostSummary } from './costs/useCosts';
@@ -33,7 +33,7 @@ export function HouseTile(): ReactElement {
   const navigation = useNavigation();
   const subtitle = useHouseSubtitle();
   return (
-    <Tile
+    <PlusTile
       direction="vertical"
       icon={House}
       tint="yellow"

@@ -3,10 +3,10 @@ import truncate from 'lodash/truncate';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tile } from '../../components/Tile';
 import { findNextMeal } from '../../domain/meals/mealPlan';
 import { addDaysToDate } from '../../domain/time/localDate';
 import { useNow, useToday } from '../../services/useClock';
+import { PlusTile } from '../plus/PlusTile';
 import { useMealPlan, type MealPlan } from './useMeals';
 
 /** What fits the tile's two lines after the slot name. */
@@ -27,7 +27,7 @@ export function MealsTile(): ReactElement {
   }
 
   return (
-    <Tile
+    <PlusTile
       direction="vertical"
       icon={Utensils}
       tint="orange"

@@ -3,11 +3,11 @@ import sumBy from 'lodash/sumBy';
 import Bike from 'lucide-react-native/icons/bike';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tile } from '../../components/Tile';
 import type { MovementWeek } from '../../domain/movement/movements';
 import { getWeekRange } from '../../domain/time/localDate';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
+import { PlusTile } from '../plus/PlusTile';
 import { useMovementWeek } from './useMovements';
 
 export function MovementTile(): ReactElement {
@@ -22,7 +22,7 @@ export function MovementTile(): ReactElement {
   }
 
   return (
-    <Tile
+    <PlusTile
       direction="vertical"
       icon={Bike}
       tint="pink"

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tile } from '../../components/Tile';
 import type { StudyBlock } from '../../domain/records/records';
 import { getDatePart } from '../../domain/time/localTime';
 import { useToday } from '../../services/useClock';
+import { PlusTile } from '../plus/PlusTile';
 import { usePlanBlocks } from './useStudyBlocks';
 
 export const RevisionTile = memo(function RevisionTile(): ReactElement {
@@ -23,7 +23,7 @@ export const RevisionTile = memo(function RevisionTile(): ReactElement {
   }
 
   return (
-    <Tile
+    <PlusTile
       icon={CalendarCheck}
       title={t('name')}
       subtitle={planBlocks && getSubtitle(planBlocks)}

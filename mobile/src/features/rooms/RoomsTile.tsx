@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tile } from '../../components/Tile';
 import type { RoomStatus } from '../../domain/rooms/availability';
+import { PlusTile } from '../plus/PlusTile';
 import { useRooms } from './useRooms';
 
 export function RoomsTile(): ReactElement {
@@ -18,7 +18,7 @@ export function RoomsTile(): ReactElement {
   }
 
   return (
-    <Tile
+    <PlusTile
       direction="vertical"
       icon={MapPin}
       tint="teal"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Tile } from '../../components/Tile';
+import { PlusTile } from '../plus/PlusTile';
 import { useShoppingItems } from './useShoppingItems';
 
 export function ShoppingTile(): ReactElement {
@@ -17,7 +17,7 @@ export function ShoppingTile(): ReactElement {
   }
 
   return (
-    <Tile
+    <PlusTile
       direction="vertical"
       icon={ShoppingBasket}
       tint="green"

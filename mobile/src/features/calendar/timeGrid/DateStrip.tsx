@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/AppPressable';
 import { joinSpoken } from '../../../components/joinText';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { Ring } from '../../../components/Ring';
 import { Row } from '../../../components/Stack';
 import { getDayOfMonth, type LocalDate } from '../../../domain/time/localDate';
@@ -11,7 +12,6 @@ import { useFormatter } from '../../../i18n/LocaleProvider';
 import { useToday } from '../../../services/useClock';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { radius, spacing } from '../../../theme/tokens';
-import { useIsNarrowWindow } from '../calendarLayout';
 import { GridText } from '../GridText';
 
 type DateStripProps = {
@@ -26,7 +26,7 @@ export function DateStrip({ dates, selectedDate, onSelectDate }: DateStripProps)
   const { colors } = useTheme();
   const { formatDate } = useFormatter();
   const today = useToday();
-  const isNarrowWindow = useIsNarrowWindow();
+  const isNarrowWindow = useIsNarrowLayout();
 
   function renderDate(date: LocalDate): ReactElement {
     const isToday = date === today;

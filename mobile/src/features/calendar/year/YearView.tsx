@@ -2,11 +2,11 @@ import chunk from 'lodash/chunk';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../../components/Card';
+import { useIsNarrowLayout } from '../../../components/layout/useIsNarrowLayout';
 import { Row } from '../../../components/Stack';
 import { groupDaysByMonth, type CalendarDay } from '../../../domain/calendar/calendarDays';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { spacing } from '../../../theme/tokens';
-import { useIsNarrowWindow } from '../calendarLayout';
 import { CalendarScrollView } from '../CalendarScrollView';
 import { MiniMonth } from './MiniMonth';
 import { YearLegend } from './YearLegend';
@@ -17,7 +17,7 @@ const MONTH_GAP = spacing.sm + spacing.xxs;
 type YearViewProps = { days: CalendarDay[]; onSelectDate: (date: LocalDate) => void };
 
 export function YearView({ days, onSelectDate }: YearViewProps): ReactElement {
-  const columnCount = useIsNarrowWindow() ? 2 : 3;
+  const columnCount = useIsNarrowLayout() ? 2 : 3;
   const cardWidth = useWindowDimensions().width - 2 * spacing.xl;
   const monthWidth = (cardWidth - (columnCount + 1) * MONTH_GAP) / columnCount;
 
