@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -29,7 +29,7 @@ function toGradeDefaults({ id, subjectId, title, weight, dueAt }: Deadline): Gra
   };
 }
 
-export function UngradedExamPrompt(): ReactElement | null {
+export const UngradedExamPrompt = memo(function UngradedExamPrompt(): ReactElement | null {
   const { t } = useTranslation('grades');
   const { formatRelativeDate } = useFormatter();
   const navigation = useNavigation();
@@ -63,7 +63,7 @@ export function UngradedExamPrompt(): ReactElement | null {
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.xs, paddingHorizontal: spacing.md + spacing.xxs },

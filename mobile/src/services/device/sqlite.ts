@@ -7,7 +7,7 @@ import {
 import noop from 'lodash/noop';
 import type { Sqlite, SqliteConnection, SqlValue } from '../sqlite';
 
-export const STATEMENT_CACHE_SIZE = 64;
+export const STATEMENT_CACHE_SIZE = 256;
 
 /** Caches prepared statements, which saves two native calls per statement: a write takes one. */
 function createConnection(database: SQLiteDatabase): SqliteConnection {
