@@ -97,4 +97,8 @@ test('Today after the trial', async ({ openApp }) => {
   await setNow(page, '2027-03-18T10:20');
   await expect(findButton(page, 'Got it')).toBeVisible();
   await captureScreen(page, 'today-trial-ended');
+
+  await openTab(page, 'More');
+  await expect(findButton(page, /^Meals, .+, With Plus$/)).toBeVisible();
+  await captureScreen(page, 'more-locked');
 });

@@ -38,7 +38,7 @@ it('recovers after a connection drops within a transaction', async ({ server, da
   await server.http.get('/health').expect(200, { status: 'ok' });
 });
 
-it('applies a push that is repeated after its connection dropped', async ({ server, database }) => {
+it('applies a push that is repeated after its connection dropped', async ({ server }) => {
   const client = await server.signIn();
   const changes = [client.createChange('deadline', DEADLINE)];
   const connection = await holdScopeLock(server, client.account.id);
