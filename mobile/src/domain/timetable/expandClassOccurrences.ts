@@ -4,6 +4,7 @@ import { buildClassExceptionId } from '../records/naturalIds';
 import type { Class, ClassException } from '../records/records';
 import {
   getWeekday,
+  intersectRanges,
   isDateInRange,
   listDates,
   type DateRange,
@@ -55,7 +56,6 @@ export function expandClassOccurrences(
   const datesMovedIntoRange = exceptions
     .filter(({ newDate }) => newDate && isDateInRange(newDate, range))
     .map(({ date }) => date);
-  const candidateDates = [...new Set([...listDates(range), ...datesMovedIntoRange])];
   const occurrences: ClassOccurrence[] = [];
 
   for (const semester of semesters) {
@@ -65,8 +65,9 @@ export function expandClassOccurrences(
     const listWeekdayClasses = memoize((weekday: Weekday) =>
       semesterClasses.filter(({ weekdays }) => weekdays.includes(weekday)),
     );
+    const dates = listDates(intersectRanges(semester, range));
 
-    for (const date of candidateDates) {
+    for (const date of new Set([...dates, ...datesMovedIntoRange])) {
       if (!isDateInRange(date, semester)) continue;
       const weekdayClasses = listWeekdayClasses(getWeekday(date));
       if (weekdayClasses.length === 0) continue;
