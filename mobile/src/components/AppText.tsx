@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { typography, type TypographyVariant } from '../theme/tokens';
 
@@ -20,19 +20,20 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  const font = typography[variant];
   const isSecondary = variant === 'caption' || variant === 'label' || variant === 'overline';
 
   return (
     <Text
-      maxFontSizeMultiplier={font.fontSize >= LARGE_FONT_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={typography[variant].fontSize >= LARGE_FONT_SIZE ? 1.3 : 2}
       android_hyphenationFrequency="normal"
       {...textProps}
       style={[
-        font,
+        styles[variant],
         { color: color ?? (isSecondary ? colors.textSecondary : colors.text), textAlign: align },
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...typography });

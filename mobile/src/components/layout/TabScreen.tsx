@@ -15,6 +15,8 @@ type TabScreenProps = {
   /** Sets the title smaller at the same header height, for a long one beside several actions. */
   isTitleCompact?: boolean;
   actions?: ReactNode;
+  /** The height of a control that floats above the tab bar, which snackbars must not cover. */
+  floatingControlHeight?: number;
   /** When false, the children bring their own list and pad it with `useContentPadding`. */
   isScrollable?: boolean;
   children: ReactNode;
@@ -25,11 +27,12 @@ export function TabScreen({
   title,
   isTitleCompact,
   actions,
+  floatingControlHeight = 0,
   isScrollable = true,
   children,
 }: TabScreenProps): ReactElement {
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
-  useSnackbarClearance(tabBarHeight);
+  useSnackbarClearance(tabBarHeight + floatingControlHeight);
   return (
     <ScreenFrame>
       <Row gap="sm" style={styles.header}>

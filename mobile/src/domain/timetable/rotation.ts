@@ -1,9 +1,9 @@
+import { millisecondsInWeek } from 'date-fns/constants';
 import countBy from 'lodash/countBy';
 import uniq from 'lodash/uniq';
 import type { Holiday, Semester } from '../records/records';
 import {
   addDaysToDate,
-  countDaysBetween,
   DAYS_PER_WEEK,
   getWeekday,
   getWeekRange,
@@ -17,7 +17,8 @@ import {
 export type RotationWeek = 'A' | 'B';
 
 function getWeekIndex(anchorDate: LocalDate, date: LocalDate): number {
-  return Math.floor(countDaysBetween(anchorDate, date) / DAYS_PER_WEEK);
+  // A date without a time parses as UTC, where every week has the same length.
+  return Math.floor((Date.parse(date) - Date.parse(anchorDate)) / millisecondsInWeek);
 }
 
 /** A week pauses the rotation when pausing holidays cover its Monday to Friday. */

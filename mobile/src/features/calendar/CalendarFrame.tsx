@@ -13,6 +13,7 @@ import { getYearText } from '../../domain/time/localDate';
 import type { RotationWeek } from '../../domain/timetable/rotation';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
+import { TODAY_BUTTON_HEIGHT } from './calendarLayout';
 
 /** A longer title would wrap beside the three buttons and move them from page to page. */
 const MAX_HEADLINE_LENGTH = 12;
@@ -72,6 +73,7 @@ export function CalendarFrame({
       title={title}
       isTitleCompact={isNarrowWindow || title.length > MAX_HEADLINE_LENGTH}
       isScrollable={false}
+      floatingControlHeight={TODAY_BUTTON_HEIGHT}
       actions={
         <>
           <IconButton
