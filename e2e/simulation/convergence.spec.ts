@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { groupBy, partition, pick, range, sortBy } from 'lodash';
+import { createTestDatabase } from '../../server/test/support/database';
 import { EDITED_FIELDS, runSimulation } from './runSimulation';
 import type { SimulatedServer } from './simulatedServer.mjs';
 
@@ -9,15 +10,20 @@ const [steadyClockSeeds, jumpingClockSeeds] = partition(
   (seed) => seed % 2 === 0,
 );
 
+let database: Awaited<ReturnType<typeof createTestDatabase>>;
 let server: SimulatedServer;
 
 test.describe.configure({ timeout: 60_000 + SEED_COUNT * 2000 });
 test.beforeAll(async () => {
   // The server is an ES module, which this CommonJS file can only import dynamically.
   const { startSimulatedServer } = await import('./simulatedServer.mjs');
-  server = await startSimulatedServer();
+  database = await createTestDatabase();
+  server = await startSimulatedServer(database.url);
 });
-test.afterAll(() => server.stop());
+test.afterAll(async () => {
+  await server.stop();
+  await database.drop();
+});
 
 /** The reference model: applies `writes` in order, field by field, and drops deleted records. */
 function replayWrites(writes, entityType, scopeIds) {

@@ -5,18 +5,16 @@ import { createApp } from '../../server/src/app.js';
 import { createLogger } from '../../server/src/config/logger.js';
 import { createPool, migrateDatabase } from '../../server/src/repositories/postgres/database.js';
 import { createPostgresRepositories } from '../../server/src/repositories/postgres/index.js';
-import { createTestDatabase } from '../../server/test/support/database.js';
 
 export type SimulatedServer = Awaited<ReturnType<typeof startSimulatedServer>>;
 
-/** The real server on its own PostgreSQL database, with a clock that only the test advances. */
-export async function startSimulatedServer() {
+/** The real server, with a clock that only the test advances. */
+export async function startSimulatedServer(databaseUrl: string) {
   let nowMs = Date.parse('2027-03-10T09:00:00Z');
   const getNow = () => new Date(nowMs);
   const logger = createLogger('error');
   const mailer = createLogMailer(() => {});
-  const database = await createTestDatabase();
-  const pool = createPool(database.url, logger);
+  const pool = createPool(databaseUrl, logger);
   await migrateDatabase(pool);
 
   const httpServer = createApp({
@@ -35,7 +33,6 @@ export async function startSimulatedServer() {
     advanceClock: (durationMs: number) => void (nowMs += durationMs),
     async stop() {
       await Promise.all([once(httpServer.close(), 'close'), pool.end()]);
-      await database.drop();
     },
   };
 }
