@@ -17,7 +17,6 @@ function getApiPort() {
 module.exports = () => {
   const { exp } = getConfig(path.join(__dirname, '../mobile'), { skipPlugins: true });
   const { name, slug, scheme, version, orientation, userInterfaceStyle, primaryColor } = exp;
-  const favicon = path.posix.join('../mobile', exp.icon);
   return {
     name,
     slug,
@@ -27,7 +26,7 @@ module.exports = () => {
     userInterfaceStyle,
     primaryColor,
     platforms: [...exp.platforms, 'web'],
-    web: { bundler: 'metro', output: 'single', lang: 'en', favicon },
+    web: { bundler: 'metro', output: 'single', lang: 'en' },
     extra: { apiPort: getApiPort() },
   };
 };

@@ -18,12 +18,12 @@ function useHouseSubtitle(): string | undefined {
   const account = useAccount();
   const house = useStoredHouse();
   const choreLists = useChores();
-  const costSummary = useCostSummary();
+  const chore = choreLists && findUpcomingChore(choreLists.openChores, account.id, today);
+  const costSummary = useCostSummary({ isEnabled: choreLists !== undefined && !chore });
   if (house === null) return t('tile.empty');
-  if (!house || !choreLists || !costSummary) return undefined;
-
-  const chore = findUpcomingChore(choreLists.openChores, account.id, today);
   if (chore) return t('tile.chore', { title: chore.title });
+  if (!house || !costSummary) return undefined;
+
   const balanceCents = costSummary.balances[account.id];
   return balanceCents ? formatBalance(balanceCents, house.currency) : house.name;
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy';
 import upperFirst from 'lodash/upperFirst';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardSectionList } from '../../components/CardSectionList';
 import { IconTile } from '../../components/IconTile';
@@ -38,10 +38,16 @@ type MovementHistoryProps = {
   onEndReached: () => void;
 };
 
-export function MovementHistory({ weeks, ...listProps }: MovementHistoryProps): ReactElement {
+export function MovementHistory({
+  weeks,
+  header,
+  onEndReached,
+}: MovementHistoryProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateRange, formatDuration } = useFormatter();
   const today = useToday();
+  // Only the latest week fits under the header, so the others follow the first frame.
+  const weekCount = useDeferredValue(Infinity, 1);
 
   function formatWeek(week: DateRange): string {
     if (isDateInRange(today, week)) return t('time.thisWeek');
@@ -51,8 +57,9 @@ export function MovementHistory({ weeks, ...listProps }: MovementHistoryProps): 
 
   return (
     <CardSectionList
-      {...listProps}
-      sections={weeks.map(({ week, movements }) => ({
+      header={header}
+      onEndReached={weekCount === Infinity ? onEndReached : undefined}
+      sections={weeks.slice(0, weekCount).map(({ week, movements }) => ({
         key: week.start,
         title: formatWeek(week),
         detail: formatDuration(sumBy(movements, 'minutes')),

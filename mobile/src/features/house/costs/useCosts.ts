@@ -4,10 +4,11 @@ import { readCostEntries, readCostSummary, type CostEntry, type CostSummary } fr
 
 const PAGE_SIZE = 40;
 
-export function useCostSummary(): CostSummary | undefined {
+export function useCostSummary({ isEnabled = true } = {}): CostSummary | undefined {
   return useDatabaseQuery({
     key: ['costSummary'],
     dependsOn: ['expense', 'repayment'],
+    isEnabled,
     read: readCostSummary,
   });
 }

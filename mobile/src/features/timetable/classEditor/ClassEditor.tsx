@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { DeferredContent } from '../../../components/DeferredContent';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { TimeRangeFields } from '../../../components/form/RangeFields';
 import { ValidationMessage } from '../../../components/form/ValidationMessage';
@@ -104,18 +105,20 @@ export function ClassEditor(options: ClassEditorOptions): ReactElement {
           />
         )}
       </Section>
-      <ClassDateFields
-        records={records}
-        isNewSemester={isNewSemester}
-        values={values}
-        onChange={setValues}
-      />
-      {timetableClass && (
-        <ExceptionList
-          timetableClass={timetableClass}
-          exceptions={exceptions.filter(({ date }) => date !== selection?.originalDate)}
+      <DeferredContent>
+        <ClassDateFields
+          records={records}
+          isNewSemester={isNewSemester}
+          values={values}
+          onChange={setValues}
         />
-      )}
+        {timetableClass && (
+          <ExceptionList
+            timetableClass={timetableClass}
+            exceptions={exceptions.filter(({ date }) => date !== selection?.originalDate)}
+          />
+        )}
+      </DeferredContent>
     </EditorLayout>
   );
 }
