@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { buildTestRecord } from '../../dev/fixtures/testRecords';
-import { findField, openSettings, openTab, pressButton, waitUntilSynced } from '../support/actions';
+import {
+  findButton,
+  findField,
+  openSettings,
+  openTab,
+  pickDate,
+  pressButton,
+  waitUntilSynced,
+} from '../support/actions';
 import { expect, test } from '../support/test';
 
 async function editDeadlineOffline(page: Page, fieldLabel: string, text: string) {
@@ -34,4 +42,25 @@ test('two devices converge after editing different fields of one deadline offlin
     await pressButton(page, /^Inheritance/);
     await expect(findField(page, 'Note')).toHaveValue('Bring a calculator');
   }
+});
+
+test('a deadline entered in New York keeps its date on a device in Chicago', async ({
+  createAccount,
+  openApp,
+}) => {
+  const account = await createAccount();
+  const openAppInZone = (timezoneId: string) =>
+    openApp({ account, parameters: { now: '2026-11-10T10:00' }, contextOptions: { timezoneId } });
+  const newYorkPage = await openAppInZone('America/New_York');
+  await pressButton(newYorkPage, 'New deadline');
+  await findField(newYorkPage, 'Title').fill('Essay');
+  await pressButton(newYorkPage, /^Due date/);
+  await pickDate(newYorkPage, '2026-11-12');
+  await pressButton(newYorkPage, 'Save');
+  await waitUntilSynced(newYorkPage);
+
+  const chicagoPage = await openAppInZone('America/Chicago');
+  await pressButton(chicagoPage, /^Essay/);
+
+  await expect(findButton(chicagoPage, /^Due date/)).toContainText('12 November');
 });
