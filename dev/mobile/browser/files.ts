@@ -1,13 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { Files } from '../../../mobile/src/services/files';
 
-export type BrowserFiles = Files & { sharedTexts: string[] };
-
-/** Picks through the file chooser, downloads a shared file and records shared text. */
-export function createBrowserFiles(): BrowserFiles {
-  const sharedTexts: string[] = [];
+/** Picks through the file chooser, downloads a shared file and logs shared text. */
+export function createBrowserFiles(): Files {
   return {
-    sharedTexts,
     pickDocument: async () => {
       const { assets } = await getDocumentAsync({ base64: false });
       const file = assets?.[0]?.file;
@@ -20,6 +16,6 @@ export function createBrowserFiles(): BrowserFiles {
       link.click();
       URL.revokeObjectURL(link.href);
     },
-    shareText: async (text) => void sharedTexts.push(text),
+    shareText: async (text) => console.log(text),
   };
 }

@@ -1,6 +1,6 @@
 import { TileMapView } from '../../../mobile/src/components/map/TileMapView';
-import { parseLocalDateTime } from '../../../mobile/src/domain/time/localTime';
 import type { MapView } from '../../../mobile/src/services/map';
+import type { KeyValueStorage } from '../../../mobile/src/services/storage';
 import { createSettingsStore } from '../devSettings';
 import { createFakeAudio, type FakeAudio } from './audio';
 import { createFakeBilling, type FakeBilling } from './billing';
@@ -16,7 +16,7 @@ import { createFakeNetwork, type FakeNetwork } from './network';
 import { createFakePush, type FakePush } from './push';
 import { createFakeScreenReader, type FakeScreenReader } from './screenReader';
 import { createFakeSpeech, type FakeSpeech } from './speech';
-import { createFakeStorage, type FakeStorage } from './storage';
+import { createFakeStorage } from './storage';
 
 /** Every service except `sqlite`, for which tests pass a real engine. */
 export type FakeServices = {
@@ -32,18 +32,14 @@ export type FakeServices = {
   location: FakeLocation;
   MapView: MapView;
   network: FakeNetwork;
-  preferenceStorage: FakeStorage;
+  preferenceStorage: KeyValueStorage;
   push: FakePush;
   screenReader: FakeScreenReader;
-  secureStorage: FakeStorage;
+  secureStorage: KeyValueStorage;
   speech: FakeSpeech;
 };
 
-const DEFAULT_NOW = '2027-03-10T10:20';
-
-export function createFakeServices({
-  now = parseLocalDateTime(DEFAULT_NOW),
-}: { now?: Date } = {}): FakeServices {
+export function createFakeServices({ now }: { now: Date }): FakeServices {
   const store = createSettingsStore();
   const clock = createFakeClock(now);
   return {

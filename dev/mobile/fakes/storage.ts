@@ -1,11 +1,8 @@
 import type { KeyValueStorage } from '../../../mobile/src/services/storage';
 
-export type FakeStorage = KeyValueStorage & { items: Map<string, string> };
-
-export function createFakeStorage(): FakeStorage {
+export function createFakeStorage(): KeyValueStorage {
   const items = new Map<string, string>();
   return {
-    items,
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),
     removeItem: async (key) => void items.delete(key),
