@@ -22,7 +22,7 @@ test('a new student who skips Setup reaches Today', async ({ openDevice, server 
   await expect(findText(page, 'A quiet day. Add a class or deadline?')).toBeVisible();
 });
 
-test('the planner returns after signing out and in again', async ({
+test('the records are restored after signing out and in again', async ({
   createAccount,
   openApp,
   server,
@@ -52,7 +52,7 @@ test('deleting the account signs its other device out', async ({ createAccount, 
   await expect(findButton(secondPage, 'Sign in with email')).toBeVisible();
 });
 
-test('a change queued under a refused token syncs after signing in again', async ({
+test('a change queued under a revoked token syncs after signing in again', async ({
   createAccount,
   openApp,
   server,

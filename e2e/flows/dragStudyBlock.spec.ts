@@ -42,7 +42,7 @@ test('a block that is dropped on another day keeps its time', async ({ openApp }
   ).toBeVisible();
 });
 
-test('a block that is dropped on a class returns', async ({ openApp }) => {
+test('a block that is dropped on a class keeps its position', async ({ openApp }) => {
   const page = await openApp({ records });
   await openRevisionPlan(page);
   const card = findButton(page, 'Study block, Genetics, 16:00–16:30, Biology');

@@ -14,7 +14,9 @@ function readItemTexts(page: Page) {
     );
 }
 
-test('typed and pasted items go on top while the field keeps its focus', async ({ openApp }) => {
+test('items that are typed and pasted without leaving the field are prepended', async ({
+  openApp,
+}) => {
   const page = await openApp({ records: [buildTestRecord('shoppingItem', { id: '0000-milk' })] });
   await openTab(page, 'More');
   await pressButton(page, /^Shopping,/);

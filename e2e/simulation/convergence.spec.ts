@@ -55,7 +55,7 @@ function listWrittenValues(writes) {
   return writes.flatMap(({ fields }) => Object.values(fields));
 }
 
-test('with clocks days apart, every replica holds the write that was really made last', async () => {
+test('with clocks days apart, every replica holds the latest write in true time', async () => {
   for (const seed of steadyClockSeeds) {
     const result = await runSimulation(server, seed, { hasClockJumps: false });
 

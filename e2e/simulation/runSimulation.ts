@@ -114,7 +114,7 @@ export async function runSimulation(
     return response;
   }
 
-  const setWrongClock = (device: SimulatedDevice) =>
+  const skewClock = (device: SimulatedDevice) =>
     device.setClockError(random.nextInteger(-5, 5) * millisecondsInDay);
   const syncUnreliably = (device: SimulatedDevice) =>
     device.runSync((request) => deliverUnreliably(device, request));
@@ -129,11 +129,11 @@ export async function runSimulation(
     syncUnreliably,
     crashDuringSync,
     deliverDuplicate,
-    ...(hasClockJumps ? [setWrongClock] : []),
+    ...(hasClockJumps ? [skewClock] : []),
   ];
 
   for (const device of devices) {
-    setWrongClock(device);
+    skewClock(device);
     await device.runSync(deliverRequest);
   }
   for (let step = 0; step < STEP_COUNT; step++)

@@ -22,7 +22,7 @@ type DeviceOptions = {
   getTrueTime: () => Date;
 };
 
-/** The app's real database and sync client, with a clock that can be wrong and a process that can die. */
+/** The app's real database and sync client, with injectable clock skew and process crashes. */
 export async function createSimulatedDevice({
   deviceId,
   accountId,

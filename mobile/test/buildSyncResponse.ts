@@ -1,6 +1,8 @@
 import type { ApiSchemas } from '../src/api/client';
 import { TEST_ACCOUNT_ID } from './createTestDatabase';
 
+export const SERVER_TIME = '2027-03-10T09:20:00.000Z';
+
 /** A `POST /sync` response that accepts every change, and by default changes nothing. */
 export function buildSyncResponse(overrides?: Partial<ApiSchemas['SyncResponse']>) {
   return Response.json({
@@ -8,7 +10,7 @@ export function buildSyncResponse(overrides?: Partial<ApiSchemas['SyncResponse']
     cursors: { [TEST_ACCOUNT_ID]: 1 },
     rejectedChanges: [],
     hasMore: false,
-    serverTime: '2027-03-10T09:20:00.000Z',
+    serverTime: SERVER_TIME,
     maxTimestamp: null,
     account: { id: TEST_ACCOUNT_ID },
     ...overrides,

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import type { FixtureRecord } from '../../dev/fixtures/fixtureRecord';
@@ -52,6 +53,20 @@ export async function performAction(action: () => unknown) {
   await advanceTimers(1);
 }
 
+export function openRoute(name: string, parameters?: object) {
+  return performAction(() => navigationRef.navigate(name, parameters));
+}
+
+export function setForeground(isForeground: boolean) {
+  return performAction(() => focusManager.setFocused(isForeground));
+}
+
+/** Moves the app to the background and back to the foreground. */
+export async function resumeApp() {
+  await setForeground(false);
+  await setForeground(true);
+}
+
 /** Launches the whole app, offline, on fake services and a real SQLite engine. */
 export async function renderApp({
   route,
@@ -69,13 +84,15 @@ export async function renderApp({
   await prepare?.({ services, database });
 
   async function launchApp() {
+    // `focusManager` is a singleton, so an earlier test may have left it in the background.
+    focusManager.setFocused(undefined);
     const App = createApp(services);
     render(<App />);
     await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   }
 
   await launchApp();
-  if (route) await performAction(() => navigationRef.navigate(...route));
+  if (route) await openRoute(...route);
 
   return {
     services,
@@ -90,6 +107,10 @@ export async function renderApp({
       await launchApp();
     },
   };
+}
+
+export function findHeading(name: string) {
+  return screen.findByRole('heading', { name });
 }
 
 export async function pressControl(role: string, name: string | RegExp) {

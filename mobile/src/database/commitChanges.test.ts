@@ -60,7 +60,7 @@ it('queues a record with a houseId in the scope of that house', async () => {
   expect(entries[0].scopeId).toBe('house');
 });
 
-it('gives later changes greater timestamps while the clock stands still', async () => {
+it('assigns ascending timestamps with a frozen clock', async () => {
   const { entries } = await commitToStoredDeadline([
     updateRecord('deadline', 'deadline', { title: 'A' }),
     updateRecord('deadline', 'deadline', { title: 'B' }),

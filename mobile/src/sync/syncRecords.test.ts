@@ -2,6 +2,7 @@ import times from 'lodash/times';
 import { buildEntity, buildTestRecord } from '../../../dev/fixtures/testRecords';
 import { createFakeClock } from '../../../dev/mobile/fakes/clock';
 import { createFakeNetwork } from '../../../dev/mobile/fakes/network';
+import { buildSyncResponse, SERVER_TIME } from '../../test/buildSyncResponse';
 import { createTestDatabase } from '../../test/createTestDatabase';
 import { serveRoutes } from '../../test/fakeApi';
 import { createApiClient } from '../api/client';
@@ -10,15 +11,6 @@ import { putRecord, updateRecord } from '../domain/records/changes';
 import { countPendingChanges, requeueRejectedChanges } from './outboxQueue';
 import { syncRecords } from './syncRecords';
 
-const SERVER_TIME = '2027-03-10T09:20:00.000Z';
-const EMPTY_RESPONSE = {
-  records: [],
-  cursors: { account: 1 },
-  rejectedChanges: [],
-  hasMore: false,
-  serverTime: SERVER_TIME,
-  maxTimestamp: null,
-};
 const renameDeadline = updateRecord('deadline', 'deadline', { title: 'Local title' });
 
 function buildPulledDeadline(fields) {
@@ -38,10 +30,7 @@ async function createDevice(records = [buildTestRecord('deadline')]) {
       {
         'POST /sync': async () => {
           const response = responses.shift();
-          return Response.json({
-            ...EMPTY_RESPONSE,
-            ...(typeof response === 'function' ? await response() : response),
-          });
+          return buildSyncResponse(typeof response === 'function' ? await response() : response);
         },
       },
     );

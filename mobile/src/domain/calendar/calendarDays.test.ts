@@ -1,4 +1,5 @@
 import { buildEntity } from '../../../../dev/fixtures/testRecords';
+import { buildTestTimetable } from '../../../test/testTimetable';
 import { getDayOfMonth } from '../time/localDate';
 import type { Timetable } from '../timetable/timetable';
 import {
@@ -14,8 +15,7 @@ const week = { start: '2027-03-08', end: '2027-03-14' };
 const wednesday = { start: '2027-03-10', end: '2027-03-10' };
 
 function buildTimetable(overrides?: Partial<Timetable>): Timetable {
-  const semesters = [buildEntity('semester')];
-  return { semesters, holidays: [], classes: [], exceptions: [], events: [], ...overrides };
+  return buildTestTimetable({ classes: [], ...overrides });
 }
 
 function buildDays(records: Partial<CalendarRecords>, range = week) {

@@ -65,12 +65,13 @@ describe.each(LANGUAGES)('the %s word list', (language) => {
     expect(words.filter((word) => /\P{Lu}/u.test(word))).toEqual([]);
   });
 
-  it('has at least 10 words of each supported length, and no other length', () => {
-    const countsByLength = countBy(words, 'length');
-
-    expect(Object.keys(countsByLength).map(Number)).toEqual(
-      range(MIN_WORD_LENGTH, MAX_WORD_LENGTH + 1),
+  it('has exactly the supported lengths', () => {
+    expect(new Set(words.map(({ length }) => length))).toEqual(
+      new Set(range(MIN_WORD_LENGTH, MAX_WORD_LENGTH + 1)),
     );
-    expect(Math.min(...Object.values(countsByLength))).toBeGreaterThanOrEqual(10);
+  });
+
+  it('has at least 10 words of each length', () => {
+    expect(Math.min(...Object.values(countBy(words, 'length')))).toBeGreaterThanOrEqual(10);
   });
 });

@@ -34,7 +34,7 @@ describe.each([
 ])('$fileName', ({ fileName, expected, skippedCount }) => {
   const sample = readImportFile(fileName);
 
-  it('gives its expected cards', () => {
+  it('returns its expected cards', () => {
     expect(listCards(sample)).toEqual(expected);
     expect(parseFlashcardFile(sample).skippedCount).toBe(skippedCount);
   });
@@ -47,7 +47,7 @@ describe.each([
     ['decomposed accents', sample.normalize('NFD')],
     ['uppercase headers', sample.replace(/^(#|Front).*/gm, (line) => line.toUpperCase())],
     ['a Markdown fence', ['```csv', sample, '```'].join('\n')],
-  ])('gives the same result with %s', (_name, variant) => {
+  ])('returns the same result with %s', (_name, variant) => {
     expect(parseFlashcardFile(variant)).toEqual(parseFlashcardFile(sample));
   });
 });
@@ -98,7 +98,7 @@ describe('card text', () => {
     expect(listCards(text)).toEqual([expected]);
   });
 
-  it('gives a card for each level of a nested cloze', () => {
+  it('returns a card for each level of a nested cloze', () => {
     expect(listCards('{{c1::Ottawa, {{c2::Canada}}}}\t')).toEqual([
       '[…] → Ottawa, Canada',
       'Ottawa, […] → Canada',
@@ -106,7 +106,7 @@ describe('card text', () => {
   });
 });
 
-describe('bad input', () => {
+describe('invalid input', () => {
   it.each([
     ['a duplicate', 'chat\tcat'],
     ['a row without a back', 'chien'],
@@ -128,7 +128,7 @@ describe('bad input', () => {
     expect(() => parseFlashcardFile(text)).toThrow(new ImportError(code));
   });
 
-  it('names the line at which a file is cut off inside a quoted cell', () => {
+  it('names the line at which a file is truncated inside a quoted cell', () => {
     const [text = ''] = readImportFile('anki-headers.txt').split('amino');
 
     expect(() => parseFlashcardFile(text)).toThrow(new ImportError('unmatchedQuote', 7));

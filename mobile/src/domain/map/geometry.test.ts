@@ -98,7 +98,7 @@ describe('clusterPositions', () => {
     expect(clusterPositions([north, south], 15, markerSize)).toEqual([[north, south]]);
   });
 
-  it('separates them at a higher zoom', () => {
+  it('separates markers that do not overlap', () => {
     expect(clusterPositions([north, south], 17, markerSize)).toEqual([[north], [south]]);
   });
 });

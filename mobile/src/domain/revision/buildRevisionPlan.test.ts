@@ -55,7 +55,15 @@ describe('the amount of time', () => {
     expect(shortfalls).toMatchObject([{ unplacedMinutes: 300 }]);
   });
 
-  it('goes to the nearest exam first', () => {
+  it('is allocated to the nearest exam first', () => {
+    const deadlines = [buildExam(3, 20, { id: 'later' }), buildExam(2, 20, { id: 'sooner' })];
+
+    expect(buildPlan({ deadlines, dailyMinutes: 60 }).shortfalls).toMatchObject([
+      { deadline: { id: 'later' }, unplacedMinutes: 60 },
+    ]);
+  });
+
+  it('fits for exams in 2 and 20 days with 120 minutes each and 60 a day', () => {
     const deadlines = [buildExam(20, 20, { id: 'later' }), buildExam(2, 20, { id: 'sooner' })];
 
     expect(buildPlan({ deadlines, dailyMinutes: 60 }).shortfalls).toEqual([]);
@@ -82,7 +90,7 @@ describe('the amount of time', () => {
     },
   );
 
-  it('is nothing for a finished exam', () => {
+  it('is 0 for a done exam', () => {
     expect(buildPlan({ deadlines: [buildExam(5, 10, { status: 'done' })] }).blocks).toEqual([]);
   });
 });

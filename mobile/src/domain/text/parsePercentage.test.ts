@@ -11,6 +11,6 @@ it.each([
   expect(parsePercentage(text)).toBe(expectedPercentage);
 });
 
-it.each(['', '100.1', '-3', '1e1', '1.2.3', 'ten'])('refuses "%s"', (text) => {
+it.each(['', '100.1', '-3', '1e1', '1.2.3', 'ten'])('rejects "%s"', (text) => {
   expect(parsePercentage(text)).toBeNull();
 });

@@ -12,7 +12,7 @@ const period = { startTime: '10:00', endTime: '11:00' };
 const artClass = buildEntity('class', { subjectId: 'art', weekdays: [1, 3] });
 
 /** 8 March starts week A, and 15 March week B. */
-function listFortnight(timetable) {
+function listRotationClasses(timetable) {
   return buildSchedule(timetable, { start: '2027-03-08', end: '2027-03-21' }).map(
     ({ date, subjectId }) => `${date.slice(8)} ${subjectId}`,
   );
@@ -33,7 +33,7 @@ describe('toggleCell', () => {
   it('adds a class to an empty cell', () => {
     const timetable = toggleWednesday(buildTestTimetable({ classes: [] }), 'B', 'art');
 
-    expect(listFortnight(timetable)).toEqual(['17 art']);
+    expect(listRotationClasses(timetable)).toEqual(['17 art']);
   });
 
   it.each([
@@ -53,7 +53,7 @@ describe('toggleCell', () => {
       subjectId,
     );
 
-    expect(listFortnight(timetable)).toEqual(expectedClasses);
+    expect(listRotationClasses(timetable)).toEqual(expectedClasses);
   });
 
   it('keeps a cancellation in the other week', () => {
@@ -65,7 +65,7 @@ describe('toggleCell', () => {
       'law',
     );
 
-    expect(listFortnight(timetable)).toEqual(['08 art', '15 art', '17 law']);
+    expect(listRotationClasses(timetable)).toEqual(['08 art', '15 art', '17 law']);
   });
 
   it('deletes a class and its exceptions with its last cell', () => {
@@ -88,7 +88,7 @@ it('copyWeekAToB replaces week B with week A', () => {
 
   const changes = copyWeekAToB({ ...timetable, semesterId: 'semester' });
 
-  expect(listFortnight(applyTimetableChanges(timetable, changes))).toEqual([
+  expect(listRotationClasses(applyTimetableChanges(timetable, changes))).toEqual([
     '08 art',
     '10 art',
     '15 art',

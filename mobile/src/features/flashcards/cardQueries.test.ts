@@ -56,19 +56,24 @@ describe('readDeckSummaries', () => {
 });
 
 describe('readReviewQueue', () => {
-  it('lists due cards, earliest first, before new cards, and omits later ones', async () => {
+  it('lists due cards, earliest first, before new cards', async () => {
     const orm = await createOrm([
       deck,
       buildTestRecord('card', { id: 'new' }),
       buildTestRecord('card', { id: 'today', firstReviewedOn }),
       buildTestRecord('card', { id: 'yesterday', firstReviewedOn, dueOn: '2027-03-09' }),
-      buildTestRecord('card', { id: 'tomorrow', firstReviewedOn, dueOn: '2027-03-11' }),
     ]);
 
     expect(listIds(await readReviewQueue(orm, today))).toEqual(['yesterday', 'today', 'new']);
   });
 
-  it('takes the 20 oldest new cards of each deck', async () => {
+  it('omits a card that is due tomorrow', async () => {
+    const orm = await createOrm([deck, ...buildCards(1, { firstReviewedOn, dueOn: '2027-03-11' })]);
+
+    expect(await readReviewQueue(orm, today)).toEqual([]);
+  });
+
+  it('selects the 20 oldest new cards of each deck', async () => {
     const cards = buildCards(25);
     const orm = await createOrm([
       deck,

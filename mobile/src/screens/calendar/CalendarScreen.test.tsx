@@ -1,7 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { buildTestRecord } from '../../../../dev/fixtures/testRecords';
-import { advanceTimers, pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import {
+  advanceTimers,
+  findHeading,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const term = [
@@ -12,10 +18,6 @@ const term = [
 
 function renderCalendar(options?: Parameters<typeof renderApp>[0]) {
   return renderApp({ route: ['Tabs', { screen: 'Calendar' }], records: term, ...options });
-}
-
-function findHeading(name: string) {
-  return screen.findByRole('heading', { name });
 }
 
 describe('paging', () => {

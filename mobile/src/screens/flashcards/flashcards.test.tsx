@@ -81,8 +81,8 @@ describe('a review', () => {
 
   it('returns to the card when its answer cannot be stored', async () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
-    const { database } = await renderApp({ route, records });
-    await database.orm.run('PRAGMA query_only = true');
+    const { services } = await renderApp({ route, records });
+    services.sqlite.setReadOnly(true);
 
     await rateCard('Good');
 
@@ -104,7 +104,7 @@ describe('a deck', () => {
     expect(await screen.findByRole('heading', { name: 'French' })).toBeOnTheScreen();
   });
 
-  it('takes several cards in one editor', async () => {
+  it('stores several cards from one editor', async () => {
     const { readRecords } = await renderApp({ route, records: [deck] });
 
     await pressButton('Add cards');

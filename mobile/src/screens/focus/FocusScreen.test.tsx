@@ -1,15 +1,14 @@
-import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { buildTestRecord } from '../../../../dev/fixtures/testRecords';
 import {
   advanceTimers,
-  performAction,
+  openRoute,
   pressButton,
   pressControl,
   renderApp,
+  setForeground,
 } from '../../../test/renderApp';
 import { parseLocalDateTime } from '../../domain/time/localTime';
-import { navigationRef } from '../../navigation/navigationRef';
 
 const records = [
   buildTestRecord('subject'),
@@ -40,10 +39,6 @@ async function renderBlockTimer() {
   const app = await renderFocus({ route: blockRoute });
   await screen.findByRole('timer');
   return app;
-}
-
-function setForeground(isInForeground: boolean) {
-  return performAction(() => focusManager.setFocused(isInForeground));
 }
 
 describe('setup', () => {
@@ -171,7 +166,7 @@ describe('logging', () => {
 
   it('reports the completion on a screen without the bar', async () => {
     const { setNow } = await renderRunningTimer();
-    await performAction(() => navigationRef.navigate('Settings'));
+    await openRoute('Settings');
 
     await setNow('2027-03-10T14:25');
 
@@ -207,7 +202,7 @@ describe('a study block', () => {
   it('does not replace a running timer', async () => {
     await renderRunningTimer();
 
-    await performAction(() => navigationRef.navigate(...blockRoute));
+    await openRoute(...blockRoute);
     await screen.findByText(/^A timer is already on/);
 
     expect(screen.getByRole('timer')).toHaveTextContent(/^25:00/);

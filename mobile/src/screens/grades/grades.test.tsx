@@ -21,7 +21,7 @@ describe('the needed score card', () => {
     buildTestRecord('deadline', { id: 'final', weight: 70, dueAt: '2027-06-01T09:00' }),
   ];
 
-  it('asks for a missing target', async () => {
+  it('calculates the score once a missing target is set', async () => {
     await renderApp({ route, records: [buildTestRecord('subject'), grade, exam] });
 
     await pressButton('Set a target');
@@ -31,7 +31,7 @@ describe('the needed score card', () => {
     expect(await screen.findByText('Need 85 on next test')).toBeOnTheScreen();
   });
 
-  it('asks for the weight when no exam is open', async () => {
+  it('uses an entered weight when no exam is open', async () => {
     await renderApp({ route, records: [subject, grade] });
 
     await enterText('Weight of the next test', '2');
@@ -39,7 +39,7 @@ describe('the needed score card', () => {
     expect(screen.getByText('Need 85 on next test')).toBeOnTheScreen();
   });
 
-  it('follows a changed weight', async () => {
+  it('recalculates for a changed weight', async () => {
     await renderApp({ route, records: [subject, grade, exam] });
 
     await pressButton('Change weight');
@@ -48,7 +48,7 @@ describe('the needed score card', () => {
     expect(screen.getByText('Need 90 on next test')).toBeOnTheScreen();
   });
 
-  it('says "Already there" when any score reaches the target', async () => {
+  it('shows "Already there" when any score reaches the target', async () => {
     const lowTargetSubject = buildTestRecord('subject', { targetGrade: 20 });
     await renderApp({ route, records: [lowTargetSubject, grade, exam] });
 

@@ -6,12 +6,11 @@ import type { FakeDocument } from '../../../../dev/mobile/fakes/files';
 import {
   enterText,
   EXPIRED_TRIAL,
-  performAction,
+  openRoute,
   pressButton,
   pressControl,
   renderApp,
 } from '../../../test/renderApp';
-import { navigationRef } from '../../navigation/navigationRef';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
@@ -24,7 +23,7 @@ async function chooseFile({ services }: App, document: Partial<FakeDocument>) {
 }
 
 async function previewCalendar(app: App, ...events: string[][]) {
-  await performAction(() => navigationRef.navigate('CalendarImport'));
+  await openRoute('CalendarImport');
   await chooseFile(app, { text: buildCalendarFile(events) });
 }
 
@@ -34,7 +33,7 @@ async function confirmImport() {
 }
 
 describe('calendar import', () => {
-  it('fills Today, also without Plus', async () => {
+  it('fills Today without Plus', async () => {
     await previewCalendar(await renderApp({ account: EXPIRED_TRIAL }), LECTURE);
 
     await confirmImport();
@@ -42,7 +41,7 @@ describe('calendar import', () => {
     expect(await screen.findByRole('button', { name: /^Law Lecture, 14:00/ })).toBeOnTheScreen();
   });
 
-  it('leaves out an unticked group and its subject', async () => {
+  it('omits an unchecked group and its subject', async () => {
     const app = await renderApp();
     await previewCalendar(app, LECTURE, ESSAY);
 
@@ -80,7 +79,7 @@ describe('calendar import', () => {
     expect(await app.readRecords('deadline')).toEqual([]);
   });
 
-  describe('with an entry that has left the file', () => {
+  describe('with an entry that is missing from the new file', () => {
     async function previewWithoutEssay() {
       const app = await renderApp();
       await previewCalendar(app, LECTURE, ESSAY);
@@ -98,7 +97,7 @@ describe('calendar import', () => {
       expect(await app.readRecords('deadline')).toHaveLength(1);
     });
 
-    it('removes it once it is ticked', async () => {
+    it('removes it once it is checked', async () => {
       const app = await previewWithoutEssay();
 
       await pressControl('checkbox', /^Remove Essay is due/);
@@ -221,7 +220,7 @@ describe('export', () => {
     });
   });
 
-  it('says when there is no calendar to share', async () => {
+  it('reports an empty calendar', async () => {
     await renderApp({ route: ['Settings'] });
 
     await pressButton(/^Timetable and deadlines/);

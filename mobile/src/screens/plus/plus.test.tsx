@@ -1,4 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildTestRecord } from '../../../../dev/fixtures/testRecords';
@@ -7,19 +6,17 @@ import {
   advanceTimers,
   enterText,
   EXPIRED_TRIAL,
+  findHeading,
   performAction,
   pressButton,
   pressControl,
   renderApp,
+  resumeApp,
 } from '../../../test/renderApp';
 import { NO_ENTITLEMENT } from '../../domain/plus/entitlement';
 import { unavailableBilling } from '../../services/device/billing';
 
 const rejectRequest = () => Promise.reject(new Error('Store is unreachable'));
-
-function findHeading(name: string) {
-  return screen.findByRole('heading', { name });
-}
 
 function renderLockedScreen(billingOverrides?: object) {
   return renderApp({
@@ -46,11 +43,6 @@ async function renderActiveSubscription() {
   });
   await screen.findByText('Plus is active');
   return app;
-}
-
-async function returnToForeground() {
-  await performAction(() => focusManager.setFocused(false));
-  await performAction(() => focusManager.setFocused(true));
 }
 
 describe('the guard', () => {
@@ -127,7 +119,7 @@ describe('the paywall', () => {
 });
 
 describe('a purchase', () => {
-  it('reveals the locked screen', async () => {
+  it('unlocks the screen', async () => {
     await renderLockedScreen();
 
     await pressButton('Continue with yearly');
@@ -167,6 +159,7 @@ describe('a purchase', () => {
       await pressButton('Continue with yearly');
 
       expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: 'Continue with yearly' })).toBeEnabled();
     },
   );
 
@@ -231,7 +224,7 @@ describe('restoring', () => {
     expect(await findHeading('Shopping')).toBeOnTheScreen();
   });
 
-  it('says when there is nothing to restore', async () => {
+  it('reports that there is no subscription', async () => {
     await renderLockedScreen();
 
     await pressButton('Restore purchases');
@@ -239,9 +232,11 @@ describe('restoring', () => {
     expect(await screen.findByText(/no subscription to restore/)).toBeOnTheScreen();
   });
 
-  it('drops that message after a purchase', async () => {
+  it('clears its message after a purchase', async () => {
     await renderApp({ route: ['Subscription'] });
     await pressButton('Restore purchases');
+    await screen.findByText(/no subscription to restore/);
+
     await pressButton('See the plans');
 
     await pressButton('Continue with yearly');
@@ -267,7 +262,7 @@ describe('a subscription', () => {
     expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/\/account\/subscriptions$/));
   });
 
-  it('survives a relaunch while the store is unreachable', async () => {
+  it('persists across a relaunch while the store is unreachable', async () => {
     const { services, relaunchApp } = await renderActiveSubscription();
     services.billing.entitlement = rejectRequest;
 
@@ -281,12 +276,12 @@ describe('a subscription', () => {
     const { services } = await renderActiveSubscription();
     services.billing.entitlement = async () => NO_ENTITLEMENT;
 
-    await returnToForeground();
+    await resumeApp();
 
     expect(await screen.findByText('Free planner')).toBeOnTheScreen();
   });
 
-  it('picks up a renewal when the paid period ends', async () => {
+  it('reads a renewal when the paid period ends', async () => {
     const { services, setNow } = await renderActiveSubscription();
     await setNow('2027-04-10T10:00');
     await services.billing.purchase('monthly');

@@ -1,17 +1,17 @@
-import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { addSeconds } from 'date-fns/addSeconds';
 import { AccessibilityInfo } from 'react-native';
 import {
   advanceTimers,
   EXPIRED_TRIAL,
+  openRoute,
   performAction,
   pressButton,
   pressControl,
   renderApp,
+  setForeground,
 } from '../../../test/renderApp';
 import { resources } from '../../i18n/resources.generated';
-import { navigationRef } from '../../navigation/navigationRef';
 
 const FIRST_CAPTION = 'Put your notes away. These three minutes are yours.';
 const SECOND_CAPTION = 'Press both feet into the floor, and feel it hold you.';
@@ -55,9 +55,9 @@ describe.each([breathingRoute, playerRoute].map((route) => [route[0], route]))(
       const services = await renderRunningSession(route);
       await advanceSeconds(services, 7);
 
-      await performAction(() => focusManager.setFocused(false));
+      await setForeground(false);
       await advanceSeconds(services, 600);
-      await performAction(() => focusManager.setFocused(true));
+      await setForeground(true);
 
       expect(screen.getByRole('button', { name: 'Resume' })).toBeVisible();
       expect(screen.getByRole('timer')).toHaveTextContent(/^0?0:07/);
@@ -66,7 +66,7 @@ describe.each([breathingRoute, playerRoute].map((route) => [route[0], route]))(
     it('pauses when another screen opens over it', async () => {
       await renderRunningSession(route);
 
-      await performAction(() => navigationRef.navigate('Meditations'));
+      await openRoute('Meditations');
       await pressButton('Back');
 
       expect(screen.getByRole('button', { name: 'Resume' })).toBeVisible();
@@ -162,6 +162,7 @@ describe('breathing', () => {
     await pressControl('radio', 'Long exhale');
 
     expect(screen.getByText('In 4 · Hold 2 · Out 6')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Start' })).toBeVisible();
   });
 
   it('shows the breath count after the selected length', async () => {
@@ -179,7 +180,7 @@ describe('breathing', () => {
     await pressControl('radio', 'Box');
 
     await relaunchApp();
-    await performAction(() => navigationRef.navigate('Breathing'));
+    await openRoute('Breathing');
 
     expect(screen.getByRole('radio', { name: 'Box' })).toBeChecked();
   });
@@ -194,7 +195,7 @@ describe('meditation', () => {
     expect(screen.getByRole('timer', { name: '10 min left' })).toBeVisible();
   });
 
-  it('keeps a caption for its whole step when no voice is installed', async () => {
+  it('keeps a caption until the last second of its step', async () => {
     await advanceSeconds(await renderRunningSession(playerRoute), 14);
 
     expect(screen.getByText(FIRST_CAPTION)).toBeVisible();

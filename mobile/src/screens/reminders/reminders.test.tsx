@@ -1,4 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { buildTestRecord } from '../../../../dev/fixtures/testRecords';
@@ -13,6 +12,8 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  resumeApp,
+  setForeground,
 } from '../../../test/renderApp';
 import { addDaysToDate } from '../../domain/time/localDate';
 import { parseLocalDateTime } from '../../domain/time/localTime';
@@ -41,15 +42,8 @@ async function readReconciledNotifications({ push }: FakeServices) {
   return push.listPending();
 }
 
-async function resumeApp() {
-  await performAction(() => focusManager.setFocused(false));
-  await performAction(() => focusManager.setFocused(true));
-}
-
-afterEach(() => performAction(() => focusManager.setFocused(undefined)));
-
 describe('scheduling', () => {
-  it('words a notification relative to its trigger date', async () => {
+  it('formats a notification relative to its trigger date', async () => {
     const { services } = await renderReminders();
 
     expect(await readReconciledNotifications(services)).toMatchObject([
@@ -85,7 +79,7 @@ describe('scheduling', () => {
     await readReconciledNotifications(services);
     await pressButton('Save');
 
-    await performAction(() => focusManager.setFocused(false));
+    await setForeground(false);
 
     expect((await services.push.listPending())[0]?.title).toBe('Ecology');
   });

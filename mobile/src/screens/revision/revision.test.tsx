@@ -44,7 +44,7 @@ async function dragBlock(translationY: number, finalState: State = State.END) {
   );
 }
 
-it('speaks the progress on the card of the next exam', async () => {
+it('includes the progress in the label of the next exam', async () => {
   await renderPlan({ route: ['Subject', { subjectId: subject.id }] });
 
   expect(
@@ -61,7 +61,7 @@ describe('the plan screen', () => {
     expect(sumBy(await readRecords('studyBlock'), 'minutes')).toBe(60);
   });
 
-  it('says how much time did not fit', async () => {
+  it('reports the unplaced time', async () => {
     await renderPlan({ records: [subject, buildTestRecord('deadline', { weight: 100 })] });
 
     await pressButton('Build my plan');
@@ -189,7 +189,7 @@ describe('without Plus', () => {
     ]);
   });
 
-  it('ticks a block done on Today', async () => {
+  it('marks a block done on Today', async () => {
     const { readBlock } = await renderPlan({ route: undefined, account: EXPIRED_TRIAL });
 
     await pressControl('checkbox', 'Revised: Genetics, 16:00');
@@ -201,7 +201,7 @@ describe('without Plus', () => {
 describe('the block editor', () => {
   const route: [string, object] = ['StudyBlockEditor', { studyBlockId: block.id }];
 
-  it('refuses a length that runs into an event', async () => {
+  it('rejects a length that overlaps an event', async () => {
     const event = buildTestRecord('calendarEvent', { startAt: '2027-03-10T16:30' });
     const { readBlock } = await renderPlan({ route, records: [...planRecords, event] });
 
@@ -246,7 +246,7 @@ describe('the test week', () => {
     ]);
   });
 
-  it('asks for a subject when every row is blank', async () => {
+  it('requires a subject when every row is blank', async () => {
     await renderApp({ route: ['TestWeek'], records: [subject] });
 
     await pressButton('Save');

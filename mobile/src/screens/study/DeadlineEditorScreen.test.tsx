@@ -14,7 +14,7 @@ const subject = buildTestRecord('subject');
 const exam = buildTestRecord('deadline');
 
 describe('a new deadline', () => {
-  it('is homework for the class in progress, due at its next class, after a title and two taps', async () => {
+  it('defaults to homework for the class in progress, due at its next class', async () => {
     const { readRecords } = await renderApp({
       records: [
         buildTestRecord('semester'),
@@ -55,7 +55,7 @@ describe('a new deadline', () => {
     expect(await screen.findByRole('radio', { name: 'Chemistry' })).toBeChecked();
   });
 
-  it('asks for a title', async () => {
+  it('requires a title', async () => {
     await renderApp({ route: ['DeadlineEditor', {}] });
 
     await pressButton('Save');

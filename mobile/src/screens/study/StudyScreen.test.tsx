@@ -46,7 +46,7 @@ it.each([
   );
 });
 
-it('refuses a second subject of the same name', async () => {
+it('rejects a second subject of the same name', async () => {
   await renderApp({ route: ['SubjectEditor', {}], records });
 
   await enterText('Name', ' biology');
@@ -56,7 +56,7 @@ it('refuses a second subject of the same name', async () => {
 });
 
 describe('deleting a subject', () => {
-  it('says what goes with it', async () => {
+  it('counts the dependent records', async () => {
     await renderApp({ route, records });
 
     await startDeletingBiology();

@@ -27,13 +27,15 @@ describe('a new class', () => {
     ]);
   });
 
-  it('requires a subject and a weekday', async () => {
+  it.each([
+    ['subject', 'Choose the subject of this class.'],
+    ['weekday', 'Choose at least one day.'],
+  ])('requires a %s', async (_field, expectedMessage) => {
     await renderApp({ records, route: ['ClassEditor', {}] });
 
     await pressButton('Save');
 
-    expect(await screen.findByText('Choose the subject of this class.')).toBeOnTheScreen();
-    expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
   it('takes the last room of its subject', async () => {
@@ -240,7 +242,7 @@ describe('a semester', () => {
     expect(await screen.findByText(/^Its 1 class goes with it/)).toBeOnTheScreen();
   });
 
-  it('returns with its classes and exceptions on Undo', async () => {
+  it('is restored with its classes and exceptions on Undo', async () => {
     const { readRecords } = await renderApp({
       records: [...records, cancellation],
       route: editorRoute,

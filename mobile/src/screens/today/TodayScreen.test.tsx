@@ -42,23 +42,37 @@ it('shows no empty state on a day that has only a study block', async () => {
   expect(screen.queryByText(/^A quiet day/)).toBeNull();
 });
 
-it('lists classes in time order and marks the current and next one', async () => {
-  await renderApp({
-    records: [
-      ...term,
-      buildTestRecord('class', { id: 'a', startTime: '15:00', endTime: '16:00' }),
-      buildTestRecord('class', { id: 'b', startTime: '11:00', endTime: '12:00' }),
-      buildTestRecord('class', { id: 'c', startTime: '10:00', endTime: '11:00' }),
-    ],
+describe('classes', () => {
+  const records = [
+    ...term,
+    buildTestRecord('class', { id: 'a', startTime: '15:00', endTime: '16:00' }),
+    buildTestRecord('class', { id: 'b', startTime: '11:00', endTime: '12:00' }),
+    buildTestRecord('class', { id: 'c', startTime: '10:00', endTime: '11:00' }),
+  ];
+
+  async function readClassLabels() {
+    const rows = await screen.findAllByRole('button', { name: /^Biology, \d/ });
+    return rows.map(({ props }) => {
+      const [, timeRange, status] = props.accessibilityLabel.split(', ');
+      return { timeRange, status };
+    });
+  }
+
+  it('lists the classes in time order', async () => {
+    await renderApp({ records });
+
+    const timeRanges = (await readClassLabels()).map(({ timeRange }) => timeRange);
+
+    expect(timeRanges).toEqual(['10:00–11:00', '11:00–12:00', '15:00–16:00']);
   });
 
-  const rows = await screen.findAllByRole('button', { name: /^Biology, \d/ });
+  it('marks only the current and the next class', async () => {
+    await renderApp({ records });
 
-  expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
-    'Biology, 10:00–11:00, Now',
-    'Biology, 11:00–12:00, in 40 min',
-    'Biology, 15:00–16:00',
-  ]);
+    const statuses = (await readClassLabels()).map(({ status }) => status);
+
+    expect(statuses).toEqual(['Now', 'in 40 min', undefined]);
+  });
 });
 
 describe('deadlines', () => {
@@ -72,6 +86,17 @@ describe('deadlines', () => {
 
     expect(await screen.findByText('7 days left')).toBeOnTheScreen();
     expect(screen.queryByText('8 days left')).toBeNull();
+  });
+
+  it.each([
+    ['2027-03-10T17:00', 'Today'],
+    ['2027-03-11T17:00', 'Tomorrow'],
+  ])('on 10 March at 08:00, labels a deadline due %s as "%s"', async (dueAt, expectedText) => {
+    await renderApp({ records: [buildTestRecord('deadline', { dueAt })], now: '2027-03-10T08:00' });
+
+    const row = await screen.findByRole('button', { name: /^Genetics,/ });
+
+    expect(row).toHaveAccessibleName(new RegExp(`, ${expectedText}$`));
   });
 
   it('updates the countdown when the app resumes on the next day', async () => {
@@ -119,10 +144,16 @@ describe('deadlines', () => {
     expect(await readRecords('deadline')).toMatchObject([{ status: 'open' }]);
   });
 
-  it('keeps a passed assignment behind one collapsed row', async () => {
+  it('collapses a passed assignment by default', async () => {
     await renderApp({ records: [essay], now: '2027-03-15T08:00' });
+
     await screen.findByText('1 earlier assignment');
+
     expect(screen.queryByText('Essay')).toBeNull();
+  });
+
+  it('shows a passed assignment once its row is expanded', async () => {
+    await renderApp({ records: [essay], now: '2027-03-15T08:00' });
 
     await pressButton('1 earlier assignment');
 
@@ -142,9 +173,14 @@ describe('daily focus', () => {
     ]);
   });
 
-  it("carries yesterday's unfinished focus over only on request", async () => {
+  it("does not carry yesterday's unfinished focus over by default", async () => {
     await renderApp({ records: [buildTestRecord('dailyFocus', yesterday)] });
+
     expect(await screen.findByLabelText('What matters today?')).toHaveDisplayValue('');
+  });
+
+  it("carries yesterday's unfinished focus over on request", async () => {
+    await renderApp({ records: [buildTestRecord('dailyFocus', yesterday)] });
 
     await pressButton(/^Keep yesterday's\?/);
 

@@ -132,14 +132,14 @@ describe('importing again', () => {
   it.each([
     ['in the next term', { startAt: '2027-10-10T10:00' }],
     ['by another entry', { title: 'Law Exam', startAt: '2027-03-11T10:00' }],
-  ])('leaves a record alone when its UID is reused %s', (_name, overrides) => {
+  ])('ignores a record whose UID is reused %s', (_name, overrides) => {
     const plan = buildPlan([buildEntry(overrides)], importEntries([buildEntry()]));
 
     expect(plan.matches.size).toBe(0);
     expect(plan.missingRecords).toEqual([]);
   });
 
-  it('follows a moved entry in a file that regenerates every UID', () => {
+  it('matches a moved entry in a file that regenerates every UID', () => {
     const store = importEntries([buildEntry(), buildEntry({ uid: '2', title: 'Law Exam' })]);
     const movedEntry = buildEntry({ uid: '4', title: 'Law Exam', startAt: '2027-03-17T10:00' });
 
@@ -148,7 +148,7 @@ describe('importing again', () => {
     expect(deadlines).toHaveLength(2);
   });
 
-  it('tells the weeks of a series apart when its period shifts', () => {
+  it('distinguishes the weeks of a series when its period shifts', () => {
     const buildWeeks = (...days: number[]) =>
       days.map((day) => buildEntry({ startAt: `2027-03-${day}T10:00` }));
 
