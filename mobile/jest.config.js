@@ -23,6 +23,7 @@ function createProject(displayName, { watchPlugins, ...preset }, options) {
   return {
     ...preset,
     displayName,
+    setupFiles: [...preset.setupFiles, '<rootDir>/test/setupNativeModules.ts'],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
@@ -32,23 +33,23 @@ function createProject(displayName, { watchPlugins, ...preset }, options) {
   };
 }
 
-const screenOptions = {
-  testMatch: ['**/*.test.tsx'],
+const platformOptions = {
+  testMatch: ['**/*.test.tsx', '**/services/device/*.test.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
 };
 
-// A .test.ts file runs once. A .test.tsx file renders screens, and runs as iOS and as Android.
+// Screens (.test.tsx) and device adapters run as iOS and as Android. Every other file runs once.
 module.exports = {
   testTimeout: 60_000,
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createProject('logic', iosPreset, {
-      testMatch: ['**/*.test.ts'],
+      testMatch: ['**/*.test.ts', '!**/services/device/*'],
       roots: ['<rootDir>/src', '<rootDir>/../dev/fixtures'],
     }),
-    createProject('ios', iosPreset, screenOptions),
-    createProject('android', androidPreset, screenOptions),
+    createProject('ios', iosPreset, platformOptions),
+    createProject('android', androidPreset, platformOptions),
   ],
 };

@@ -1,58 +1,46 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Asset } from 'expo-asset';
-import { Directory, File } from 'expo-file-system';
-import { Platform, Text } from 'react-native';
-import MapView, { LocalTile, Marker } from 'react-native-maps';
+import { requireNativeModule } from 'expo';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image, NativeModules, Platform, Text } from 'react-native';
 import { TILE_CONTENT_HASH, TILE_LOADERS } from '../../../assets/map/tiles.generated';
 import { TileMapView } from '../../components/map/TileMapView';
 import { createQueryClient } from '../../features/data/createQueryClient';
 import { ThemeProvider } from '../../theme/ThemeProvider';
-import { NativeMapView } from './NativeMapView';
-import { selectMapView } from './selectMapView';
 
-const mockAnimateToRegion = jest.fn();
+const mockDispatchCommand = jest.fn();
 
-jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn(), fromURI: jest.fn() } }));
-jest.mock('expo-file-system', () => ({
-  Directory: jest.fn(),
-  File: jest.fn(),
-  Paths: { cache: 'file:///App%20Data' },
-}));
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: class extends jest.requireActual('react').Component {
-    animateToRegion = mockAnimateToRegion;
-    render = () => this.props.children;
-  },
-  LocalTile: 'LocalTile',
-  Marker: 'Marker',
+// A command reaches a native view through the renderer.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),
+  dispatchCommand: (_view, name, parameters) => mockDispatchCommand(name, ...parameters),
 }));
 
+// react-native-maps reads its native module on import.
+NativeModules.RNMapsAirModule = {};
+const { NativeMapView } = jest.requireActual('./NativeMapView');
+const { selectMapView } = jest.requireActual('./selectMapView');
+
+const { downloadAsync } = requireNativeModule('ExpoAsset');
+const nativeFileSystem = requireNativeModule('FileSystem');
+nativeFileSystem.cacheDirectory = 'file:///App%20Data/';
+
+// In an Android release, the URI of an image is the name of a drawable resource.
+const ASSET_URI = Platform.select({ android: 'assets_map_tile', ios: 'file:///bundle/tile.png' });
 const TILE_DIRECTORY = `/App Data/mapTiles/${TILE_CONTENT_HASH}`;
 const camera = { lat: 53.807, lng: -1.555, zoom: 16 };
-const sourcesByDestination = new Map();
 
-function buildAsset(localUri) {
-  return { downloadAsync: async () => ({ uri: localUri, localUri }) };
-}
+Image.resolveAssetSource.setCustomSourceTransformer(() => ({ uri: ASSET_URI }));
 
 beforeEach(() => {
-  sourcesByDestination.clear();
-  mockAnimateToRegion.mockClear();
-  Asset.fromModule.mockReturnValue(buildAsset('file:///bundle/tile.png'));
-  Directory.mockImplementation((...segments) => ({ uri: `${segments.join('/')}/`, create() {} }));
-  File.mockImplementation((parent, name) => {
-    const uri = name ? parent.uri + name : parent;
-    return {
-      uri,
-      exists: sourcesByDestination.has(uri),
-      copy: async (destination) => sourcesByDestination.set(destination.uri, uri),
-    };
-  });
+  mockDispatchCommand.mockClear();
+  nativeFileSystem.__resetMockFileSystem();
+  const assetFile = new File(Paths.bundle, 'tile.png');
+  assetFile.create();
+  downloadAsync.mockReset().mockResolvedValue(assetFile.uri);
 });
 
-async function renderMap(initialProps = {}) {
+async function renderLoadingMap(initialProps = {}) {
   const queryClient = createQueryClient();
   const onCameraChange = jest.fn();
   const defaultProps = { size: { width: 256, height: 400 }, camera, markers: [], onCameraChange };
@@ -77,12 +65,24 @@ async function renderMap(initialProps = {}) {
   return { updateMap, onCameraChange };
 }
 
+async function renderMap(initialProps = {}) {
+  const map = await renderLoadingMap(initialProps);
+  fireEvent(getMap(), 'mapReady');
+  return map;
+}
+
 function getMap() {
-  return screen.UNSAFE_getByType(MapView);
+  return screen.UNSAFE_getByType('RNMapsMapView');
+}
+
+function listAnimations() {
+  return mockDispatchCommand.mock.calls
+    .filter(([name]) => name === 'animateToRegion')
+    .map(([, regionJson, durationMs]) => ({ region: JSON.parse(regionJson), durationMs }));
 }
 
 function listPathTemplates() {
-  return screen.UNSAFE_getAllByType(LocalTile).map(({ props }) => props.pathTemplate);
+  return screen.UNSAFE_getAllByType('AIRMapLocalTile').map(({ props }) => props.pathTemplate);
 }
 
 describe('selectMapView', () => {
@@ -96,7 +96,7 @@ describe('selectMapView', () => {
 });
 
 describe('tiles', () => {
-  it('layers the pack over blank paper, by plain paths', async () => {
+  it('layers the pack over the blank tile, by paths without a scheme', async () => {
     await renderMap();
 
     expect(listPathTemplates()).toEqual([
@@ -115,6 +115,7 @@ describe('tiles', () => {
     const { updateMap } = await renderMap();
 
     await updateMap({ colorScheme: 'dark' });
+    fireEvent(getMap(), 'mapReady');
 
     expect(listPathTemplates()).toContain(`${TILE_DIRECTORY}/dark/{z}_{x}_{y}.png`);
   });
@@ -122,31 +123,26 @@ describe('tiles', () => {
   it('copies every bundled tile', async () => {
     await renderMap();
 
-    expect(sourcesByDestination.size).toBe(Object.keys(TILE_LOADERS).length);
+    expect(new Directory(Paths.cache, 'mapTiles', TILE_CONTENT_HASH, 'light').list()).toHaveLength(
+      Object.keys(TILE_LOADERS).length,
+    );
   });
 
   it('copies nothing on the next launch', async () => {
     await renderMap();
-    Asset.fromModule.mockClear();
+    const copyFile = jest.spyOn(nativeFileSystem.FileSystemFile.prototype, 'copy');
 
     await renderMap();
 
-    expect(Asset.fromModule).not.toHaveBeenCalled();
-  });
-
-  it('extracts an Android drawable resource before it copies the tile', async () => {
-    Asset.fromModule.mockReturnValue(buildAsset('assets_map_tile'));
-    Asset.fromURI.mockImplementation((uri) => buildAsset(`file:///cache/${uri}`));
-
-    await renderMap();
-
-    expect([...sourcesByDestination.values()]).toContain('file:///cache/assets_map_tile');
+    expect(copyFile).not.toHaveBeenCalled();
   });
 
   it('falls back to the tile view when a tile cannot be copied', async () => {
-    Asset.fromModule.mockReturnValue({ downloadAsync: () => Promise.reject(new Error('ENOSPC')) });
+    jest
+      .spyOn(nativeFileSystem.FileSystemFile.prototype, 'copy')
+      .mockRejectedValueOnce(new Error('ENOSPC'));
 
-    await renderMap();
+    await renderLoadingMap();
 
     expect(screen.UNSAFE_queryByType(TileMapView)).not.toBeNull();
   });
@@ -158,7 +154,7 @@ describe('camera', () => {
   it('reports a region as a camera', async () => {
     const { onCameraChange } = await renderMap();
 
-    fireEvent(getMap(), 'regionChangeComplete', region);
+    fireEvent(getMap(), 'regionChangeComplete', { nativeEvent: { region } });
 
     expect(onCameraChange).toHaveBeenCalledWith({ lat: 50, lng: 8, zoom: 14 });
   });
@@ -168,19 +164,36 @@ describe('camera', () => {
 
     await updateMap({ camera: { lat: 50, lng: 8, zoom: 14 } });
 
-    expect(mockAnimateToRegion).toHaveBeenCalledWith(
-      { ...region, latitudeDelta: expect.closeTo(0.022, 3) },
-      200,
-    );
+    expect(listAnimations()).toEqual([
+      { region: { ...region, latitudeDelta: expect.closeTo(0.022, 3) }, durationMs: 200 },
+    ]);
+  });
+
+  it('animates to a camera that changed during loading once the map is ready', async () => {
+    const { updateMap } = await renderLoadingMap();
+    await updateMap({ camera: { lat: 50, lng: 8, zoom: 14 } });
+    mockDispatchCommand.mockClear();
+
+    fireEvent(getMap(), 'mapReady');
+
+    expect(listAnimations()).toMatchObject([{ region: { latitude: 50, longitude: 8 } }]);
+  });
+
+  it('ignores a region that is reported before the map is ready', async () => {
+    const { onCameraChange } = await renderLoadingMap();
+
+    fireEvent(getMap(), 'regionChangeComplete', { nativeEvent: { region } });
+
+    expect(onCameraChange).not.toHaveBeenCalled();
   });
 
   it('does not animate to the camera that it reported', async () => {
     const { updateMap } = await renderMap();
-    fireEvent(getMap(), 'regionChangeComplete', region);
+    fireEvent(getMap(), 'regionChangeComplete', { nativeEvent: { region } });
 
     await updateMap({ camera: { lat: 50, lng: 8, zoom: 14 } });
 
-    expect(mockAnimateToRegion).not.toHaveBeenCalled();
+    expect(listAnimations()).toEqual([]);
   });
 });
 
@@ -198,7 +211,7 @@ it('puts the tip of a marker on its position', async () => {
 
   await renderMap({ markers: [marker] });
 
-  expect(screen.UNSAFE_getByType(Marker).props).toMatchObject({
+  expect(screen.UNSAFE_getByType('RNMapsMarker').props).toMatchObject({
     coordinate: { latitude: 50, longitude: 8 },
     anchor: { x: 0.5, y: 1 },
     centerOffset: { x: 0, y: -22 },

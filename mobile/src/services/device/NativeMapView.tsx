@@ -61,19 +61,21 @@ function LocalTileMap({
   const mapRef = useRef<MapView>(null);
   const nativeCamera = useRef(camera);
   const [initialRegion] = useState(() => toRegion(camera, size));
+  const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (isEqual(camera, nativeCamera.current)) return;
+    // Android drops a camera command that arrives before the map is ready.
+    if (!isReady || isEqual(camera, nativeCamera.current)) return;
     nativeCamera.current = camera;
     mapRef.current?.animateToRegion(
       toRegion(camera, size),
       isReducedMotion ? 0 : ANIMATION_DURATION_MS,
     );
-  }, [camera, isReducedMotion, size]);
+  }, [camera, isReady, isReducedMotion, size]);
 
   function reportRegion(region: Region): void {
-    // A native view without a layout has an empty region.
-    if (region.longitudeDelta <= 0) return;
+    // Until it is ready the map shows `initialRegion`, and without a layout its region is empty.
+    if (!isReady || region.longitudeDelta <= 0) return;
     nativeCamera.current = toCamera(region, size);
     onCameraChange(nativeCamera.current);
   }
@@ -89,6 +91,7 @@ function LocalTileMap({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={reportRegion}
       onPress={({ nativeEvent }) => onPress?.(toPosition(nativeEvent.coordinate))}
     >

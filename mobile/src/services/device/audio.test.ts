@@ -1,32 +1,60 @@
-import { createAudioPlayer } from 'expo-audio';
-import { createDeviceAudio } from './audio';
-
-jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+import { requireNativeModule, SharedObject } from 'expo';
 
 const ASSET = 1;
-let player;
+const players = [];
 
-beforeEach(() => {
-  player = {
-    play: jest.fn(),
-    pause: jest.fn(),
-    remove: jest.fn(),
-    release: jest.fn(),
-    addListener: jest.fn(() => ({ remove: jest.fn() })),
-  };
-  createAudioPlayer.mockReturnValue(player);
-});
+class NativeAudioPlayer extends SharedObject {
+  loop = false;
+  status = 'paused';
 
-function emitFinish() {
-  const [, listener] = player.addListener.mock.lastCall;
-  listener({ didJustFinish: true });
+  constructor() {
+    super();
+    players.push(this);
+  }
+
+  setStatus(status) {
+    if (this.status === 'released') throw new Error('the player is already released');
+    this.status = status;
+  }
+
+  play = () => this.setStatus('playing');
+  pause = () => this.setStatus('paused');
+  remove = () => this.setStatus('removed');
+  release = () => this.setStatus('released');
 }
 
-it('plays a loop', () => {
-  createDeviceAudio().playLoop(ASSET);
+// jest-expo has no mock of this native module, and expo-audio reads it on import.
+globalThis.expo.modules.ExpoAudio = {
+  AudioPlayer: NativeAudioPlayer,
+  AudioRecorder: SharedObject,
+  setAudioModeAsync: async () => {},
+};
+const { createDeviceAudio } = jest.requireActual('./audio');
 
-  expect(player.loop).toBe(true);
-  expect(player.play).toHaveBeenCalled();
+function emitFinish() {
+  players[0].emit('playbackStatusUpdate', { didJustFinish: true });
+}
+
+beforeEach(() => {
+  players.length = 0;
+});
+
+it('sets an audio mode that ignores the silent switch and mixes with other apps', () => {
+  createDeviceAudio();
+
+  expect(requireNativeModule('ExpoAudio').setAudioModeAsync).toHaveBeenLastCalledWith({
+    playsInSilentMode: true,
+    interruptionMode: 'mixWithOthers',
+  });
+});
+
+it.each([
+  ['playLoop', true],
+  ['playOnce', false],
+])('%s starts a player with loop %s', (method, loop) => {
+  createDeviceAudio()[method](ASSET);
+
+  expect(players).toMatchObject([{ loop, status: 'playing' }]);
 });
 
 it('releases a one-shot player when it finishes', () => {
@@ -34,7 +62,7 @@ it('releases a one-shot player when it finishes', () => {
 
   emitFinish();
 
-  expect(player.release).toHaveBeenCalled();
+  expect(players).toMatchObject([{ status: 'released' }]);
 });
 
 it('keeps a looping player when an iteration finishes', () => {
@@ -42,14 +70,18 @@ it('keeps a looping player when an iteration finishes', () => {
 
   emitFinish();
 
-  expect(player.release).not.toHaveBeenCalled();
+  expect(players).toMatchObject([{ status: 'playing' }]);
 });
 
-it('does not call a released player', () => {
-  const { stop } = createDeviceAudio().playLoop(ASSET);
-  stop();
+it('releases the player on stop', () => {
+  createDeviceAudio().playLoop(ASSET).stop();
 
-  stop();
+  expect(players).toMatchObject([{ status: 'released' }]);
+});
 
-  expect(player.release).toHaveBeenCalledTimes(1);
+it('ignores stop after the player is released', () => {
+  const { stop } = createDeviceAudio().playOnce(ASSET);
+  emitFinish();
+
+  expect(stop).not.toThrow();
 });

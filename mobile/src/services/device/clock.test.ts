@@ -4,14 +4,14 @@ import { createDeviceClock } from './clock';
 let emitAppState;
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-03-10T10:20:45Z') });
+  jest.setSystemTime(new Date('2027-03-10T10:20:45Z'));
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
     emitAppState = listener;
     return { remove: jest.fn() };
   });
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => jest.clearAllTimers());
 
 function recordTicks() {
   const clock = createDeviceClock();

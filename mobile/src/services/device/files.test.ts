@@ -1,39 +1,61 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { requireNativeModule } from 'expo';
+import { File, Paths } from 'expo-file-system';
 import { deviceFiles } from './files';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({ File: jest.fn(), Paths: { cache: 'file:///cache' } }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+const { getDocumentAsync } = requireNativeModule('ExpoDocumentPicker');
+const { shareAsync } = requireNativeModule('ExpoSharing');
+const { FileSystemFile } = requireNativeModule('FileSystem');
 
-it('returns null when the user cancels the picker', async () => {
-  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+const exportFile = { name: 'dogear.json', mimeType: 'application/json', text: '{}' };
 
-  expect(await deviceFiles.pickDocument()).toBeNull();
-});
+function pickDocument(content: string | Uint8Array) {
+  const file = new File(Paths.cache, '1.csv');
+  file.write(content);
+  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'French.csv', uri: file.uri }] });
+  return deviceFiles.pickDocument();
+}
 
-it('returns the name and size of a document without reading it', async () => {
-  const file = { size: 2048, text: jest.fn() };
-  File.mockImplementation(() => file);
-  getDocumentAsync.mockResolvedValue({
-    assets: [{ name: 'term.ics', uri: 'file:///cache/1.ics' }],
+describe('pickDocument', () => {
+  it('returns null when the user cancels the picker', async () => {
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await deviceFiles.pickDocument()).toBeNull();
   });
 
-  const document = await deviceFiles.pickDocument();
+  it('returns the original name and the size in bytes', async () => {
+    expect(await pickDocument('élève')).toMatchObject({ name: 'French.csv', sizeBytes: 7 });
+  });
 
-  expect(document).toMatchObject({ name: 'term.ics', sizeBytes: 2048 });
-  expect(file.text).not.toHaveBeenCalled();
+  it('reads UTF-8 text', async () => {
+    const { readText } = await pickDocument('élève');
+
+    expect(await readText()).toBe('élève');
+  });
+
+  it('reads invalid UTF-8 with replacement characters when the native decoder rejects it', async () => {
+    const { readText } = await pickDocument(Buffer.from('élève', 'latin1'));
+    jest
+      .spyOn(FileSystemFile.prototype, 'text')
+      .mockRejectedValueOnce(new Error('unknown encoding'));
+
+    expect(await readText()).toBe('\uFFFDl\uFFFDve');
+  });
 });
 
-it('shares text as a named file in the cache directory', async () => {
-  const write = jest.fn();
-  File.mockImplementation((...segments) => ({ uri: segments.join('/'), create: jest.fn(), write }));
+describe('shareFile', () => {
+  it('shares a named file in the cache directory', async () => {
+    await deviceFiles.shareFile(exportFile);
 
-  await deviceFiles.shareFile({ name: 'dogear.json', mimeType: 'application/json', text: '{}' });
+    expect(shareAsync).toHaveBeenLastCalledWith(new File(Paths.cache, 'dogear.json').uri, {
+      mimeType: 'application/json',
+    });
+  });
 
-  expect(write).toHaveBeenCalledWith('{}');
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/dogear.json', {
-    mimeType: 'application/json',
+  it('overwrites an earlier file of the same name', async () => {
+    await deviceFiles.shareFile({ ...exportFile, text: '{"version":1}' });
+
+    await deviceFiles.shareFile(exportFile);
+
+    expect(await new File(Paths.cache, 'dogear.json').text()).toBe('{}');
   });
 });

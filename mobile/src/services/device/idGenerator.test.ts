@@ -1,16 +1,14 @@
 import { randomFillSync } from 'node:crypto';
-import { getRandomValues } from 'expo-crypto';
+import { requireNativeModule } from 'expo';
 import { version } from 'uuid';
 import { createIdGenerator } from './idGenerator';
 
-jest.mock('expo-crypto', () => ({ getRandomValues: jest.fn() }));
+const { getRandomValues } = requireNativeModule('ExpoCrypto');
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-03-10T10:20:00Z') });
+  jest.setSystemTime(new Date('2027-03-10T10:20:00Z'));
   getRandomValues.mockReset().mockImplementation(randomFillSync);
 });
-
-afterEach(() => jest.useRealTimers());
 
 it('returns a version 7 UUID', () => {
   expect(version(createIdGenerator()())).toBe(7);

@@ -1,45 +1,24 @@
-import { File, Paths } from 'expo-file-system';
-import { ImageManipulator } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { requireNativeModule } from 'expo';
+import { Directory, File, Paths } from 'expo-file-system';
 import { createDeviceImages } from './images';
 
-jest.mock('expo-file-system', () => ({ File: jest.fn(), Paths: {} }));
-jest.mock('expo-image-manipulator', () => ({
-  ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
-}));
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+const nativeFileSystem = requireNativeModule('FileSystem');
+const { manipulate } = requireNativeModule('ExpoImageManipulator');
+const { launchImageLibraryAsync } = requireNativeModule('ExponentImagePicker');
 
 const { pickSquareImage, getUri, getUploadPart, listFileNames, deleteImage } = createDeviceImages(
   () => 'id',
 );
-const existingUris = new Set();
 
-beforeEach(() => {
-  existingUris.clear();
-  Paths.document = 'file:///container-1';
-  File.mockImplementation((...segments) => {
-    const uri = segments.join('/');
-    function deleteFile() {
-      if (!existingUris.delete(uri)) throw new Error(`${uri} does not exist`);
-    }
-    return {
-      uri,
-      exists: existingUris.has(uri),
-      delete: deleteFile,
-      move: async (destination) => {
-        deleteFile();
-        existingUris.add(destination.uri);
-      },
-    };
-  });
+afterEach(() => {
+  nativeFileSystem.__resetMockFileSystem();
 });
 
 function mockPickedPhoto(width = 4000, height = 3000) {
   async function saveAsync({ format }) {
-    const uri = `file:///cache/output.${format}`;
-    existingUris.add(uri);
-    return { uri };
+    const file = new File(Paths.cache, 'output');
+    file.write(format);
+    return { uri: file.uri };
   }
   const context = {
     crop: jest.fn().mockReturnThis(),
@@ -47,7 +26,7 @@ function mockPickedPhoto(width = 4000, height = 3000) {
     renderAsync: async () => ({ width, height, saveAsync }),
   };
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///cache/photo.heic' }] });
-  ImageManipulator.manipulate.mockReturnValue(context);
+  manipulate.mockReturnValue(context);
   return context;
 }
 
@@ -84,16 +63,21 @@ it('moves the JPEG from the cache to the document directory', async () => {
 
   await pickSquareImage();
 
-  expect([...existingUris]).toEqual(['file:///container-1/id.jpg']);
+  expect(await new File(Paths.document, 'id.jpg').text()).toBe('jpeg');
+  expect(Paths.cache.list()).toEqual([]);
 });
 
-it('resolves a file name against the current container path', async () => {
+it('resolves a file name against the document directory', () => {
+  expect(getUri('id.jpg')).toBe(`${nativeFileSystem.documentDirectory}id.jpg`);
+});
+
+it('returns the stored file as the upload part', async () => {
   mockPickedPhoto();
   const fileName = await pickSquareImage();
 
-  Paths.document = 'file:///container-2';
+  const uploadPart = await getUploadPart(fileName);
 
-  expect(getUri(fileName)).toBe('file:///container-2/id.jpg');
+  expect(await uploadPart.text()).toBe('jpeg');
 });
 
 it('returns no upload part for a deleted image', async () => {
@@ -110,7 +94,8 @@ it('ignores the deletion of a missing image', async () => {
 });
 
 it('lists only the images of the document directory', async () => {
-  Paths.document = { list: () => [{ name: 'SQLite' }, { name: 'id.jpg' }] };
+  new Directory(Paths.document, 'SQLite').create();
+  new File(Paths.document, 'id.jpg').create();
 
   expect(await listFileNames()).toEqual(['id.jpg']);
 });

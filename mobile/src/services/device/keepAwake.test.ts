@@ -1,21 +1,17 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { requireNativeModule } from 'expo';
 import { deviceKeepAwake } from './keepAwake';
 
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(),
-  deactivateKeepAwake: jest.fn(),
-}));
+const { activate, deactivate } = requireNativeModule('ExpoKeepAwake');
 
 it('releases one lock without affecting another', async () => {
   const activeTags = new Set();
-  activateKeepAwakeAsync.mockImplementation(async (tag) => activeTags.add(tag));
-  deactivateKeepAwake.mockImplementation(async (tag) => activeTags.delete(tag));
+  activate.mockImplementation(async (tag) => activeTags.add(tag));
+  deactivate.mockImplementation(async (tag) => activeTags.delete(tag));
   const releaseLock = deviceKeepAwake.acquireLock();
   deviceKeepAwake.acquireLock();
 
   releaseLock();
-  await flushPromises();
+  await jest.runAllTimersAsync();
 
   expect(activeTags.size).toBe(1);
 });

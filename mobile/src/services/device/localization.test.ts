@@ -1,11 +1,7 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { requireNativeModule } from 'expo';
 import { deviceLocalization } from './localization';
 
-jest.mock('expo-localization', () => ({
-  getCalendars: jest.fn(),
-  getLocales: jest.fn(),
-  Weekday: { SUNDAY: 1, MONDAY: 2 },
-}));
+const { getCalendars, getLocales } = requireNativeModule('ExpoLocalization');
 
 it.each([
   [1, 7],

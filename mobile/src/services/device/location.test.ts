@@ -1,13 +1,26 @@
-import { getCurrentPositionAsync } from 'expo-location';
+import { requireNativeModule } from 'expo';
 import { deviceLocation, POSITION_TIMEOUT_MS } from './location';
 
-jest.mock('expo-location', () => ({
-  Accuracy: { Balanced: 3 },
-  getCurrentPositionAsync: jest.fn(),
-}));
+const {
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} = requireNativeModule('ExpoLocation');
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+it('reads the foreground permission', async () => {
+  getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+
+  expect(await deviceLocation.getPermission()).toBe('undetermined');
+});
+
+it.each([
+  [true, 'granted'],
+  [false, 'denied'],
+])('maps a request with granted %s to %s', async (granted, expectedAnswer) => {
+  requestForegroundPermissionsAsync.mockResolvedValue({ granted, canAskAgain: true });
+
+  expect(await deviceLocation.requestPermission()).toBe(expectedAnswer);
+});
 
 it('returns the coordinates of the device', async () => {
   getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 53.8, longitude: -1.55 } });

@@ -1,20 +1,32 @@
-import { addNetworkStateListener } from 'expo-network';
-import { createDeviceNetwork } from './network';
+import { requireNativeModule } from 'expo';
 
-jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
+// jest-expo's default mock replaces `addListener`. An empty module keeps the real event emitter.
+globalThis.expo.modules.ExpoNetwork = {};
+const { createDeviceNetwork } = jest.requireActual('./network');
+const { subscribeToReconnect } = createDeviceNetwork('https://api.dogear.test');
+
+function emitNetworkState(isConnected: boolean) {
+  requireNativeModule('ExpoNetwork').emit('onNetworkStateChanged', { isConnected });
+}
 
 it.each([
-  { isConnected: true, expectedCallCount: 1 },
-  { isConnected: false, expectedCallCount: 0 },
-])(
-  'notifies $expectedCallCount times when isConnected becomes $isConnected',
-  ({ isConnected, expectedCallCount }) => {
-    const listener = jest.fn();
-    createDeviceNetwork('https://api.dogear.test').subscribeToReconnect(listener);
-    const [emitNetworkState] = addNetworkStateListener.mock.lastCall;
+  [1, true],
+  [0, false],
+])('notifies %i times when isConnected becomes %s', (expectedCallCount, isConnected) => {
+  const listener = jest.fn();
+  subscribeToReconnect(listener);
 
-    emitNetworkState({ isConnected });
+  emitNetworkState(isConnected);
 
-    expect(listener).toHaveBeenCalledTimes(expectedCallCount);
-  },
-);
+  expect(listener).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+it('does not notify after unsubscribing', () => {
+  const listener = jest.fn();
+  const unsubscribe = subscribeToReconnect(listener);
+
+  unsubscribe();
+  emitNetworkState(true);
+
+  expect(listener).not.toHaveBeenCalled();
+});

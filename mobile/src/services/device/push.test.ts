@@ -1,20 +1,27 @@
-import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
-import { createDevicePush } from './push';
+import { requireNativeModule } from 'expo';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  addNotificationResponseReceivedListener: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  getAllScheduledNotificationsAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
+// jest-expo has no mocks of the Android-only native modules, which expo-notifications reads on import.
+Object.assign(globalThis.expo.modules, {
+  ExpoNotificationChannelManager: { setNotificationChannelAsync: async () => {} },
+  ExpoNotificationChannelGroupManager: {},
+  ExpoTopicSubscriptionModule: {},
+});
+const { createDevicePush } = jest.requireActual('./push');
 
+const { setNotificationChannelAsync } = requireNativeModule('ExpoNotificationChannelManager');
+const { requestPermissionsAsync } = requireNativeModule('ExpoNotificationPermissionsModule');
+const { handleNotificationAsync } = requireNativeModule('ExpoNotificationsHandlerModule');
+const { getLastNotificationResponse, clearLastNotificationResponse } = requireNativeModule(
+  'ExpoNotificationsEmitter',
+);
+const {
+  scheduleNotificationAsync,
+  cancelScheduledNotificationAsync,
+  getAllScheduledNotificationsAsync,
+} = requireNativeModule('ExpoNotificationScheduler');
+
+const requestsById = new Map();
 const reminder = {
   id: 'deadline_1',
   title: 'Genetics',
@@ -23,46 +30,58 @@ const reminder = {
   payload: { deadlineId: '1' },
 };
 
-function buildResponse(date = 1) {
-  const content = {
-    data: { triggerAt: reminder.triggerAt.toISOString(), payload: reminder.payload },
+/** Android returns `data` as a JSON string. */
+function toNativeContent({ data, ...content }) {
+  const dataString = JSON.stringify(data);
+  return {
+    ...content,
+    ...Platform.select({ android: { dataString }, ios: { data: JSON.parse(dataString) } }),
   };
+}
+
+function buildResponse(date = 1) {
+  const content = toNativeContent({
+    data: { triggerAt: reminder.triggerAt, payload: reminder.payload },
+  });
   return { notification: { date, request: { identifier: reminder.id, content } } };
 }
 
 function emitResponse(response) {
-  const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
-  listener(response);
+  DeviceEventEmitter.emit('onDidReceiveNotificationResponse', response);
 }
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.useFakeTimers({ now: new Date('2027-03-10T10:20:00Z') });
-  Notifications.getLastNotificationResponse.mockReturnValue(null);
-  Notifications.clearLastNotificationResponse.mockImplementation(() =>
-    Notifications.getLastNotificationResponse.mockReturnValue(null),
+  jest.setSystemTime(new Date('2027-03-10T10:20:00Z'));
+  requestsById.clear();
+  scheduleNotificationAsync.mockImplementation(async (identifier, content, trigger) =>
+    requestsById.set(identifier, { identifier, content: toNativeContent(content), trigger }),
+  );
+  cancelScheduledNotificationAsync.mockImplementation(async (id) => requestsById.delete(id));
+  getAllScheduledNotificationsAsync.mockImplementation(async () => [...requestsById.values()]);
+  getLastNotificationResponse.mockReturnValue(null);
+  clearLastNotificationResponse.mockImplementation(() =>
+    getLastNotificationResponse.mockReturnValue(null),
   );
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
+afterEach(() => DeviceEventEmitter.removeAllListeners('onDidReceiveNotificationResponse'));
 
 describe('register', () => {
-  it('creates the Android channel before it requests the permission', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
+  it('creates a channel before it requests the permission, on Android only', async () => {
+    let channelCount;
+    requestPermissionsAsync.mockImplementation(async () => {
+      channelCount = setNotificationChannelAsync.mock.calls.length;
+      return { granted: true };
+    });
 
     await createDevicePush().register();
 
-    expect(Notifications.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
-      Notifications.requestPermissionsAsync.mock.invocationCallOrder[0],
-    );
+    expect(channelCount).toBe(Platform.select({ android: 1, ios: 0 }));
   });
 
   it('returns denied even when the system would ask again', async () => {
-    Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+    requestPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
 
     expect(await createDevicePush().register()).toBe('denied');
   });
@@ -72,32 +91,52 @@ describe('schedule', () => {
   it('uses a date trigger', async () => {
     await createDevicePush().schedule(reminder);
 
-    const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
-    expect(request.trigger).toMatchObject({ type: 'date', date: reminder.triggerAt });
+    expect(requestsById.get(reminder.id).trigger).toEqual({
+      type: 'date',
+      timestamp: reminder.triggerAt.getTime(),
+      channelId: 'reminders',
+    });
   });
 
   it('ignores a reminder whose triggerAt is not in the future', async () => {
     await createDevicePush().schedule({ ...reminder, triggerAt: new Date() });
 
-    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+    expect(scheduleNotificationAsync).not.toHaveBeenCalled();
   });
 
   it('stores a reminder so that listPending returns it unchanged', async () => {
     const { schedule, listPending } = createDevicePush();
 
     await schedule(reminder);
-    const [{ identifier, content }] = Notifications.scheduleNotificationAsync.mock.lastCall;
-    Notifications.getAllScheduledNotificationsAsync.mockResolvedValue(
-      JSON.parse(JSON.stringify([{ identifier, content }])),
-    );
 
     expect(await listPending()).toEqual([reminder]);
   });
 });
 
+it('cancels a pending reminder', async () => {
+  const { schedule, cancel, listPending } = createDevicePush();
+  await schedule(reminder);
+
+  await cancel(reminder.id);
+
+  expect(await listPending()).toEqual([]);
+});
+
+it('shows a banner for a notification in the foreground', async () => {
+  createDevicePush();
+
+  DeviceEventEmitter.emit('onHandleNotification', { id: reminder.id, ...buildResponse() });
+  await jest.runAllTimersAsync();
+
+  expect(handleNotificationAsync).toHaveBeenCalledWith(
+    reminder.id,
+    expect.objectContaining({ shouldShowBanner: true, shouldPlaySound: true }),
+  );
+});
+
 describe('subscribeToTaps', () => {
   it('delivers the launching tap to the first subscriber only', () => {
-    Notifications.getLastNotificationResponse.mockReturnValue(buildResponse());
+    getLastNotificationResponse.mockReturnValue(buildResponse());
     const listeners = [jest.fn(), jest.fn()];
 
     listeners.forEach(createDevicePush().subscribeToTaps);
@@ -107,7 +146,7 @@ describe('subscribeToTaps', () => {
   });
 
   it('delivers the launching tap once when it also arrives as an event', () => {
-    Notifications.getLastNotificationResponse.mockReturnValue(buildResponse());
+    getLastNotificationResponse.mockReturnValue(buildResponse());
     const listener = jest.fn();
     createDevicePush().subscribeToTaps(listener);
 

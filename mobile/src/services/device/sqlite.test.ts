@@ -1,37 +1,66 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { requireNativeModule } from 'expo';
 import { deviceSqlite, STATEMENT_CACHE_SIZE } from './sqlite';
 
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+const nativeSqlite = requireNativeModule('ExpoSQLite');
 
-/** Like a native statement, it has one cursor: a second execution replaces the first one's rows. */
-function createStatement() {
+/** Returns one row for each parameter. Like a native statement, it has a single cursor. */
+function createNativeStatement() {
   let rows;
   return {
-    executeForRawResultAsync: jest.fn(async (parameters) => {
-      rows = [parameters];
-      return { getAllAsync: async () => rows };
+    runAsync: jest.fn(async (_database, parameters) => {
+      rows = Object.values(parameters).map((value) => [value]);
+      return { firstRowValues: rows.shift() ?? [] };
     }),
+    getAllAsync: async () => rows.splice(0),
+    getColumnNamesAsync: async () => ['value'],
     finalizeAsync: jest.fn().mockResolvedValue(),
   };
 }
 
 async function openConnection() {
   const statements = [];
-  openDatabaseAsync.mockResolvedValue({
-    prepareAsync: async () => {
-      statements.push(createStatement());
-      return statements.at(-1);
-    },
-    closeAsync: jest.fn(),
-  });
+  nativeSqlite.NativeStatement = jest.fn(createNativeStatement);
+  nativeSqlite.NativeDatabase = jest.fn(() => ({
+    initAsync: async () => {},
+    prepareAsync: async (statement) => statements.push(statement),
+    closeAsync: async () => {},
+  }));
   return { ...(await deviceSqlite.openDatabase('test.db')), statements };
 }
+
+beforeAll(() => {
+  // In development, expo-sqlite connects each database to the bundler's inspector.
+  jest.replaceProperty(globalThis, '__DEV__', false);
+  nativeSqlite.defaultDatabaseDirectory = '/SQLite';
+});
 
 function listFinalizedIndexes(statements) {
   return statements.flatMap((statement, index) =>
     statement.finalizeAsync.mock.calls.map(() => index),
   );
 }
+
+it.each([
+  [[], []],
+  [
+    [1, 'text', null],
+    [[1], ['text'], [null]],
+  ],
+])('returns the rows for the parameters %j as arrays', async (parameters, expectedRows) => {
+  const { executeStatement } = await openConnection();
+
+  expect(await executeStatement('values (?), (?), (?)', parameters)).toEqual(expectedRows);
+});
+
+it('deletes the file that it opened', async () => {
+  const { close } = await openConnection();
+  const [openedPath] = nativeSqlite.NativeDatabase.mock.lastCall;
+  await close();
+
+  await deviceSqlite.deleteDatabase('test.db');
+
+  expect(nativeSqlite.deleteDatabaseAsync).toHaveBeenCalledWith(openedPath);
+});
 
 it('prepares a repeated statement once', async () => {
   const { executeStatement, statements } = await openConnection();
@@ -69,7 +98,7 @@ it('finalizes the least recently used statement when the cache is full', async (
 it('rejects with the execution error when finalizing also rejects', async () => {
   const { executeStatement, statements } = await openConnection();
   await executeStatement('commit', []);
-  statements[0].executeForRawResultAsync.mockRejectedValue(new Error('disk is full'));
+  statements[0].runAsync.mockRejectedValue(new Error('disk is full'));
   statements[0].finalizeAsync.mockRejectedValue(new Error('finalize error'));
 
   await expect(executeStatement('commit', [])).rejects.toThrow('disk is full');
