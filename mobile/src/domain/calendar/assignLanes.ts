@@ -3,7 +3,7 @@ import { toMinuteOfDay } from '../time/localTime';
 import { getDurationMinutes, type TimeRange } from '../time/timeRange';
 
 /** A shorter item is laid out at this duration, so that one line of text fits. */
-export const MIN_BLOCK_MINUTES = 25;
+const MIN_BLOCK_MINUTES = 25;
 
 type Interval<Item> = { item: Item; startMinute: number; endMinute: number };
 

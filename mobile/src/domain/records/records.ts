@@ -20,6 +20,7 @@ export type Class = EntityRecord<'class'>;
 export type ClassException = EntityRecord<'classException'>;
 export type CalendarEvent = EntityRecord<'calendarEvent'>;
 export type Deadline = EntityRecord<'deadline'>;
+export type ImportExclusion = EntityRecord<'importExclusion'>;
 export type DailyFocus = EntityRecord<'dailyFocus'>;
 export type FocusSession = EntityRecord<'focusSession'>;
 export type StudyBlock = EntityRecord<'studyBlock'>;
