@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingRight: spacing.sm,
   },
-  vertical: { padding: spacing.md + spacing.xxs },
+  vertical: { gap: spacing.sm, padding: spacing.md + spacing.xxs, paddingVertical: spacing.md },
 });

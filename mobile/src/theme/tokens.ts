@@ -8,7 +8,7 @@ export const MIN_TOUCH_SIZE = 44;
 
 export const ANIMATION_DURATION_MS = 200;
 
-export const SCRIM_COLOR = 'rgba(20, 18, 14, 0.5)';
+export const SCRIM_COLORS = { light: 'rgba(20, 18, 14, 0.5)', dark: 'rgba(0, 0, 0, 0.7)' } as const;
 
 export const FLOATING_SHADOW = '0 8px 24px rgba(20, 18, 14, 0.14)';
 

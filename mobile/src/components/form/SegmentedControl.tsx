@@ -18,12 +18,16 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  // The thumb is lighter than the track in both color schemes, so that it reads as raised.
+  const trackColor = isDark ? colors.surface : colors.surfaceVariant;
+  const thumbColor = isDark ? colors.divider : colors.surface;
+
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.surfaceVariant }]}
+      style={[styles.track, { backgroundColor: trackColor }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -39,10 +43,7 @@ export function SegmentedControl<Value>({
           >
             {isSelected && (
               <View
-                style={[
-                  styles.thumb,
-                  { backgroundColor: colors.surface, borderColor: colors.divider },
-                ]}
+                style={[styles.thumb, { backgroundColor: thumbColor, borderColor: colors.divider }]}
               />
             )}
             <AppText

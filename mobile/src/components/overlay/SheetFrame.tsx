@@ -8,7 +8,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useTheme } from '../../theme/ThemeProvider';
-import { radius, SCRIM_COLOR, spacing } from '../../theme/tokens';
+import { radius, SCRIM_COLORS, spacing } from '../../theme/tokens';
 import { useTimingConfig } from '../../theme/useTimingConfig';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -36,7 +36,7 @@ export function SheetFrame({
   children,
 }: SheetFrameProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, isReducedMotion } = useTheme();
+  const { colors, isDark, isReducedMotion } = useTheme();
   const insets = useSafeAreaInsets();
   const timingConfig = useTimingConfig();
   const offsetY = useSharedValue(isReducedMotion ? 0 : ENTRY_OFFSET);
@@ -60,7 +60,14 @@ export function SheetFrame({
 
   return (
     <View style={styles.container}>
-      <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
+      <Animated.View
+        aria-hidden
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: SCRIM_COLORS[isDark ? 'dark' : 'light'] },
+          scrimStyle,
+        ]}
+      >
         <Pressable tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
       </Animated.View>
       <KeyboardAvoidingView
@@ -93,8 +100,10 @@ export function SheetFrame({
               </Row>
             </View>
           </GestureDetector>
-          <SheetScrollView>{children}</SheetScrollView>
-          <Footer>{footer}</Footer>
+          <SheetScrollView bottomInset={footer ? 0 : insets.bottom + spacing.xl}>
+            {children}
+          </SheetScrollView>
+          {footer ? <Footer>{footer}</Footer> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -103,7 +112,6 @@ export function SheetFrame({
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  scrim: { position: 'absolute', inset: 0, backgroundColor: SCRIM_COLOR },
   keyboardArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,

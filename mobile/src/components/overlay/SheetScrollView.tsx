@@ -3,11 +3,13 @@ import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native'
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 
+type SheetScrollViewProps = { bottomInset: number; children: ReactNode };
+
 /**
  * The body of a sheet. The keyboard shrinks it after a field has taken the focus, and iOS does not
  * scroll that field back into view.
  */
-export function SheetScrollView({ children }: { children: ReactNode }): ReactElement {
+export function SheetScrollView({ bottomInset, children }: SheetScrollViewProps): ReactElement {
   const { isReducedMotion } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -36,6 +38,7 @@ export function SheetScrollView({ children }: { children: ReactNode }): ReactEle
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
+      contentContainerStyle={{ paddingBottom: bottomInset }}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
         viewport.current.offsetY = nativeEvent.contentOffset.y;
