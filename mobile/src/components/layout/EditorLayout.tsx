@@ -14,6 +14,8 @@ type EditorLayoutProps = {
   /** A `sheet` editor's route must be registered with `sheetOptions`. */
   presentation?: 'sheet' | 'screen';
   saveLabel?: string;
+  /** Shown above Save, for fields that can be scrolled out of view. */
+  validationMessage?: string;
   secondaryAction?: ReactNode;
   onDelete?: () => void;
   children: ReactNode;
@@ -24,6 +26,7 @@ export function EditorLayout({
   editor,
   presentation = 'sheet',
   saveLabel,
+  validationMessage,
   secondaryAction,
   onDelete,
   children,
@@ -37,7 +40,9 @@ export function EditorLayout({
     actions: onDelete && <IconButton icon={Trash} label={t('actions.delete')} onPress={onDelete} />,
     footer: (
       <>
-        {editor.hasSaveError && <ValidationMessage message={t('error.notSaved')} />}
+        <ValidationMessage
+          message={editor.hasSaveError ? t('error.notSaved') : validationMessage}
+        />
         <Button label={saveLabel ?? t('actions.save')} onPress={editor.save} />
         {secondaryAction}
       </>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { DeferredContent } from '../../components/DeferredContent';
 import { Chip, ChipGroup } from '../../components/form/Chip';
 import { FormTextField } from '../../components/form/FormTextField';
-import { ValidationMessage } from '../../components/form/ValidationMessage';
 import { EditorLayout } from '../../components/layout/EditorLayout';
 import type { MapHandle } from '../../components/map/MapCard';
 import type { Position } from '../../domain/map/projection';
@@ -70,7 +69,6 @@ export function RoomEditor({ room }: { room: Room | null }): ReactElement {
     mapRef.current?.showPositions([position]);
   }
 
-  /** Shown beside Save, because these fields can be scrolled out of view. */
   function getValidationMessage(): string | undefined {
     if (!values.slotGroups.every(isValidSlotGroup)) return t('editor.timesInvalid');
     return values.position ? undefined : t('editor.positionRequired');
@@ -81,9 +79,7 @@ export function RoomEditor({ room }: { room: Room | null }): ReactElement {
       presentation="screen"
       title={t(room ? 'editor.editTitle' : 'editor.newTitle')}
       editor={editor}
-      secondaryAction={
-        form.formState.isSubmitted && <ValidationMessage message={getValidationMessage()} />
-      }
+      validationMessage={form.formState.isSubmitted ? getValidationMessage() : undefined}
       onDelete={
         room
           ? () => editor.commitAndClose([deleteRecord('room', room.id)], t('deleted'))
