@@ -18,6 +18,7 @@ import {
   toggleCheckbox,
 } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
+import { seedHouse } from '../support/house';
 import { expect, sampleTerm, test } from '../support/test';
 
 async function openTool(page: Page, title: string) {
@@ -33,8 +34,10 @@ async function captureTool(page: Page, title: string, expectedText: string, name
   await pressButton(page, 'Back');
 }
 
-test('More, shopping and the currency', async ({ openApp }) => {
-  const page = await openApp({ records: sampleTerm });
+test('More, shopping and the currency', async ({ server, createAccount, openApp }) => {
+  const account = await createAccount({ records: sampleTerm });
+  await seedHouse(server, account);
+  const page = await openApp({ account });
   await openTab(page, 'More');
   await expect(findButton(page, 'Budget, €212.40 left')).toBeVisible();
   await captureScreen(page, 'more');
@@ -68,6 +71,11 @@ test('budget', async ({ openApp }) => {
   await captureScreen(page, 'budget-category');
   await pressButton(page, 'Back');
 
+  await pressButton(page, 'Month by month');
+  await expect(findText(page, 'February 2027')).toBeVisible();
+  await captureScreen(page, 'budget-history');
+  await pressButton(page, 'Close');
+
   await pressButton(page, /Change the limit$/);
   await expect(findField(page, 'Amount (EUR)')).toHaveValue('350');
   await captureScreen(page, 'budget-limit-editor');
@@ -86,8 +94,10 @@ test('budget', async ({ openApp }) => {
   await captureScreen(page, 'budget-over-limit');
 });
 
-test('meals and movement', async ({ openApp }) => {
-  const page = await openApp({ records: sampleTerm });
+test('meals and movement', async ({ server, createAccount, openApp }) => {
+  const account = await createAccount({ records: sampleTerm });
+  await seedHouse(server, account);
+  const page = await openApp({ account });
   await openTool(page, 'Meals');
   await expect(findText(page, 'Lentil curry')).toBeVisible();
   await captureScreen(page, 'meals');

@@ -18,7 +18,7 @@ export type PagedPeriod = { range: DateRange; pagerProps: ComponentProps<typeof 
 export function usePeriodPager(
   period: 'week' | 'month',
   { allowsFuture = false } = {},
-): PagedPeriod {
+): PagedPeriod & { setOffset: (offset: number) => void } {
   const { t } = useTranslation();
   const { firstWeekday, formatDate, formatDateRange } = useFormatter();
   const today = useToday();
@@ -36,6 +36,7 @@ export function usePeriodPager(
 
   return {
     range,
+    setOffset,
     pagerProps: {
       period,
       title: formatTitle(),

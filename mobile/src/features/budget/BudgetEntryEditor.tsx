@@ -10,7 +10,6 @@ import { toAmountCents } from '../../domain/money/parseAmount';
 import { deleteRecord, saveRecord } from '../../domain/records/changes';
 import { FIELD_LIMITS } from '../../domain/records/fieldRules.generated';
 import type { BudgetEntry } from '../../domain/records/records';
-import type { LocalDate } from '../../domain/time/localDate';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useServices } from '../../services/ServicesContext';
 import { useCurrency } from '../account/useAccount';
@@ -19,9 +18,11 @@ import { AmountField } from '../money/AmountField';
 import { toAmountText } from '../money/toAmountText';
 import { CATEGORY_STYLES } from './categoryStyles';
 
-type BudgetEntryEditorProps = { entry: BudgetEntry | null; defaultDate: LocalDate };
+export type EntryDefaults = Pick<BudgetEntry, 'date' | 'isIncome' | 'category'>;
 
-export function BudgetEntryEditor({ entry, defaultDate }: BudgetEntryEditorProps): ReactElement {
+type BudgetEntryEditorProps = { entry: BudgetEntry | null; defaults: EntryDefaults };
+
+export function BudgetEntryEditor({ entry, defaults }: BudgetEntryEditorProps): ReactElement {
   const { t } = useTranslation('budget');
   const { generateId } = useServices();
   const { languageTag } = useFormatter();
@@ -29,9 +30,9 @@ export function BudgetEntryEditor({ entry, defaultDate }: BudgetEntryEditorProps
   const editor = useEditor({
     defaultValues: {
       amountText: entry ? toAmountText(entry.amountCents, languageTag) : '',
-      isIncome: entry?.isIncome ?? false,
-      category: entry?.category ?? listCategories(false)[0],
-      date: entry?.date ?? defaultDate,
+      isIncome: entry?.isIncome ?? defaults.isIncome,
+      category: entry?.category ?? defaults.category,
+      date: entry?.date ?? defaults.date,
       note: entry?.note ?? '',
     },
     buildChanges: ({ amountText, note, ...fields }) => {

@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { CheckboxMark } from '../../components/form/Checkbox';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { joinDetails } from '../../components/joinText';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
@@ -38,11 +39,14 @@ function IngredientRow({ ingredient, isSelected, onToggle }: IngredientRowProps)
   );
 }
 
-export function IngredientPicker({ ingredients }: { ingredients: Ingredient[] }): ReactElement {
+type IngredientPickerProps = { ingredients: Ingredient[]; houseId: string | null };
+
+export function IngredientPicker({ ingredients, houseId }: IngredientPickerProps): ReactElement {
   const { t } = useTranslation(['meals', 'shopping']);
   const navigation = useNavigation();
   const commitChanges = useCommitChanges();
-  const buildAdditions = useItemAdditions(null);
+  const [isHouseList, setIsHouseList] = useState(false);
+  const buildAdditions = useItemAdditions(isHouseList ? houseId : null);
   const [isSaving, setIsSaving] = useState(false);
   const [selectedTexts, setSelectedTexts] = useState(() =>
     ingredients.filter(isIngredientNeeded).map(({ text }) => text),
@@ -84,6 +88,17 @@ export function IngredientPicker({ ingredients }: { ingredients: Ingredient[] })
         />
       }
     >
+      {houseId !== null && (
+        <SegmentedControl
+          label={t('ingredients.list')}
+          options={[
+            { value: false, label: t('ingredients.personalList') },
+            { value: true, label: t('ingredients.houseList') },
+          ]}
+          value={isHouseList}
+          onChange={setIsHouseList}
+        />
+      )}
       <AppText variant="caption">{t('ingredients.message')}</AppText>
       <ListCard>
         {ingredients.map((ingredient) => (

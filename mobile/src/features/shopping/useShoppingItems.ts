@@ -25,6 +25,15 @@ export function useShoppingItems(houseId: string | null): ShoppingItem[] | undef
   });
 }
 
+/** The items of the personal list and of the house list. */
+export function useAllShoppingItems(): ShoppingItem[] | undefined {
+  return useDatabaseQuery({
+    key: ['allShoppingItems'],
+    dependsOn: ['shoppingItem'],
+    read: async (orm) => orm.select().from(shoppingItems),
+  });
+}
+
 /** Returns the function that builds the changes which add `texts` to the stored list. */
 export function useItemAdditions(houseId: string | null): (texts: string[]) => Promise<Change[]> {
   const { database } = useSession();

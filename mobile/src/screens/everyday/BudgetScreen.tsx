@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardSectionList } from '../../components/CardSectionList';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,7 +13,9 @@ import { PagerCard } from '../../components/PagerCard';
 import { Column } from '../../components/Stack';
 import { usePeriodPager } from '../../components/usePeriodPager';
 import { getDefaultEntryDate } from '../../domain/budget/monthSummary';
+import { parseLocalDate, type LocalDate } from '../../domain/time/localDate';
 import { BudgetEntryRow } from '../../features/budget/BudgetEntryRow';
+import { BudgetHistorySheet } from '../../features/budget/BudgetHistorySheet';
 import { CategoryBreakdown } from '../../features/budget/CategoryBreakdown';
 import { MonthSummary } from '../../features/budget/MonthSummary';
 import { useBudgetMonth } from '../../features/budget/useBudgetMonth';
@@ -21,12 +25,18 @@ export function BudgetScreen(): ReactElement {
   const { t } = useTranslation('budget');
   const navigation = useNavigation();
   const today = useToday();
-  const { range: month, pagerProps } = usePeriodPager('month', { allowsFuture: true });
+  const { range: month, pagerProps, setOffset } = usePeriodPager('month', { allowsFuture: true });
   const budgetMonth = useBudgetMonth(month);
+  const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const isEmpty = budgetMonth?.entries.length === 0;
 
   function addEntry(): void {
     navigation.navigate('BudgetEntryEditor', { date: getDefaultEntryDate(month, today) });
+  }
+
+  function showMonth(monthStart: LocalDate): void {
+    setOffset(differenceInCalendarMonths(parseLocalDate(monthStart), parseLocalDate(today)));
+    setIsHistoryOpen(false);
   }
 
   return (
@@ -34,7 +44,19 @@ export function BudgetScreen(): ReactElement {
       title={t('title')}
       isScrollable={false}
       actions={
-        <IconButton variant="primary" icon={Plus} label={t('editor.newTitle')} onPress={addEntry} />
+        <>
+          <IconButton
+            icon={ChartColumn}
+            label={t('history.title')}
+            onPress={() => setIsHistoryOpen(true)}
+          />
+          <IconButton
+            variant="primary"
+            icon={Plus}
+            label={t('editor.newTitle')}
+            onPress={addEntry}
+          />
+        </>
       }
     >
       {budgetMonth && (
@@ -68,6 +90,9 @@ export function BudgetScreen(): ReactElement {
           sections={[{ key: 'entries', title: t('latest'), items: budgetMonth.entries }]}
           renderItem={(entry) => <BudgetEntryRow entry={entry} />}
         />
+      )}
+      {isHistoryOpen && (
+        <BudgetHistorySheet onSelect={showMonth} onClose={() => setIsHistoryOpen(false)} />
       )}
     </StackScreen>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState, type ReactElement } from 'react';
@@ -10,13 +11,21 @@ import { useHasRecords } from '../../features/data/useHasRecords';
 import { MealWeekActions } from '../../features/meals/MealWeekActions';
 import { MealWeekGrid } from '../../features/meals/MealWeekGrid';
 import { useMealPlan } from '../../features/meals/useMeals';
+import { useToday } from '../../services/useClock';
 
 export function MealsScreen(): ReactElement {
   const { t } = useTranslation('meals');
+  const navigation = useNavigation();
+  const today = useToday();
   const { range: week, pagerProps } = usePeriodPager('week', { allowsFuture: true });
   const plan = useMealPlan(week);
   const hasMeals = useHasRecords(['meal']);
   const [hasStartedPlanning, setHasStartedPlanning] = useState(false);
+
+  function planFirstMeal(): void {
+    setHasStartedPlanning(true);
+    navigation.navigate('MealEditor', { date: today, slot: 'dinner' });
+  }
 
   if (!plan || hasMeals === undefined) return <StackScreen title={t('title')} />;
   return (
@@ -31,9 +40,7 @@ export function MealsScreen(): ReactElement {
           tint="orange"
           title={t('empty.title')}
           message={t('empty.message')}
-          actions={[
-            { label: t('empty.action'), icon: Plus, onPress: () => setHasStartedPlanning(true) },
-          ]}
+          actions={[{ label: t('empty.action'), icon: Plus, onPress: planFirstMeal }]}
         />
       )}
       {hasMeals && <MealWeekActions {...plan} />}

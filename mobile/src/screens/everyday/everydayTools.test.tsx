@@ -8,6 +8,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../test/renderApp';
+import { houses } from '../../database/tables/house.tables';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const milk = buildTestRecord('shoppingItem');
@@ -17,6 +18,7 @@ const curry = buildTestRecord('meal', {
 });
 const februaryBudget = buildTestRecord('budget', { id: '2027-02', month: '2027-02' });
 const groceries = buildTestRecord('budgetEntry', { note: 'Groceries', amountCents: 13_760 });
+const gift = { isIncome: true, category: 'gift', amountCents: 5_000 };
 const walk = buildTestRecord('movement', { minutes: 85 });
 const account = { currency: 'EUR' };
 
@@ -182,6 +184,57 @@ describe('budget', () => {
     expect(await readRecords('budgetEntry')).toMatchObject([{ date: '2027-02-28' }]);
   });
 
+  it('states the share of a category in the spending of the month', async () => {
+    const busPass = buildTestRecord('budgetEntry', {
+      id: 'busPass',
+      category: 'travel',
+      amountCents: 3_440,
+    });
+    await renderApp({ route, account, records: [groceries, busPass] });
+
+    await pressButton('Travel, €34.40');
+
+    expect(await screen.findByText('20% of what you spent')).toBeOnTheScreen();
+  });
+
+  it('adds an entry to the open category', async () => {
+    await renderApp({ route, account, records: [buildTestRecord('budgetEntry', gift)] });
+    await pressButton('Gift, €50.00');
+
+    await pressButton('New entry');
+
+    expect(await screen.findByRole('radio', { name: 'Gift' })).toBeChecked();
+  });
+
+  describe('history', () => {
+    const decemberEntries = [
+      buildTestRecord('budgetEntry', { id: 'first', date: '2026-12-01', amountCents: 1_000 }),
+      buildTestRecord('budgetEntry', { id: 'last', date: '2026-12-31', amountCents: 250 }),
+      buildTestRecord('budgetEntry', { ...gift, id: 'gift', date: '2026-12-24' }),
+    ];
+
+    it('totals the spending and the income of each month', async () => {
+      await renderApp({ route, account, records: [groceries, ...decemberEntries] });
+
+      await pressButton('Month by month');
+
+      const rows = await screen.findAllByRole('button', { name: /spent/ });
+      expect(rows.map(({ props }) => props.accessibilityLabel)).toEqual([
+        'March 2027, €137.60 spent',
+        'December 2026, €12.50 spent · €50.00 came in',
+      ]);
+    });
+
+    it('opens the selected month', async () => {
+      await renderApp({ route, account, records: decemberEntries });
+      await pressButton('Month by month');
+
+      await pressButton(/^December 2026,/);
+
+      expect(await screen.findByRole('heading', { name: 'December 2026' })).toBeOnTheScreen();
+    });
+  });
+
   it.each([
     ['1,234', /could be thousands or decimals/],
     ['0', 'Amounts start at €0.01.'],
@@ -200,6 +253,14 @@ describe('budget', () => {
 
 describe('meals', () => {
   const route = ['Meals'];
+
+  it('opens the dinner of today from the empty state', async () => {
+    await renderApp({ route });
+
+    await pressButton('Plan tonight');
+
+    expect(await screen.findByRole('heading', { name: 'Dinner · Today' })).toBeOnTheScreen();
+  });
 
   it('fills a meal and its ingredients from a suggestion', async () => {
     await renderApp({ route, records: [curry] });
@@ -249,6 +310,38 @@ describe('meals', () => {
 
     const items = await readRecords('shoppingItem');
     expect(items.map(({ text }) => text).sort()).toEqual(['Lentils', 'Milk']);
+  });
+
+  it('adds the ingredients of the week to the house list', async () => {
+    const house = {
+      id: 'house',
+      name: 'Elm Street',
+      joinCode: 'K7M4QX',
+      ownerId: 'account',
+      currency: 'EUR',
+      members: [],
+    };
+    const { readRecords } = await renderApp({
+      route,
+      records: [curry],
+      prepare: async ({ database }) => database.orm.insert(houses).values(house),
+    });
+    await pressButton(/^Shop for the week,/);
+
+    await pressControl('radio', 'House list');
+    await pressButton('Add 3 items');
+
+    const items = await readRecords('shoppingItem');
+    expect(items.map(({ houseId }) => houseId)).toEqual(['house', 'house', 'house']);
+  });
+
+  it('does not select an ingredient that is on the house list', async () => {
+    const houseMilk = buildTestRecord('shoppingItem', { houseId: 'house' });
+    await renderApp({ route, records: [curry, houseMilk] });
+
+    await pressButton(/^Shop for the week,/);
+
+    expect(await screen.findByRole('button', { name: 'Add 2 items' })).toBeOnTheScreen();
   });
 });
 
