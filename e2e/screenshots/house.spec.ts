@@ -122,6 +122,14 @@ test('Full house', async ({ server, createAccount, openApp }) => {
   await expect(findText(page, '7 of 8')).toBeVisible();
   await pressButton(page, 'Back');
   await captureScreen(page, 'house-costs-full');
+
+  await pressButton(nonMemberPage, 'Join');
+  await expect(findText(nonMemberPage, 'Tea bags')).toBeVisible();
+  await pressButton(page, 'House settings');
+  await pressButton(page, 'Remove Mia 8');
+  await pressButton(page, 'Remove from the house');
+  await expect(findText(nonMemberPage, /no longer in Elm Street/)).toBeVisible();
+  await captureScreen(nonMemberPage, 'house-removed');
 });
 
 test('Avatar', async ({ openApp }) => {

@@ -13,6 +13,7 @@ import { IconTile } from '../../components/IconTile';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { RemovalNotice } from './RemovalNotice';
 
 const FEATURES = [
   { name: 'shopping', icon: ShoppingBasket, tint: 'green' },
@@ -43,6 +44,7 @@ export function HouseIntroduction(): ReactElement {
         </>
       }
     >
+      <RemovalNotice />
       <EmptyState
         icon={House}
         tint="yellow"

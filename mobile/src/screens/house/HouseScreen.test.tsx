@@ -45,6 +45,20 @@ async function renderHouse({ tab = 'Costs', house = HOUSE, ...options } = {}) {
   return app;
 }
 
+async function leaveHouse(services: Parameters<typeof serveRoutes>[0]) {
+  let cursors = HOUSE_CURSORS;
+  serveRoutes(services, {
+    'POST /sync': () => buildSyncResponse({ cursors }),
+    'POST /houses/house/leave': () => {
+      cursors = { account: 1 };
+      return new Response(null, { status: 204 });
+    },
+  });
+  await pressButton('House settings');
+  await pressButton('Leave house');
+  await pressButton('Leave');
+}
+
 describe('joining', () => {
   it.each([
     ['a wrong code', () => buildErrorResponse(400, 'invalid_code'), /No house has that code/],
@@ -131,6 +145,28 @@ describe('members', () => {
 
     expect(screen.getByText(/^You still have €5.00 to even out/)).toBeOnTheScreen();
   });
+
+  it('tells a removed member which house is gone', async () => {
+    const { services, relaunchApp } = await renderHouse();
+    serveRoutes(services, { 'POST /sync': () => buildSyncResponse({ cursors: { account: 1 } }) });
+
+    await relaunchApp();
+    await pressControl('tab', 'More');
+    await pressButton('House, Chores and costs');
+
+    expect(await screen.findByText(/no longer in Elm Street/)).toBeOnTheScreen();
+  });
+
+  it('shows no removal notice after leaving', async () => {
+    const { services } = await renderHouse();
+    await leaveHouse(services);
+
+    await pressControl('tab', 'More');
+    await pressButton('House, Chores and costs');
+
+    expect(await screen.findByRole('button', { name: 'Create a house' })).toBeOnTheScreen();
+    expect(screen.queryByText(/no longer in/)).not.toBeOnTheScreen();
+  });
 });
 
 describe('without Plus', () => {
@@ -164,18 +200,8 @@ describe('without Plus', () => {
       records: [EXPENSE],
       account: EXPIRED_TRIAL,
     });
-    let cursors = HOUSE_CURSORS;
-    serveRoutes(services, {
-      'POST /sync': () => buildSyncResponse({ cursors }),
-      'POST /houses/house/leave': () => {
-        cursors = { account: 1 };
-        return new Response(null, { status: 204 });
-      },
-    });
-    await pressButton('House settings');
-    await pressButton('Leave house');
 
-    await pressButton('Leave');
+    await leaveHouse(services);
 
     expect(await screen.findByText('Good morning, Mia')).toBeOnTheScreen();
     expect(await readRecords('expense')).toEqual([]);
@@ -193,6 +219,18 @@ describe('chores', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Jo · Today · Weekly')).toBeOnTheScreen();
+  });
+
+  it('saves a chore with a custom interval', async () => {
+    await renderHouse({ tab: 'Chores' });
+    await pressButton('Add a chore');
+    await enterText('What needs doing?', 'Water the plants');
+    await pressControl('radio', 'Other');
+    await pressButton('Increase: How often');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('You · Today · Every 4 days')).toBeOnTheScreen();
   });
 
   it('assigns the next chore of a rotation to the next member', async () => {

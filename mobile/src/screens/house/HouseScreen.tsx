@@ -4,6 +4,7 @@ import { HouseIntroduction } from '../../features/house/HouseIntroduction';
 import { HouseProvider } from '../../features/house/HouseProvider';
 import { HouseSyncPoller } from '../../features/house/HouseSyncPoller';
 import { HouseTabs } from '../../features/house/HouseTabs';
+import { HouseNameRecorder } from '../../features/house/RemovalNotice';
 import { useStoredHouse } from '../../features/house/useStoredHouse';
 
 /** Stays mounted under the other house screens, so its polling serves them too. */
@@ -16,6 +17,7 @@ export function HouseScreen(): ReactElement {
       {house ? (
         <HouseProvider house={house}>
           <HouseTabs />
+          <HouseNameRecorder name={house.name} />
         </HouseProvider>
       ) : (
         <HouseIntroduction />

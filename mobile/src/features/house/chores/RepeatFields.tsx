@@ -1,6 +1,6 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '../../../components/form/Chip';
 import { StepperRow } from '../../../components/form/StepperRow';
@@ -15,6 +15,7 @@ import { useHouse } from '../HouseProvider';
 import { formatRepeatInterval } from './formatRepeatInterval';
 
 const INTERVAL_PRESETS = [null, 1, 7, 14, 28];
+const DEFAULT_CUSTOM_INTERVAL_DAYS = 3;
 
 type RepeatValues = Pick<Chore, 'assigneeId' | 'repeatIntervalDays' | 'rotatesAssignee'>;
 type RepeatFieldsProps = {
@@ -26,6 +27,17 @@ export function RepeatFields({ values, onChange }: RepeatFieldsProps): ReactElem
   const { t } = useTranslation('house');
   const { memberIds, getMemberLabel } = useHouse();
   const nextAssigneeId = getNextAssigneeId(values, memberIds);
+  const [isCustom, setIsCustom] = useState(!INTERVAL_PRESETS.includes(values.repeatIntervalDays));
+
+  function selectPreset(repeatIntervalDays: number | null): void {
+    setIsCustom(false);
+    onChange({ repeatIntervalDays });
+  }
+
+  function selectCustomInterval(): void {
+    setIsCustom(true);
+    onChange({ repeatIntervalDays: values.repeatIntervalDays ?? DEFAULT_CUSTOM_INTERVAL_DAYS });
+  }
 
   return (
     <Section title={t('repeat.title')}>
@@ -34,10 +46,11 @@ export function RepeatFields({ values, onChange }: RepeatFieldsProps): ReactElem
           <Chip
             key={String(repeatIntervalDays)}
             label={formatRepeatInterval(repeatIntervalDays, t)}
-            isSelected={repeatIntervalDays === values.repeatIntervalDays}
-            onPress={() => onChange({ repeatIntervalDays })}
+            isSelected={!isCustom && repeatIntervalDays === values.repeatIntervalDays}
+            onPress={() => selectPreset(repeatIntervalDays)}
           />
         ))}
+        <Chip label={t('repeat.custom')} isSelected={isCustom} onPress={selectCustomInterval} />
       </ChipGroup>
       {values.repeatIntervalDays !== null && (
         <ListCard>
@@ -50,14 +63,16 @@ export function RepeatFields({ values, onChange }: RepeatFieldsProps): ReactElem
             isOn={values.rotatesAssignee === true}
             onChange={(rotatesAssignee) => onChange({ rotatesAssignee })}
           />
-          <StepperRow
-            {...FIELD_LIMITS.chore.repeatIntervalDays}
-            title={t('repeat.interval')}
-            leading={<IconTile icon={Repeat} />}
-            value={values.repeatIntervalDays}
-            formatValue={(intervalDays) => formatRepeatInterval(intervalDays, t)}
-            onChange={(repeatIntervalDays) => onChange({ repeatIntervalDays })}
-          />
+          {isCustom && (
+            <StepperRow
+              {...FIELD_LIMITS.chore.repeatIntervalDays}
+              title={t('repeat.interval')}
+              leading={<IconTile icon={Repeat} />}
+              value={values.repeatIntervalDays}
+              formatValue={(intervalDays) => formatRepeatInterval(intervalDays, t)}
+              onChange={(repeatIntervalDays) => onChange({ repeatIntervalDays })}
+            />
+          )}
         </ListCard>
       )}
     </Section>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,7 @@ export function CostOverview({ balances, repaymentIds, startDate }: CostSummary)
   const formatBalance = useBalanceFormatter();
   const { house, accountId } = useHouse();
   const [ownTransfers, otherTransfers] = partition(
-    suggestRepayments(balances),
+    orderBy(suggestRepayments(balances), 'amountCents', 'desc'),
     ({ payerId, recipientId }) => payerId === accountId || recipientId === accountId,
   );
   const transfers = [...ownTransfers, ...otherTransfers];

@@ -10,8 +10,10 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import { Spinner } from '../../../components/Spinner';
 import { useFormatter } from '../../../i18n/LocaleProvider';
+import { usePreference } from '../../preferences/usePreference';
 import { useCostSummary } from '../costs/useCosts';
 import { useHouse } from '../HouseProvider';
+import { lastHouseNamePreference } from '../RemovalNotice';
 import { useHouseRequests } from '../useHouseRequests';
 import { useConfirmedRequest } from './useConfirmedRequest';
 
@@ -31,6 +33,7 @@ export function GeneralSection(): ReactElement {
   const navigation = useNavigation();
   const { house } = useHouse();
   const { leaveHouse } = useHouseRequests();
+  const [, setLastHouseName] = usePreference(lastHouseNamePreference);
   const message = useLeaveMessage();
   const { confirmAndSend, isSending } = useConfirmedRequest(
     {
@@ -41,6 +44,7 @@ export function GeneralSection(): ReactElement {
     },
     async () => {
       await leaveHouse(house.id);
+      setLastHouseName(null);
       navigation.dispatch(StackActions.popToTop());
     },
   );
