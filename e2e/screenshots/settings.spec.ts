@@ -23,6 +23,6 @@ test('Settings', async ({ openApp }) => {
   await pressButton(page, 'Delete account');
   await captureScreen(page, 'delete-account');
   await pressButton(page, 'Delete everything');
-  await findText(page, /can’t reach Dogear/).scrollIntoViewIfNeeded();
+  await expect(findText(page, /can’t reach Dogear/)).toBeVisible();
   await captureScreen(page, 'delete-account-offline');
 });

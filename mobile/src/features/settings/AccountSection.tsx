@@ -2,16 +2,17 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ValidationMessage } from '../../components/form/ValidationMessage';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { usePrompts } from '../../components/overlay/PromptProvider';
+import { useSnackbar } from '../../components/overlay/SnackbarProvider';
 import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
 import { ExpiredTokenNotice } from '../auth/ExpiredTokenNotice';
 import { useDeleteAccount, useSignOut } from '../auth/useAuth';
 import { localAvatarPreference } from '../avatar/localAvatar';
+import { useEntitlement } from '../plus/useEntitlement';
 import { usePreference } from '../preferences/usePreference';
 import { translateRequestError } from '../session/translateRequestError';
 import { useSyncStatus } from '../session/useSync';
@@ -20,6 +21,8 @@ import { SyncStatusRow } from './SyncStatusRow';
 export function AccountSection(): ReactElement {
   const { t } = useTranslation('settings');
   const { requestConfirmation } = usePrompts();
+  const showSnackbar = useSnackbar();
+  const isSubscribed = useEntitlement().source === 'store';
   const syncStatus = useSyncStatus();
   const [localAvatar] = usePreference(localAvatarPreference);
   const signOut = useSignOut();
@@ -40,13 +43,17 @@ export function AccountSection(): ReactElement {
   }
 
   async function confirmDeletion(): Promise<void> {
+    const message = t('deleteAccount.message');
     const isConfirmed = await requestConfirmation({
       title: t('deleteAccount.title'),
-      message: t('deleteAccount.message'),
+      message: isSubscribed ? `${message} ${t('deleteAccount.subscription')}` : message,
       confirmLabel: t('deleteAccount.confirm'),
       cancelLabel: t('deleteAccount.cancel'),
     });
-    if (isConfirmed) accountDeletion.mutate(undefined);
+    if (!isConfirmed) return;
+    accountDeletion.mutate(undefined, {
+      onError: (error) => showSnackbar({ message: translateRequestError(error) ?? '' }),
+    });
   }
 
   return (
@@ -66,7 +73,6 @@ export function AccountSection(): ReactElement {
           onPress={confirmDeletion}
         />
       </ListCard>
-      <ValidationMessage message={translateRequestError(accountDeletion.error)} />
     </Section>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,15 +10,14 @@ import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
 import { BenefitList } from '../../features/plus/BenefitList';
 import { EntitlementCard } from '../../features/plus/EntitlementCard';
-import { LEGAL_DOCUMENT_IDS, LEGAL_DOCUMENTS } from '../../features/plus/legalDocuments';
+import { LegalDocumentRow } from '../../features/plus/LegalDocumentRow';
 import { ManageSubscriptionButton } from '../../features/plus/ManageSubscriptionButton';
 import { TransactionNotice } from '../../features/plus/TransactionNotice';
 import { useStoreTransaction } from '../../features/plus/useBilling';
 import { useEntitlement, useOpenPaywall } from '../../features/plus/useEntitlement';
 
 export function SubscriptionScreen(): ReactElement {
-  const { t } = useTranslation(['plus', 'legal']);
-  const navigation = useNavigation();
+  const { t } = useTranslation('plus');
   const { source } = useEntitlement();
   const openPaywall = useOpenPaywall();
   const { restorePurchases, isRestoring, outcomeMessage, clearOutcome } = useStoreTransaction();
@@ -55,14 +53,8 @@ export function SubscriptionScreen(): ReactElement {
             trailing={isRestoring && <Spinner />}
             onPress={restorePurchases}
           />
-          {LEGAL_DOCUMENT_IDS.map((documentId) => (
-            <ListRow
-              key={documentId}
-              title={t(`legal:${documentId}.title`)}
-              leading={<IconTile icon={LEGAL_DOCUMENTS[documentId].icon} tint="neutral" />}
-              onPress={() => navigation.navigate('LegalDocument', { documentId })}
-            />
-          ))}
+          <LegalDocumentRow documentId="terms" />
+          <LegalDocumentRow documentId="privacy" />
         </ListCard>
       </Section>
     </StackScreen>

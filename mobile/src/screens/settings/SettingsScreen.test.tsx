@@ -23,6 +23,14 @@ it('applies the theme and dark mode at once', async () => {
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#E7EEF3' });
 });
 
+it('opens the privacy policy', async () => {
+  await renderApp({ route });
+
+  await pressButton('Privacy');
+
+  expect(await screen.findByText(/^No ads, no analytics/)).toBeOnTheScreen();
+});
+
 describe('signing out', () => {
   it('deletes the local database', async () => {
     const { services } = await renderApp({ route });
@@ -53,6 +61,14 @@ describe('deleting the account', () => {
     await pressButton('Delete everything');
 
     expect(await screen.findByRole('button', { name: 'Sign in with email' })).toBeOnTheScreen();
+  });
+
+  it('tells a subscriber that the subscription continues', async () => {
+    await renderApp({ route, prepare: ({ services }) => services.billing.purchase('monthly') });
+
+    await pressButton('Delete account');
+
+    expect(screen.getByText(/subscription keeps renewing/)).toBeOnTheScreen();
   });
 
   it('stays signed in and says why when offline', async () => {

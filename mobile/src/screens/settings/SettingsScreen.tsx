@@ -10,6 +10,7 @@ import { Section } from '../../components/Section';
 import { ProfileRow } from '../../features/account/ProfileRow';
 import { ExportSection } from '../../features/export/ExportSection';
 import { CurrencyRow } from '../../features/money/CurrencyRow';
+import { LegalDocumentRow } from '../../features/plus/LegalDocumentRow';
 import { RemindersRow } from '../../features/reminders/RemindersRow';
 import { AccountSection } from '../../features/settings/AccountSection';
 import { AppearanceSection } from '../../features/settings/AppearanceSection';
@@ -39,6 +40,12 @@ export function SettingsScreen(): ReactElement {
       <DeferredContent>
         <ExportSection />
         <AccountSection />
+        <Section title={t('about')}>
+          <ListCard>
+            <LegalDocumentRow documentId="privacy" />
+            <LegalDocumentRow documentId="terms" />
+          </ListCard>
+        </Section>
       </DeferredContent>
     </StackScreen>
   );
