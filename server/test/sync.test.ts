@@ -157,6 +157,18 @@ describe('pulling', () => {
     expect(response.records).toHaveLength(2);
   });
 
+  it('returns a record once when it is both pulled and pushed without effect', async ({
+    server,
+  }) => {
+    const client = await server.signIn();
+    const changes = createDeadlines(client, 2);
+    await client.postSync(changes);
+
+    const { records } = await client.postSync([changes[0]]);
+
+    expect(records.map(({ id }) => id)).toEqual(changes.map(({ id }) => id));
+  });
+
   it('pages by 1,000 records, pushed ones included', async ({ server }) => {
     const client = await server.signIn();
     for (const count of [500, 500, 100]) await client.postSync(createDeadlines(client, count));

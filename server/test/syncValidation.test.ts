@@ -7,6 +7,8 @@ it.for([
   ['a malformed timestamp', { timestamp: '2027-03-10T09:00:00Z' }],
   ['a timestamp in month 13', { timestamp: '2026-13-10T09:00:00.000Z_0000_a' }],
   ['an id with NUL', { id: 'a\0' }],
+  ['an id with a quotation mark', { id: 'a"' }],
+  ['an id with a backslash', { id: 'a\\' }],
   ['null fields', { fields: null }],
   ['an unknown field', { fields: { ...DEADLINE, priority: 1 } }],
   ['a title over its maximum length', { fields: { ...DEADLINE, title: 'x'.repeat(201) } }],

@@ -1,4 +1,5 @@
 import { formatRecordKey } from '../../../server/src/domain/mergeChange.js';
+import { serializeFields } from '../../../server/src/domain/syncSerialization.js';
 import type {
   PageRecord,
   RecordRepository,
@@ -41,11 +42,11 @@ export function createRecordRepository({ scopes }: MemoryStore): RecordRepositor
         .sort((first, second) => first.revision - second.revision);
       const page: PageRecord[] = [];
       let byteTotal = 0;
-      for (const { entityType, id, fields, revision, maxTimestamp } of candidates) {
+      for (const record of candidates) {
         if (page.length >= maxCount || byteTotal >= maxBytes) break;
-        const byteCount = Buffer.byteLength(JSON.stringify(fields));
-        page.push({ scopeId, entityType, id, fields, revision, maxTimestamp, byteCount });
-        byteTotal += byteCount;
+        const serializedRecord = serializeFields(record);
+        page.push({ ...serializedRecord, revision: record.revision });
+        byteTotal += Buffer.byteLength(serializedRecord.fieldsJson);
       }
       return page;
     },

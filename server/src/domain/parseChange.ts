@@ -33,7 +33,7 @@ interface EntityRules {
 function createEntityRules(entityType: EntityType): EntityRules {
   const schema: z.ZodObject = entitySchemas[entityType];
   return {
-    partialSchema: schema.extend({ isDeleted: z.boolean() }).partial(),
+    partialSchema: z.compile(schema.extend({ isDeleted: z.boolean() }).partial(), { strict: true }),
     requiredNames: Object.keys(schema.shape).filter(
       (name) => !(schema.shape[name] instanceof z.ZodOptional),
     ),
@@ -42,15 +42,18 @@ function createEntityRules(entityType: EntityType): EntityRules {
   };
 }
 
+const envelopeSchema = z.compile(syncChangeSchema, { strict: true });
+
 const rulesByEntityType = Object.fromEntries(
   entityTypes.map((entityType) => [entityType, createEntityRules(entityType)]),
 ) as Record<EntityType, EntityRules>;
 
 /** Lists the fields that `change` lacks to be the first write of its record. */
 export function listMissingFields(change: SyncChange, accountId: string): string[] {
-  const requiredNames = new Set(rulesByEntityType[change.entityType].requiredNames);
-  if (change.scopeId !== accountId) requiredNames.add('houseId');
-  return [...requiredNames].filter((name) => !(name in change.fields));
+  const { requiredNames } = rulesByEntityType[change.entityType];
+  const names =
+    change.scopeId === accountId ? requiredNames : [...new Set([...requiredNames, 'houseId'])];
+  return names.filter((name) => !(name in change.fields));
 }
 
 /**
@@ -58,13 +61,16 @@ export function listMissingFields(change: SyncChange, accountId: string): string
  * a field group to null, so that two creates of one natural key cannot merge into a mixed group.
  */
 function normalizeFields(input: Fields, rules: EntityRules): Fields {
-  const fields: Fields = {};
-  for (const [name, value] of Object.entries(input)) {
-    fields[name] = typeof value === 'string' ? sanitizeText(value) : value;
+  const fields = { ...input };
+  for (const name in fields) {
+    const value = fields[name];
+    if (typeof value === 'string') fields[name] = sanitizeText(value);
   }
-  if (rules.requiredNames.every((name) => name in fields)) {
-    const sentGroups = rules.groups.filter((group) => group.some((name) => name in fields));
-    for (const name of sentGroups.flat()) fields[name] ??= null;
+  const isSent = (name: string): boolean => name in fields;
+  if (rules.requiredNames.every(isSent)) {
+    for (const group of rules.groups.filter((names) => names.some(isSent))) {
+      for (const name of group) fields[name] ??= null;
+    }
   }
   return fields;
 }
@@ -125,7 +131,7 @@ export function parseChange(
   scopeIds: string[],
   now: Date,
 ): ParseResult {
-  const envelope = syncChangeSchema.safeParse(input);
+  const envelope = envelopeSchema.safeParse(input);
   if (!envelope.success) return rejectAsInvalid(formatIssues(envelope.error));
 
   const { scopeId, entityType } = envelope.data;

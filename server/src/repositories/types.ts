@@ -1,4 +1,5 @@
 import type { MergedRecord, RecordKey } from '../domain/mergeChange.js';
+import type { SerializedRecord } from '../domain/syncSerialization.js';
 import type { Account, AccountUpdate, Locale } from '../validations/account.schemas.js';
 import type { EntityType } from '../validations/entity.schemas.js';
 import type { House } from '../validations/house.schemas.js';
@@ -61,13 +62,12 @@ export interface PageQuery {
   afterRevision: number;
   maxRevision: number;
   maxCount: number;
-  /** The page ends with the record that reaches this total. */
+  /** The page ends with the record whose `fieldsJson` reaches this total, in UTF-8. */
   maxBytes: number;
 }
 
-export interface PageRecord extends Omit<StoredRecord, 'olderTimestamps'> {
-  /** The size of `fields` as UTF-8 JSON. */
-  byteCount: number;
+export interface PageRecord extends SerializedRecord {
+  revision: number;
 }
 
 export interface AccountRepository {

@@ -27,6 +27,11 @@ interface RouteContract<Body, Params, Result> {
   hasIpLimit?: boolean;
 }
 
+/** A response body that its handler has already serialized. */
+export class SerializedJson {
+  constructor(readonly text: string) {}
+}
+
 interface RouteInput<Body, Params> {
   context: ServiceContext;
   body: Body;
@@ -52,7 +57,9 @@ function parseInput<Value>(schema: ZodType<Value> | undefined, input: unknown): 
 /** Defines a route that requires a bearer token. */
 export function defineRoute<Body = undefined, Params = unknown, Result = void>(
   contract: RouteContract<Body, Params, Result>,
-  handler: (input: RouteInput<Body, Params> & { caller: Caller }) => Promise<NoInfer<Result>>,
+  handler: (
+    input: RouteInput<Body, Params> & { caller: Caller },
+  ) => Promise<NoInfer<Result> | SerializedJson>,
 ): Route {
   return {
     ...contract,

@@ -3,7 +3,7 @@ import { createAuthenticator } from '../middleware/authenticate.js';
 import { createIpRateLimiter } from '../middleware/ipRateLimit.js';
 import { createMultipartParser } from '../middleware/multipart.js';
 import type { ServiceContext } from '../services/context.js';
-import type { Route } from './defineRoute.js';
+import { SerializedJson, type Route } from './defineRoute.js';
 import { routes } from './index.js';
 
 const DEFAULT_MAX_BODY_BYTES = 16 * 1024;
@@ -21,6 +21,7 @@ function sendResult(route: Route, response: Response, result: unknown): void {
   response.set({ 'Cache-Control': 'no-store', ...route.responseHeaders });
   if (!route.response) response.status(204).end();
   else if (route.responseMediaType) response.type(route.responseMediaType).send(result);
+  else if (result instanceof SerializedJson) response.type('json').send(result.text);
   else response.json(result);
 }
 

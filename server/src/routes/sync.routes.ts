@@ -1,6 +1,7 @@
+import { serializeSyncResult } from '../domain/syncSerialization.js';
 import { syncRecords } from '../services/sync.service.js';
 import { syncRequestSchema, syncResponseSchema } from '../validations/sync.schemas.js';
-import { defineRoute } from './defineRoute.js';
+import { defineRoute, SerializedJson } from './defineRoute.js';
 
 export const syncRoutes = [
   defineRoute(
@@ -13,6 +14,9 @@ export const syncRoutes = [
       maxBodyBytes: 2 * 1024 * 1024,
       response: syncResponseSchema,
     },
-    ({ context, caller, body }) => syncRecords(context, caller, body),
+    async ({ context, caller, body }) => {
+      const result = await syncRecords(context, caller, body);
+      return new SerializedJson(serializeSyncResult(result));
+    },
   ),
 ];

@@ -1,6 +1,11 @@
 import { formatRecordKey } from '../domain/mergeChange.js';
+import {
+  serializeFields,
+  type SerializedRecord,
+  type SyncResult,
+} from '../domain/syncSerialization.js';
 import type { House } from '../validations/house.schemas.js';
-import type { SyncRequest, SyncResponse } from '../validations/sync.schemas.js';
+import type { SyncRequest } from '../validations/sync.schemas.js';
 import { createAccountDeletedError } from './account.service.js';
 import type { Caller, ServiceContext } from './context.js';
 import { pullRecords } from './syncPull.service.js';
@@ -18,7 +23,17 @@ async function findChangedHouse(
   return house?.id === scope.id ? house : undefined;
 }
 
-function findMaxTimestamp(records: { maxTimestamp: string }[]): string | null {
+/** A pushed record that did not change keeps its revision, so the page can hold it too. */
+function combineRecords(
+  pulledRecords: SerializedRecord[],
+  pushedRecords: SerializedRecord[],
+): SerializedRecord[] {
+  const records = [...pulledRecords, ...pushedRecords];
+  if (pulledRecords.length === 0 || pushedRecords.length === 0) return records;
+  return [...new Map(records.map((record) => [formatRecordKey(record), record])).values()];
+}
+
+function findMaxTimestamp(records: SerializedRecord[]): string | null {
   let result: string | null = null;
   for (const { maxTimestamp } of records) {
     if (result === null || maxTimestamp > result) result = maxTimestamp;
@@ -30,28 +45,17 @@ export async function syncRecords(
   context: ServiceContext,
   caller: Caller,
   request: SyncRequest,
-): Promise<SyncResponse> {
+): Promise<SyncResult> {
   const push = await pushChanges(context, caller, request.changes);
   if (!push.scopes.some(({ id }) => id === caller.account.id)) {
     throw createAccountDeletedError(caller.account.id);
   }
   const pull = await pullRecords(context.repositories.records, request.cursors, push);
   const house = await findChangedHouse(context, caller.account.id, push.scopes, request.cursors);
-
-  const pushedKeys = new Set(push.records.map(formatRecordKey));
-  const pulledRecords =
-    pushedKeys.size > 0
-      ? pull.records.filter((record) => !pushedKeys.has(formatRecordKey(record)))
-      : pull.records;
-  const records = [...pulledRecords, ...push.records];
+  const records = combineRecords(pull.records, push.records.map(serializeFields));
 
   return {
-    records: records.map(({ scopeId, entityType, id, fields }) => ({
-      scopeId,
-      entityType,
-      id,
-      fields,
-    })),
+    records,
     cursors: pull.cursors,
     rejectedChanges: push.rejectedChanges,
     hasMore: pull.hasMore,

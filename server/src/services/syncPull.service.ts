@@ -1,4 +1,4 @@
-import type { PageRecord, RecordRepository } from '../repositories/types.js';
+import type { PageQuery, PageRecord, RecordRepository } from '../repositories/types.js';
 import type { SyncRequest, SyncResponse } from '../validations/sync.schemas.js';
 import type { PushResult } from './syncPush.service.js';
 
@@ -7,6 +7,20 @@ const MAX_PAGE_BYTES = 2 * 1024 * 1024;
 
 export interface PullResult extends Pick<SyncResponse, 'cursors' | 'hasMore'> {
   records: PageRecord[];
+}
+
+type PageCapacity = Pick<PageQuery, 'maxCount' | 'maxBytes'>;
+
+/** Returns undefined if `records` fill the page. */
+function subtractRecords(capacity: PageCapacity, records: PageRecord[]): PageCapacity | undefined {
+  const maxCount = capacity.maxCount - records.length;
+  if (maxCount <= 0) return undefined;
+  const byteCount = records.reduce(
+    (total, { fieldsJson }) => total + Buffer.byteLength(fieldsJson),
+    0,
+  );
+  const maxBytes = capacity.maxBytes - byteCount;
+  return maxBytes > 0 ? { maxCount, maxBytes } : undefined;
 }
 
 /**
@@ -19,23 +33,24 @@ export async function pullRecords(
   push: PushResult,
 ): Promise<PullResult> {
   const result: PullResult = { records: [], cursors: {}, hasMore: false };
-  let maxCount = MAX_PAGE_RECORDS - push.records.length;
-  let maxBytes = MAX_PAGE_BYTES;
+  let capacity: PageCapacity | undefined = {
+    maxCount: MAX_PAGE_RECORDS - push.records.length,
+    maxBytes: MAX_PAGE_BYTES,
+  };
 
   for (const { id: scopeId, revisionBeforePush: maxRevision, revisionAfterPush } of push.scopes) {
     const cursor = cursors[scopeId] ?? 0;
     // A cursor ahead of its scope follows a database restore: the scope is read from the start.
     const afterRevision = cursor > maxRevision ? 0 : cursor;
-    const page =
-      afterRevision < maxRevision
-        ? await repository.listPage({ scopeId, afterRevision, maxRevision, maxCount, maxBytes })
-        : [];
-    maxCount -= page.length;
-    maxBytes -= page.reduce((total, record) => total + record.byteCount, 0);
+    let lastRevision = afterRevision;
+    if (capacity && afterRevision < maxRevision) {
+      const page = await repository.listPage({ scopeId, afterRevision, maxRevision, ...capacity });
+      result.records.push(...page);
+      capacity = subtractRecords(capacity, page);
+      lastRevision = page.at(-1)?.revision ?? afterRevision;
+    }
 
-    const lastRevision = page.at(-1)?.revision ?? afterRevision;
-    const isTruncated = lastRevision < maxRevision && (maxCount <= 0 || maxBytes <= 0);
-    result.records.push(...page);
+    const isTruncated = !capacity && lastRevision < maxRevision;
     result.cursors[scopeId] = isTruncated ? lastRevision : revisionAfterPush;
     result.hasMore ||= isTruncated;
   }

@@ -85,7 +85,7 @@ async function saveRecords(
   for (const scope of pushedScopes) {
     for (const record of records.filter(({ scopeId }) => scopeId === scope.id)) {
       scope.revisionAfterPush += 1;
-      storedRecords.push({ ...record, revision: scope.revisionAfterPush });
+      storedRecords.push({ revision: scope.revisionAfterPush, ...record });
     }
   }
   if (storedRecords.length > 0) await transaction.records.saveAll(storedRecords);

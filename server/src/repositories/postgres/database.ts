@@ -39,6 +39,17 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   return pool;
 }
 
+/** Defers building a statement, because every transaction creates its own repositories. */
+export function prepareOnFirstUse<Values extends unknown[], Result>(
+  prepareStatement: () => (...values: Values) => Result,
+): (...values: Values) => Result {
+  let executeStatement: ((...values: Values) => Result) | undefined;
+  return (...values) => {
+    executeStatement ??= prepareStatement();
+    return executeStatement(...values);
+  };
+}
+
 /** Applies pending migrations under an advisory lock, so several processes can start together. */
 export async function migrateDatabase(pool: pg.Pool): Promise<void> {
   const client = await pool.connect();

@@ -1,11 +1,16 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { House } from '../../validations/house.schemas.js';
 import type { HouseRepository } from '../types.js';
-import type { Database } from './database.js';
+import { prepareOnFirstUse, type Database } from './database.js';
 import { accounts, houseMembers, houses, scopes } from './tables.js';
 
-async function findHouse(database: Database, condition: SQL): Promise<House | undefined> {
-  const rows = await database
+type FindHouse = (value: string) => Promise<House | undefined>;
+
+const VALUE = sql.placeholder('value');
+
+/** `condition` holds the placeholder `VALUE`. */
+function prepareFindHouse(database: Database, name: string, condition: SQL): FindHouse {
+  const statement = database
     .select({
       house: houses,
       member: { id: accounts.id, displayName: accounts.displayName, avatarUrl: accounts.avatarUrl },
@@ -15,9 +20,26 @@ async function findHouse(database: Database, condition: SQL): Promise<House | un
     .innerJoin(houseMembers, eq(houseMembers.houseId, houses.id))
     .innerJoin(accounts, eq(accounts.id, houseMembers.accountId))
     .where(condition)
-    .orderBy(houseMembers.joinedAt, houseMembers.accountId);
-  const members = rows.map((row) => ({ ...row.member, joinedAt: row.joinedAt.toISOString() }));
-  return rows[0] && { ...rows[0].house, members };
+    .orderBy(houseMembers.joinedAt, houseMembers.accountId)
+    .prepare(name);
+
+  return async (value) => {
+    const rows = await statement.execute({ value });
+    const members = rows.map((row) => ({ ...row.member, joinedAt: row.joinedAt.toISOString() }));
+    return rows[0] && { ...rows[0].house, members };
+  };
+}
+
+function prepareFindByMemberId(database: Database): FindHouse {
+  const houseIdQuery = database
+    .select({ houseId: houseMembers.houseId })
+    .from(houseMembers)
+    .where(eq(houseMembers.accountId, VALUE));
+  return prepareFindHouse(database, 'find_house_by_member_id', inArray(houses.id, houseIdQuery));
+}
+
+function prepareFindByJoinCode(database: Database): FindHouse {
+  return prepareFindHouse(database, 'find_house_by_join_code', eq(houses.joinCode, VALUE));
 }
 
 export function createHouseRepository(database: Database): HouseRepository {
@@ -26,14 +48,8 @@ export function createHouseRepository(database: Database): HouseRepository {
       await database.insert(scopes).values({ id });
       await database.insert(houses).values({ id, ...settings });
     },
-    findByMemberId(accountId) {
-      const houseIdQuery = database
-        .select({ houseId: houseMembers.houseId })
-        .from(houseMembers)
-        .where(eq(houseMembers.accountId, accountId));
-      return findHouse(database, inArray(houses.id, houseIdQuery));
-    },
-    findByJoinCode: (joinCode) => findHouse(database, eq(houses.joinCode, joinCode)),
+    findByMemberId: prepareOnFirstUse(() => prepareFindByMemberId(database)),
+    findByJoinCode: prepareOnFirstUse(() => prepareFindByJoinCode(database)),
     async update(id, patch) {
       if (Object.keys(patch).length === 0) return;
       await database.update(houses).set(patch).where(eq(houses.id, id));

@@ -2,7 +2,7 @@ import { and, eq, lte, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { SessionRepository } from '../types.js';
 import { mapAccountRow } from './account.repository.js';
-import type { Database } from './database.js';
+import { prepareOnFirstUse, type Database } from './database.js';
 import { accounts, authSessions, houseMembers, scopes } from './tables.js';
 
 const houseScopes = alias(scopes, 'house_scopes');
@@ -41,17 +41,11 @@ function prepareFindAccess(database: Database): SessionRepository['findAccess'] 
 }
 
 export function createSessionRepository(database: Database): SessionRepository {
-  // Prepared on first use, because every transaction creates its own repositories.
-  let findAccess: SessionRepository['findAccess'] | undefined;
-
   return {
     async create(session) {
       await database.insert(authSessions).values(session);
     },
-    findAccess(accountId, sessionId) {
-      findAccess ??= prepareFindAccess(database);
-      return findAccess(accountId, sessionId);
-    },
+    findAccess: prepareOnFirstUse(() => prepareFindAccess(database)),
     async updateExpiry(id, expiresAt) {
       await database.update(authSessions).set({ expiresAt }).where(eq(authSessions.id, id));
     },
