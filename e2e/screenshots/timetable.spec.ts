@@ -8,6 +8,7 @@ import {
   pickDate,
   pressButton,
   selectOption,
+  setNow,
   toggleCheckbox,
 } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
@@ -126,4 +127,23 @@ test('a seven-day timetable with long texts', async ({ openApp }) => {
   await openTimetable(page);
   await selectOption(page, /^Comparative/);
   await captureScreen(page, 'timetable-long-text');
+});
+
+test('a holiday and the next semester', async ({ openApp }) => {
+  const page = await openApp({
+    records: sampleTerm.filter(({ entityType }) =>
+      ['semester', 'holiday', 'subject', 'class'].includes(entityType),
+    ),
+  });
+  await setNow(page, '2027-03-31T10:20');
+  await expect(findText(page, /^You’re off until/)).toBeVisible();
+  await captureScreen(page, 'today-holiday');
+
+  await setNow(page, '2027-08-25T10:20');
+  await expect(findButton(page, /^Set up your next semester/)).toBeVisible();
+  await captureScreen(page, 'today-semester-ended');
+  await pressButton(page, /^Set up your next semester/);
+  await pressButton(page, 'Save');
+  await expect(findButton(page, 'Copy the timetable')).toBeVisible();
+  await captureScreen(page, 'timetable-next-semester');
 });

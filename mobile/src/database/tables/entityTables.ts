@@ -14,6 +14,7 @@ export const entityTables = {
   classException: planner.classExceptions,
   calendarEvent: planner.calendarEvents,
   deadline: planner.deadlines,
+  importExclusion: planner.importExclusions,
   dailyFocus: planner.dailyFocuses,
   focusSession: study.focusSessions,
   studyBlock: study.studyBlocks,

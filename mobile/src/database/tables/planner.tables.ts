@@ -38,6 +38,7 @@ export const classes = sqliteTable(
     startDate: text(),
     endDate: text(),
     seriesId: text(),
+    createdOn: text(),
   },
   (table) => [index('classes_semesterId').on(table.semesterId)],
 );
@@ -104,6 +105,12 @@ export const deadlines = sqliteTable(
     index('deadlines_subjectId').on(table.subjectId),
   ],
 );
+
+/** An imported event or deadline that the user deleted. `id` is the id of that record. */
+export const importExclusions = sqliteTable('importExclusions', {
+  id: text().primaryKey(),
+  importSource: text().notNull(),
+});
 
 export const dailyFocuses = sqliteTable('dailyFocuses', {
   id: text().primaryKey(),

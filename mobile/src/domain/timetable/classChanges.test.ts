@@ -38,6 +38,19 @@ describe('editClass', () => {
     expect(listMarchStarts(timetable)).toEqual(expectedStarts);
   });
 
+  it('does not split a class on its start date', () => {
+    const { classes } = applyToSelection([], (selection) =>
+      editClass(
+        { ...selection, originalDate: '2027-03-10' },
+        earlierClass,
+        'following',
+        generateId,
+      ),
+    );
+
+    expect(classes).toEqual([earlierClass]);
+  });
+
   it('keeps the cancellations on both sides of a split', () => {
     const exceptions = [buildTestException('2027-03-10'), buildTestException('2027-03-24')];
 
@@ -92,6 +105,19 @@ describe('listClassEditScopes', () => {
     );
 
     expect(scopes).toEqual(expectedScopes);
+  });
+
+  it('includes "following" on the start date of a later part', () => {
+    const part = { ...timetableClass, seriesId: 'earlier' };
+    const selection = { timetableClass: part, exceptions: [], originalDate: '2027-03-10' };
+
+    const scopes = listClassEditScopes(
+      selection,
+      { ...part, weekdays: [4] },
+      buildEntity('semester'),
+    );
+
+    expect(scopes).toEqual(['following', 'all']);
   });
 
   it('omits "following" on the start date of the class', () => {

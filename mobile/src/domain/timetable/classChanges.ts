@@ -13,7 +13,7 @@ import { buildClassExceptionId } from '../records/naturalIds';
 import type { Class, ClassException, Semester } from '../records/records';
 import { addDaysToDate, type LocalDate } from '../time/localDate';
 import type { TimeRange } from '../time/timeRange';
-import { getClassRange, listClassExceptions } from './classes';
+import { doesClassStartBefore, listClassExceptions } from './classes';
 import { createOccurrence, type ClassOccurrence } from './expandClassOccurrences';
 import { isSamePeriod } from './periods';
 import { getSeriesId, listOtherParts, type EditScope } from './series';
@@ -108,9 +108,12 @@ export function listClassEditScopes(
   if (fieldNames.length === 0 || fieldNames.some((name) => RANGE_FIELDS.includes(name))) {
     return ['all'];
   }
+  const hasEarlierDates =
+    timetableClass.seriesId !== null ||
+    doesClassStartBefore(timetableClass, semester, originalDate);
   return compact<EditScope>([
     fieldNames.every((name) => OCCURRENCE_FIELDS.includes(name)) && 'one',
-    originalDate > getClassRange(timetableClass, semester).start && 'following',
+    hasEarlierDates && 'following',
     'all',
   ]);
 }
@@ -122,13 +125,48 @@ function pickChangedPeriod(editedClass: Class, timetableClass: Class): TimeRange
     : pick(editedClass, 'startTime', 'endTime');
 }
 
+/** Ends the class before `originalDate`, and continues it as `editedClass` in a new part. */
+export function splitClass(
+  { timetableClass, exceptions, originalDate }: ClassSelection,
+  editedClass: Class,
+  generateId: () => string,
+): { followingPart: Class; changes: Change[] } {
+  const followingPart = {
+    ...editedClass,
+    id: generateId(),
+    seriesId: getSeriesId(timetableClass),
+    startDate: originalDate,
+  };
+  const followingExceptions = exceptions.filter(({ date }) => date >= originalDate);
+  const changes = [
+    updateRecord('class', timetableClass.id, { endDate: addDaysToDate(originalDate, -1) }),
+    putRecord('class', followingPart),
+    ...transferExceptions(followingExceptions, followingPart.id),
+  ];
+  return { followingPart, changes };
+}
+
+/** Ends the class before `originalDate`, and deletes its exceptions from that date on. */
+export function truncateClass({
+  timetableClass,
+  exceptions,
+  originalDate,
+}: ClassSelection): Change[] {
+  return [
+    updateRecord('class', timetableClass.id, { endDate: addDaysToDate(originalDate, -1) }),
+    ...exceptions
+      .filter(({ date }) => date >= originalDate)
+      .map(({ id }) => deleteRecord('classException', id)),
+  ];
+}
+
 export function editClass(
   selection: ClassSelection,
   editedClass: Class,
   scope: EditScope,
   generateId: () => string,
 ): Change[] {
-  const { timetableClass, exceptions, originalDate } = selection;
+  const { timetableClass, originalDate } = selection;
   switch (scope) {
     case 'one':
       return [
@@ -138,20 +176,10 @@ export function editClass(
           ...(editedClass.room !== timetableClass.room && { room: editedClass.room }),
         }),
       ];
-    case 'following': {
-      const id = generateId();
-      const followingExceptions = exceptions.filter(({ date }) => date >= originalDate);
-      return [
-        updateRecord('class', timetableClass.id, { endDate: addDaysToDate(originalDate, -1) }),
-        putRecord('class', {
-          ...editedClass,
-          id,
-          seriesId: getSeriesId(timetableClass),
-          startDate: originalDate,
-        }),
-        ...transferExceptions(followingExceptions, id),
-      ];
-    }
+    case 'following':
+      return timetableClass.startDate === originalDate
+        ? [saveRecord('class', editedClass, timetableClass)]
+        : splitClass(selection, editedClass, generateId).changes;
     case 'all':
       return [saveRecord('class', editedClass, timetableClass)];
   }

@@ -1,5 +1,10 @@
 import { buildEntity } from '../../../../dev/fixtures/testRecords';
-import { findLastRoom, listActiveClasses, listOverlappingClasses } from './classes';
+import {
+  findLastRoom,
+  isTimetableEstablished,
+  listActiveClasses,
+  listOverlappingClasses,
+} from './classes';
 
 const semester = buildEntity('semester');
 
@@ -31,4 +36,18 @@ it.each([
   const otherClass = buildEntity('class', { id: 'other', ...fields });
 
   expect(listOverlappingClasses(draft, [otherClass], semester)).toHaveLength(expectedCount);
+});
+
+describe('isTimetableEstablished', () => {
+  it.each([
+    [false, '13 days after the first class was entered', '2027-03-01', '2027-03-14'],
+    [true, '14 days after the first class was entered', '2027-03-01', '2027-03-15'],
+    [false, 'in the second week of a semester that was entered early', '2027-01-04', '2027-02-14'],
+    [true, 'in mid-semester for a class without createdOn', null, '2027-03-10'],
+    [false, 'after the semester', '2027-02-01', '2027-06-26'],
+  ])('is %s %s', (expected, _title, createdOn, today) => {
+    const classes = [buildEntity('class', { createdOn })];
+
+    expect(isTimetableEstablished(classes, semester, today)).toBe(expected);
+  });
 });

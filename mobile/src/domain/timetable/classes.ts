@@ -1,9 +1,18 @@
 import findLast from 'lodash/findLast';
+import min from 'lodash/min';
 import type { Class, ClassException, Semester } from '../records/records';
-import { intersectRanges, type DateRange, type LocalDate } from '../time/localDate';
+import {
+  countDaysBetween,
+  intersectRanges,
+  type DateRange,
+  type LocalDate,
+} from '../time/localDate';
 import { doTimeRangesOverlap } from '../time/timeRange';
 
 export type Rotation = Class['rotation'];
+
+/** One A week and one B week, in which a student sees every class once and corrects it. */
+const CORRECTION_DAY_COUNT = 14;
 
 export function doRotationsOverlap(first: Rotation, second: Rotation): boolean {
   return first === 'all' || second === 'all' || first === second;
@@ -17,12 +26,55 @@ export function getClassRange(
   return { start: startDate ?? semester.start, end: endDate ?? semester.end };
 }
 
+export function doesClassStartBefore(
+  timetableClass: Class,
+  semester: Semester,
+  date: LocalDate,
+): boolean {
+  return getClassRange(timetableClass, semester).start < date;
+}
+
+/** The number of days for which the running `semester` has had a class, or 0 if it is not running. */
+export function calculateTimetableAgeDays(
+  classes: Class[],
+  semester: Semester,
+  today: LocalDate,
+): number {
+  const firstDate = min(
+    classes
+      .filter(({ semesterId }) => semesterId === semester.id)
+      .map(({ createdOn }) =>
+        createdOn && createdOn > semester.start ? createdOn : semester.start,
+      ),
+  );
+  return firstDate && today <= semester.end ? Math.max(0, countDaysBetween(firstDate, today)) : 0;
+}
+
+/** An edit to an established timetable is more likely a change than a correction. */
+export function isTimetableEstablished(
+  classes: Class[],
+  semester: Semester,
+  today: LocalDate,
+): boolean {
+  return calculateTimetableAgeDays(classes, semester, today) >= CORRECTION_DAY_COUNT;
+}
+
 /** The classes of `semester`, without those whose own end date has passed. */
 export function listActiveClasses(classes: Class[], semester: Semester, today: LocalDate): Class[] {
   const date = today < semester.end ? today : semester.end;
   return classes.filter(
     ({ semesterId, endDate }) => semesterId === semester.id && (endDate ?? date) >= date,
   );
+}
+
+/** The classes with which the semester before `semester` ends. `semesters` must be in date order. */
+export function listPreviousClasses(
+  classes: Class[],
+  semesters: Semester[],
+  semester: Semester,
+): Class[] {
+  const previousSemester = findLast(semesters, ({ start }) => start < semester.start);
+  return previousSemester ? listActiveClasses(classes, previousSemester, previousSemester.end) : [];
 }
 
 export function listClassExceptions(

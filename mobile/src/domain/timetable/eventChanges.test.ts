@@ -60,6 +60,12 @@ it.each([
   );
 });
 
+it('has the scope "following" on the first date of a later part', () => {
+  const selection = selectEventOccurrence({ ...event, seriesId: 'earlier' });
+
+  expect(listEventEditScopes(selection, selection.occurrence)).toContain('following');
+});
+
 it('keeps a deleted week empty when all parts move to an earlier weekday', () => {
   const deletion = deleteEventOccurrence(selectEventOccurrence(event, '2027-03-17'), generateId);
   const splitTimetable = applyTimetableChanges(timetable, deletion);

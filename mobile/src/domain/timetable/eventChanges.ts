@@ -44,7 +44,7 @@ export function listEventEditScopes(
   if (!event.recurrenceEndDate) return ['all'];
   return compact<EditScope>([
     editedEvent.recurrenceEndDate === event.recurrenceEndDate && 'one',
-    occurrence.startAt > event.startAt && 'following',
+    (event.seriesId !== null || occurrence.startAt > event.startAt) && 'following',
     'all',
   ]);
 }

@@ -4,8 +4,9 @@ import {
   buildTestException,
   buildTestTimetable,
   generateId,
+  listMarchStarts,
 } from '../../../test/testTimetable';
-import { copyWeekAToB, toggleCell } from './gridChanges';
+import { copyClasses, copyWeekAToB, movePeriod, toggleCell } from './gridChanges';
 import { buildSchedule } from './schedule';
 
 const period = { startTime: '10:00', endTime: '11:00' };
@@ -18,10 +19,13 @@ function listRotationClasses(timetable) {
   );
 }
 
-function toggleWednesday(timetable, rotation, subjectId) {
-  const grid = { ...timetable, semesterId: 'semester' };
+function buildGrid(timetable, options = { keepsPastDates: false }) {
+  return { ...timetable, semester: timetable.semesters[0], today: '2027-03-15', ...options };
+}
+
+function toggleWednesday(timetable, rotation, subjectId, options?) {
   const { changes } = toggleCell(
-    grid,
+    buildGrid(timetable, options),
     { weekday: 3, period, rotation },
     { subjectId, room: '' },
     generateId,
@@ -86,11 +90,81 @@ it('copyWeekAToB replaces week B with week A', () => {
     ],
   });
 
-  const changes = copyWeekAToB({ ...timetable, semesterId: 'semester' });
+  const changes = copyWeekAToB(buildGrid(timetable), generateId);
 
   expect(listRotationClasses(applyTimetableChanges(timetable, changes))).toEqual([
     '08 art',
     '10 art',
+    '15 art',
+    '17 art',
+  ]);
+});
+
+describe('with keepsPastDates on 15 March', () => {
+  const options = { keepsPastDates: true };
+
+  it.each([
+    ['adds', [], 'art', ['17 art']],
+    ['removes', [artClass], 'art', ['08 art', '10 art', '15 art']],
+    ['replaces', [artClass], 'law', ['08 art', '10 art', '15 art', '17 law']],
+  ])('toggleCell %s a class from that date', (_title, classes, subjectId, expectedClasses) => {
+    const timetable = toggleWednesday(buildTestTimetable({ classes }), 'all', subjectId, options);
+
+    expect(listRotationClasses(timetable)).toEqual(expectedClasses);
+  });
+
+  it('toggleCell keeps the cancellations on both sides of that date', () => {
+    const exceptions = [buildTestException('2027-03-10'), buildTestException('2027-03-15')];
+
+    const timetable = toggleWednesday(
+      buildTestTimetable({ classes: [artClass], exceptions }),
+      'all',
+      'law',
+      options,
+    );
+
+    expect(listRotationClasses(timetable)).toEqual(['08 art', '17 law']);
+  });
+
+  it('toggleCell deletes a class that starts on that date', () => {
+    const classes = [buildEntity('class', { startDate: '2027-03-15' })];
+
+    const timetable = toggleWednesday(buildTestTimetable({ classes }), 'all', 'subject', options);
+
+    expect(timetable.classes).toEqual([]);
+  });
+
+  it('movePeriod keeps the earlier times', () => {
+    const timetable = buildTestTimetable();
+    const nextPeriod = { startTime: '09:00', endTime: '10:00' };
+
+    const changes = movePeriod(buildGrid(timetable, options), period, nextPeriod, generateId);
+
+    expect(listMarchStarts(applyTimetableChanges(timetable, changes))).toEqual([
+      '03 10:00',
+      '10 10:00',
+      '17 09:00',
+      '24 09:00',
+      '31 09:00',
+    ]);
+  });
+
+  it('copyWeekAToB keeps the earlier B weeks', () => {
+    const timetable = buildTestTimetable({ classes: [buildEntity('class', { rotation: 'B' })] });
+
+    const changes = copyWeekAToB(buildGrid(timetable, options), generateId);
+
+    expect(listMarchStarts(applyTimetableChanges(timetable, changes))).toEqual(['03 10:00']);
+  });
+});
+
+it('copyClasses repeats a class of another semester without its own dates', () => {
+  const timetable = buildTestTimetable({ classes: [] });
+  const previousClass = { ...artClass, semesterId: 'autumn', rotation: 'B', endDate: '2027-01-31' };
+
+  const changes = copyClasses(buildGrid(timetable), [previousClass], generateId);
+
+  expect(listRotationClasses(applyTimetableChanges(timetable, changes))).toEqual([
     '15 art',
     '17 art',
   ]);

@@ -11,7 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { TimeColumn } from '../../components/TimeColumn';
 import type { Class, Semester } from '../../domain/records/records';
-import { listActiveClasses } from '../../domain/timetable/classes';
+import { isTimetableEstablished, listActiveClasses } from '../../domain/timetable/classes';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
 import { useTimetableFormatter } from './useTimetableFormatter';
@@ -27,9 +27,10 @@ export function SubjectClasses({ subjectId }: { subjectId: string }): ReactEleme
   const records = useTimetableRecords();
   if (!records) return null;
 
+  const { classes } = records;
   const semesters = records.semesters.filter(({ end }) => end >= today);
   const subjectClasses = sortBy(
-    records.classes.filter((timetableClass) => timetableClass.subjectId === subjectId),
+    classes.filter((timetableClass) => timetableClass.subjectId === subjectId),
     [({ weekdays }) => weekdays[0], 'startTime'],
   );
 
@@ -48,7 +49,12 @@ export function SubjectClasses({ subjectId }: { subjectId: string }): ReactEleme
         subtitle={subtitle}
         spokenLabel={joinSpoken(title, formatTimeRange(startTime, endTime), subtitle)}
         leading={<TimeColumn startTime={startTime} endTime={endTime} />}
-        onPress={() => navigation.navigate('ClassEditor', { classId: id })}
+        onPress={() =>
+          navigation.navigate('ClassEditor', {
+            classId: id,
+            keepsPastDates: isTimetableEstablished(classes, semester, today),
+          })
+        }
       />
     );
   }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { LocalDate } from '../../domain/time/localDate';
 import { useInitialRecord } from '../../features/data/useInitialRecord';
 import { HolidayEditor } from '../../features/timetable/semesters/HolidayEditor';
+import { useTimetableRecords } from '../../features/timetable/useTimetableRecords';
 import { useToday } from '../../services/useClock';
 
 type HolidayEditorScreenProps = StaticScreenProps<{ holidayId?: string; date?: LocalDate }>;
@@ -11,5 +12,13 @@ export function HolidayEditorScreen({ route }: HolidayEditorScreenProps): ReactE
   const today = useToday();
   const { holidayId, date = today } = route.params;
   const holiday = useInitialRecord('holiday', holidayId);
-  return holiday === undefined ? null : <HolidayEditor holiday={holiday} defaultDate={date} />;
+  const records = useTimetableRecords();
+  if (holiday === undefined || !records) return null;
+  return (
+    <HolidayEditor
+      holiday={holiday}
+      defaultDate={date}
+      defaultPausesRotation={records.holidays.some(({ pausesRotation }) => pausesRotation)}
+    />
+  );
 }

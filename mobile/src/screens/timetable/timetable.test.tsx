@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import sortBy from 'lodash/sortBy';
 import { buildTestRecord } from '../../../../dev/fixtures/testRecords';
 import {
   advanceTimers,
@@ -137,6 +138,26 @@ describe('an occurrence of a class', () => {
     ]);
   });
 
+  it('closes when homework is added', async () => {
+    await renderApp({ records, route: occurrenceRoute });
+
+    await pressButton('Add homework');
+    await enterText('Title', 'Worksheet');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('checkbox', { name: 'Done: Worksheet' })).toBeOnTheScreen();
+  });
+
+  it('keeps an unsaved edit while homework is added', async () => {
+    await renderApp({ records, route: occurrenceRoute });
+    await enterText('Room', 'C12');
+
+    await pressButton('Add homework');
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Room')).toHaveDisplayValue('C12');
+  });
+
   it.each([
     ['This one', 1],
     ['All', 0],
@@ -206,6 +227,112 @@ describe('the grid', () => {
   });
 });
 
+describe('the grid of a new timetable', () => {
+  it('removes a class from the past weeks too', async () => {
+    const { readRecords } = await renderApp({ records, route: ['Timetable'] });
+
+    await pressControl('radio', 'Biology');
+    await pressButton(/^Wednesday, 10:00/);
+
+    expect(await readRecords('class')).toEqual([]);
+  });
+
+  it('saves an opened class without asking for a scope', async () => {
+    const { readRecords } = await renderApp({ records, route: ['Timetable'] });
+
+    await pressButton(/^Wednesday, 10:00/);
+    await enterText('Room', 'C12');
+    await pressButton('Save');
+
+    expect(await readRecords('class')).toMatchObject([{ room: 'C12' }]);
+  });
+});
+
+describe('the grid of an established timetable', () => {
+  const options = { records, route: ['Timetable'], now: '2027-04-12T08:00' };
+
+  it('ends a removed class yesterday', async () => {
+    const { readRecords } = await renderApp(options);
+
+    await pressControl('radio', 'Biology');
+    await pressButton(/^Wednesday, 10:00/);
+
+    expect(await readRecords('class')).toMatchObject([{ endDate: '2027-04-11' }]);
+  });
+
+  it('restores a removed class as one record on Undo', async () => {
+    const { readRecords } = await renderApp(options);
+    const expectedClasses = await readRecords('class');
+    await pressControl('radio', 'Biology');
+    await pressButton(/^Wednesday, 10:00/);
+
+    await pressButton('Undo');
+
+    expect(await readRecords('class')).toEqual(expectedClasses);
+  });
+
+  it('deletes a removed class once "Keep past weeks" is off', async () => {
+    const { readRecords } = await renderApp(options);
+
+    await pressControl('switch', /^Keep past weeks/);
+    await pressControl('radio', 'Biology');
+    await pressButton(/^Wednesday, 10:00/);
+
+    expect(await readRecords('class')).toEqual([]);
+  });
+
+  it('saves an opened class from today with "This and following"', async () => {
+    const { readRecords } = await renderApp(options);
+
+    await pressButton(/^Wednesday, 10:00/);
+    await enterText('Room', 'C12');
+    await pressButton('Save');
+    await pressButton(/^This and following,/);
+
+    expect(sortBy(await readRecords('class'), 'room')).toMatchObject([
+      { room: 'C12', startDate: '2027-04-12' },
+      { room: 'Lab 2', endDate: '2027-04-11' },
+    ]);
+  });
+
+  it('deletes an opened class from today with "This and following"', async () => {
+    const { readRecords } = await renderApp(options);
+
+    await pressButton(/^Wednesday, 10:00/);
+    await pressButton('Delete');
+    await pressButton(/^This and following,/);
+
+    expect(await readRecords('class')).toMatchObject([{ endDate: '2027-04-11' }]);
+  });
+});
+
+describe('the grid of a following semester', () => {
+  const options = {
+    records: [
+      ...records,
+      buildTestRecord('semester', { id: 'autumn', start: '2027-09-01', end: '2028-01-31' }),
+    ],
+    route: ['Timetable'],
+    now: '2027-08-25T10:00',
+  };
+
+  it('starts with the previous periods', async () => {
+    await renderApp(options);
+
+    expect(await screen.findByLabelText('Wednesday, 10:00–11:00, Free')).toBeOnTheScreen();
+  });
+
+  it('copies the previous classes', async () => {
+    await renderApp(options);
+
+    await pressButton('Copy the timetable');
+
+    expect(
+      await screen.findByLabelText('Wednesday, 10:00–11:00, Biology, Lab 2'),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('a semester', () => {
   const editorRoute = ['SemesterEditor', { semesterId: 'semester' }];
 
@@ -272,6 +399,15 @@ it('a subject lists its classes', async () => {
   await renderApp({ records, route: ['Subject', { subjectId: 'subject' }] });
 
   expect(await screen.findByLabelText('Wednesday, 10:00–11:00, Lab 2')).toBeOnTheScreen();
+});
+
+it('a new holiday pauses the rotation when an earlier one does', async () => {
+  await renderApp({
+    records: [buildTestRecord('holiday', { pausesRotation: true })],
+    route: ['HolidayEditor', {}],
+  });
+
+  expect(await screen.findByRole('switch', { name: /^Pause weeks/ })).toBeChecked();
 });
 
 describe('an event', () => {

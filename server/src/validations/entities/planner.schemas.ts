@@ -44,6 +44,7 @@ export const plannerSchemas = {
     startDate: localDateSchema.nullish(),
     endDate: localDateSchema.nullish(),
     seriesId: recordIdSchema.nullish(),
+    createdOn: localDateSchema.nullish(),
   }),
   classException: z.strictObject({
     classId: recordIdSchema,
@@ -78,6 +79,7 @@ export const plannerSchemas = {
     room: roomNameSchema.nullish(),
     importSource: importSourceSchema.nullish(),
   }),
+  importExclusion: z.strictObject({ importSource: importSourceSchema }),
   dailyFocus: z.strictObject({
     date: localDateSchema,
     text: z.string().max(120),

@@ -30,7 +30,7 @@ export function ClassEditor(options: ClassEditorOptions): ReactElement {
   const getSubject = useSubjectLookup();
   const { editor, selection, periods, savedSubjectIds, ...actions } = useClassEditor(options);
   const { values, setValues, form } = editor;
-  const { isSubmitted } = form.formState;
+  const { isSubmitted, isDirty } = form.formState;
   const hasWeekday = values.weekdays.length > 0;
   const isNewSemester = !records.semesters.some(({ id }) => id === values.semester.id);
   const savedMessage =
@@ -58,7 +58,7 @@ export function ClassEditor(options: ClassEditorOptions): ReactElement {
       }
     >
       {savedMessage && <Notice icon={Check} tint="primary" message={savedMessage} />}
-      {selection && <OccurrenceCard selection={selection} />}
+      {selection && <OccurrenceCard selection={selection} isFormDirty={isDirty} />}
       {isNewSemester && (
         <Section title={t('semester.semester')}>
           <SemesterDateFields

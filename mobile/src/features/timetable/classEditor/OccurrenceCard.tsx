@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -25,8 +25,10 @@ import { spacing } from '../../../theme/tokens';
 import { useCommitChanges } from '../../data/useCommitChanges';
 import { useTimetableFormatter } from '../useTimetableFormatter';
 
+type OccurrenceCardProps = { selection: ClassSelection; isFormDirty: boolean };
+
 /** The selected occurrence and its actions, which are stored at once, apart from the class's form. */
-export function OccurrenceCard({ selection }: { selection: ClassSelection }): ReactElement {
+export function OccurrenceCard({ selection, isFormDirty }: OccurrenceCardProps): ReactElement {
   const { t } = useTranslation(['timetable', 'schedule']);
   const navigation = useNavigation();
   const { formatDate } = useFormatter();
@@ -42,7 +44,9 @@ export function OccurrenceCard({ selection }: { selection: ClassSelection }): Re
   /** Homework is due at a future occurrence, and otherwise at the subject's next class. */
   function addHomework(): void {
     const due = date > today && !isCancelled ? { date, time: startTime } : {};
-    navigation.navigate('DeadlineEditor', { kind: 'assignment', subjectId, ...due });
+    const parameters = { kind: 'assignment', subjectId, ...due } as const;
+    if (isFormDirty) navigation.navigate('DeadlineEditor', parameters);
+    else navigation.dispatch(StackActions.replace('DeadlineEditor', parameters));
   }
 
   function editOccurrence(focusesRoom: boolean): void {

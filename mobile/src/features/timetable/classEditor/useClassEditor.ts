@@ -11,13 +11,18 @@ import {
   editClass,
   listClassEditScopes,
   propagateClassEdit,
+  truncateClass,
   type ClassSelection,
 } from '../../../domain/timetable/classChanges';
-import { findLastRoom, listActiveClasses } from '../../../domain/timetable/classes';
+import {
+  doesClassStartBefore,
+  findLastRoom,
+  listActiveClasses,
+} from '../../../domain/timetable/classes';
 import type { GridCell } from '../../../domain/timetable/gridChanges';
 import { listPeriods, suggestNextPeriod, suggestPeriod } from '../../../domain/timetable/periods';
 import { findActiveSemester } from '../../../domain/timetable/semesters';
-import { listOtherParts } from '../../../domain/timetable/series';
+import { listOtherParts, type EditScope } from '../../../domain/timetable/series';
 import { useServices } from '../../../services/ServicesContext';
 import { useToday } from '../../../services/useClock';
 import { useEditor, type Editor } from '../../data/useEditor';
@@ -40,6 +45,8 @@ export type ClassDefaults = {
   semesterId?: string;
   /** Takes precedence over `date` and `startTime`. */
   cell?: GridCell;
+  /** Without `date`: a new class starts today, and a stored one can be changed from today on. */
+  keepsPastDates?: boolean;
 };
 
 export type ClassEditorOptions = {
@@ -51,6 +58,7 @@ export type ClassEditorOptions = {
 
 type ClassEditorState = {
   editor: Editor<ClassValues>;
+  /** The occurrence from which the editor was opened. */
   selection: ClassSelection | null;
   periods: TimeRange[];
   /** One entry for each class that "Save and add another" stored. */
@@ -73,33 +81,40 @@ export function useClassEditor({
   const date = defaults.date ?? today;
   const newSemester = useNewSemester(semesters, date);
   const [savedSubjectIds, setSavedSubjectIds] = useState<string[]>([]);
+  const { semesterId } = timetableClass ?? defaults;
+  const initialSemester =
+    semesters.find(({ id }) => id === semesterId) ??
+    findActiveSemester(semesters, date) ??
+    newSemester;
+  const defaultStartDate = defaults.keepsPastDates ? today : null;
+  const hasOccurrence = defaults.date !== undefined;
   const selection =
-    timetableClass && defaults.date ? { timetableClass, exceptions, originalDate: date } : null;
+    timetableClass &&
+    (hasOccurrence ||
+      (defaults.keepsPastDates && doesClassStartBefore(timetableClass, initialSemester, today)))
+      ? { timetableClass, exceptions, originalDate: date }
+      : null;
 
   function listSemesterPeriods(semester: Semester): TimeRange[] {
     return listPeriods(listActiveClasses(classes, semester, today));
   }
 
   function buildDefaultValues(): ClassValues {
-    const { semesterId } = timetableClass ?? defaults;
-    const semester =
-      semesters.find(({ id }) => id === semesterId) ??
-      findActiveSemester(semesters, date) ??
-      newSemester;
-    if (timetableClass) return toClassValues(timetableClass, semester);
+    if (timetableClass) return toClassValues(timetableClass, initialSemester);
 
     const { subjectId = NO_SUBJECT_ID, startTime, cell } = defaults;
     const weekday = cell?.weekday ?? (defaults.date ? getWeekday(defaults.date) : null);
     return {
-      ...(cell?.period ?? suggestPeriod(listSemesterPeriods(semester), startTime)),
-      semester,
+      ...(cell?.period ?? suggestPeriod(listSemesterPeriods(initialSemester), startTime)),
+      semester: initialSemester,
       subjectId,
       weekdays: weekday ? [weekday] : [],
       rotation: cell?.rotation ?? 'all',
       room: findLastRoom(classes, subjectId),
-      startDate: null,
+      startDate: defaultStartDate,
       endDate: null,
       seriesId: null,
+      createdOn: today,
     };
   }
 
@@ -115,7 +130,9 @@ export function useClassEditor({
     const semesterChange = saveSemester(values.semester);
     if (!selection) return [semesterChange, saveRecord('class', editedClass, timetableClass)];
 
-    const scopes = listClassEditScopes(selection, editedClass, values.semester);
+    const scopes = listClassEditScopes(selection, editedClass, values.semester).filter(
+      (scope) => hasOccurrence || scope !== 'one',
+    );
     const scope = await requestScope({ action: 'save', scopes, date });
     if (!scope) return null;
     return [
@@ -146,16 +163,17 @@ export function useClassEditor({
         ...period,
         subjectId: NO_SUBJECT_ID,
         room: '',
-        startDate: null,
+        startDate: defaultStartDate,
         endDate: null,
       };
     });
   }
 
   async function requestDeletion(classId: string): Promise<void> {
+    const partialScope: EditScope = hasOccurrence ? 'one' : 'following';
     const scope = await requestScope({
       action: 'delete',
-      scopes: selection ? ['one', 'all'] : ['all'],
+      scopes: selection ? [partialScope, 'all'] : ['all'],
       date,
     });
     if (scope === 'all') {
@@ -165,12 +183,14 @@ export function useClassEditor({
       await editor.commitAndClose(changes, t('class.deleted'));
     } else if (scope === 'one' && selection) {
       await editor.commitAndClose([cancelOccurrence(selection)], t('occurrence.cancelled'));
+    } else if (scope === 'following' && selection) {
+      await editor.commitAndClose(truncateClass(selection), t('class.deleted'));
     }
   }
 
   return {
     editor,
-    selection,
+    selection: hasOccurrence ? selection : null,
     periods: listSemesterPeriods(editor.values.semester),
     savedSubjectIds,
     changeSubject,

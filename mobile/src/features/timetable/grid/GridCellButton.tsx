@@ -77,6 +77,8 @@ export function GridCellButton({
     <AppPressable
       label={joinSpoken(positionLabel, ...classLabels, classes.length === 0 && t('grid.free'))}
       haptic="selection"
+      // Half of the gap between two cells.
+      hitSlop={spacing.xxs}
       onPress={onPress}
       style={styles.cell}
     >

@@ -5,13 +5,22 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { DeferredContent } from '../../../components/DeferredContent';
 import { EmptyState } from '../../../components/EmptyState';
 import { Chip, ChipGroup } from '../../../components/form/Chip';
+import { SwitchRow } from '../../../components/form/SwitchRow';
+import { ListCard } from '../../../components/ListCard';
+import { Notice } from '../../../components/Notice';
 import type { Semester } from '../../../domain/records/records';
 import { isWeekend, listWeekdays } from '../../../domain/time/localDate';
-import type { Rotation } from '../../../domain/timetable/classes';
+import {
+  calculateTimetableAgeDays,
+  listPreviousClasses,
+  type Rotation,
+} from '../../../domain/timetable/classes';
 import type { CellValue, GridCell } from '../../../domain/timetable/gridChanges';
 import { useFormatter } from '../../../i18n/LocaleProvider';
+import { useToday } from '../../../services/useClock';
 import { RotationControl } from '../RotationControl';
 import type { TimetableRecords } from '../useTimetableRecords';
 import { CellValueFields } from './CellValueFields';
@@ -28,9 +37,17 @@ export function GridEditor({ semester, records }: GridEditorProps): ReactElement
   const [cellValue, setCellValue] = useState<CellValue | null>(null);
   const [rotation, setRotation] = useState<Rotation>('all');
   const [showsWeekend, setShowsWeekend] = useState(false);
-  const { classes, allClasses, toggleCell, copyWeek, movePeriod } = useGrid(semester, records);
-  const { periods, retainPeriod, addPeriod, editPeriod } = usePeriods(classes, movePeriod);
-  const openCell = useOpenCell(semester, classes);
+  const today = useToday();
+  const { classes, allClasses, keepsPastDates, ...actions } = useGrid(semester, records);
+  // An empty semester starts with the periods of the previous one, and offers its classes.
+  const previousClasses =
+    classes.length === 0 ? listPreviousClasses(allClasses, records.semesters, semester) : [];
+  const { periods, retainPeriod, addPeriod, editPeriod } = usePeriods(
+    classes,
+    previousClasses,
+    actions.movePeriod,
+  );
+  const openCell = useOpenCell(semester, classes, keepsPastDates);
 
   const usedWeekdays = classes.flatMap(({ weekdays }) => weekdays);
   const visibleWeekdays = listWeekdays(firstWeekday).filter(
@@ -46,7 +63,7 @@ export function GridEditor({ semester, records }: GridEditorProps): ReactElement
     }
     Keyboard.dismiss();
     retainPeriod(cell.period);
-    toggleCell(cell, { ...cellValue, room: cellValue.room.trim() });
+    actions.toggleCell(cell, { ...cellValue, room: cellValue.room.trim() });
   }
 
   if (periods.length === 0) {
@@ -54,6 +71,16 @@ export function GridEditor({ semester, records }: GridEditorProps): ReactElement
   }
   return (
     <>
+      {previousClasses.length > 0 && cellValue === null && (
+        <Notice
+          icon={Copy}
+          message={t('grid.sameClasses')}
+          action={{
+            label: t('grid.copyClasses'),
+            onPress: () => actions.copyClasses(previousClasses),
+          }}
+        />
+      )}
       <CellValueFields classes={allClasses} value={cellValue} onChange={setCellValue} />
       <RotationControl label={t('grid.weeks')} value={rotation} onChange={setRotation} />
       <PeriodGrid
@@ -67,7 +94,7 @@ export function GridEditor({ semester, records }: GridEditorProps): ReactElement
       />
       <ChipGroup>
         <Chip {...addPeriodAction} />
-        {canCopyWeek && <Chip icon={Copy} label={t('grid.copyWeek')} onPress={copyWeek} />}
+        {canCopyWeek && <Chip icon={Copy} label={t('grid.copyWeek')} onPress={actions.copyWeek} />}
         <Chip
           icon={CalendarDays}
           label={t('grid.weekend')}
@@ -76,6 +103,18 @@ export function GridEditor({ semester, records }: GridEditorProps): ReactElement
           onPress={() => setShowsWeekend(!showsWeekend)}
         />
       </ChipGroup>
+      {(keepsPastDates || calculateTimetableAgeDays(allClasses, semester, today) > 0) && (
+        <DeferredContent>
+          <ListCard>
+            <SwitchRow
+              title={t('grid.keepPast')}
+              subtitle={t(keepsPastDates ? 'grid.keepPastOn' : 'grid.keepPastOff')}
+              isOn={keepsPastDates}
+              onChange={actions.setKeepsPastDates}
+            />
+          </ListCard>
+        </DeferredContent>
+      )}
     </>
   );
 }

@@ -49,7 +49,7 @@ export function PeriodGrid({
       <Row key={getPeriodKey(period)} gap="xs" align="stretch">
         <AppPressable
           label={t('grid.editPeriod', { time })}
-          hitSlop={{ left: spacing.sm }}
+          hitSlop={{ left: spacing.md }}
           onPress={() => onPressPeriod(period)}
           style={[styles.period, { width }]}
         >

@@ -10,6 +10,7 @@ import { useTimetableFormatter } from '../useTimetableFormatter';
 export function useOpenCell(
   semester: Semester,
   classes: Class[],
+  keepsPastDates: boolean,
 ): (cell: GridCell) => Promise<void> {
   const { t } = useTranslation('timetable');
   const navigation = useNavigation();
@@ -30,11 +31,12 @@ export function useOpenCell(
   return async (cell) => {
     const cellClasses = listCellClasses(classes, cell);
     if (cellClasses.length === 0) {
-      navigation.navigate('ClassEditor', { semesterId: semester.id, cell });
+      navigation.navigate('ClassEditor', { semesterId: semester.id, cell, keepsPastDates });
       return;
     }
     const timetableClass =
       cellClasses.length > 1 ? await requestClass(cellClasses) : cellClasses[0];
-    if (timetableClass) navigation.navigate('ClassEditor', { classId: timetableClass.id });
+    if (!timetableClass) return;
+    navigation.navigate('ClassEditor', { classId: timetableClass.id, keepsPastDates });
   };
 }

@@ -17,12 +17,13 @@ type Periods = {
 /** The rows of the grid. A period is not a record: it is stored as the time of its classes. */
 export function usePeriods(
   classes: Class[],
+  initialPeriods: TimeRange[],
   onMove: (period: TimeRange, nextPeriod: TimeRange) => void,
 ): Periods {
   const { t } = useTranslation();
   const { requestTime } = usePrompts();
   const showSnackbar = useSnackbar();
-  const [retainedPeriods, setRetainedPeriods] = useState<TimeRange[]>([]);
+  const [retainedPeriods, setRetainedPeriods] = useState(initialPeriods);
   const periods = listPeriods([...classes, ...retainedPeriods]);
 
   async function requestPeriod(initialPeriod: TimeRange): Promise<TimeRange | null> {

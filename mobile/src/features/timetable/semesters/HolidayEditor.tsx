@@ -14,9 +14,17 @@ import type { LocalDate } from '../../../domain/time/localDate';
 import { useServices } from '../../../services/ServicesContext';
 import { useEditor } from '../../data/useEditor';
 
-type HolidayEditorProps = { holiday: Holiday | null; defaultDate: LocalDate };
+type HolidayEditorProps = {
+  holiday: Holiday | null;
+  defaultDate: LocalDate;
+  defaultPausesRotation: boolean;
+};
 
-export function HolidayEditor({ holiday, defaultDate }: HolidayEditorProps): ReactElement {
+export function HolidayEditor({
+  holiday,
+  defaultDate,
+  defaultPausesRotation,
+}: HolidayEditorProps): ReactElement {
   const { t } = useTranslation('timetable');
   const { generateId } = useServices();
   const editor = useEditor<EntityFields<'holiday'>>({
@@ -24,7 +32,7 @@ export function HolidayEditor({ holiday, defaultDate }: HolidayEditorProps): Rea
       name: '',
       startDate: defaultDate,
       endDate: defaultDate,
-      pausesRotation: false,
+      pausesRotation: defaultPausesRotation,
     },
     buildChanges: (fields) => {
       const name = fields.name.trim() || t('holiday.defaultName');
