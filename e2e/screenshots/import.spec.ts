@@ -47,6 +47,8 @@ test('a calendar, imported twice', async ({ openApp }) => {
   await expect(findButton(page, /^Essay is due/)).toBeVisible();
   await captureScreen(page, 'calendar-import-done');
 
+  await pressButton(page, /^Biology Lab,/);
+  await pressButton(page, 'Delete');
   await openCalendarImport(page);
   await chooseFile(page, 'spring.ics', buildCalendarFile(UPDATED_EVENTS));
   await toggleCheckbox(page, /^Remove Reading day/);

@@ -7,6 +7,7 @@ import { ListCard } from '../../components/ListCard';
 import { Section } from '../../components/Section';
 import { DEFAULT_EXAM_MINUTES, DEFAULT_WEIGHTS } from '../../domain/deadlines/createDeadline';
 import { FIELD_LIMITS } from '../../domain/records/fieldRules.generated';
+import { addImportExclusions } from '../import/calendar/addImportExclusions';
 import { useSession } from '../session/sessionContext';
 import { SubjectPicker } from '../subjects/SubjectPicker';
 import { DueFields } from './DueFields';
@@ -30,10 +31,8 @@ export function DeadlineEditor({
   const { control } = editor.form;
 
   async function deleteDeadline(deadlineId: string): Promise<void> {
-    await editor.commitAndClose(
-      await readDeadlineDeletions(database.orm, [deadlineId]),
-      t('deleted'),
-    );
+    const deletions = await readDeadlineDeletions(database.orm, [deadlineId]);
+    await editor.commitAndClose(await addImportExclusions(database.orm, deletions), t('deleted'));
   }
 
   return (

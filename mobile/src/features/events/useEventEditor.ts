@@ -23,6 +23,7 @@ import {
 import { useServices } from '../../services/ServicesContext';
 import { useToday } from '../../services/useClock';
 import { useEditor, type Editor } from '../data/useEditor';
+import { addImportExclusions } from '../import/calendar/addImportExclusions';
 import { useScopePrompt } from '../schedule/useScopePrompt';
 import { useSession } from '../session/sessionContext';
 import { readOtherEventParts } from './readOtherEventParts';
@@ -126,7 +127,7 @@ export function useEventEditor(
       scope === 'all'
         ? [eventSelection.event, ...otherParts].map(({ id }) => deleteRecord('calendarEvent', id))
         : deleteEventOccurrence(eventSelection, generateId);
-    await editor.commitAndClose(changes, t('deleted'));
+    await editor.commitAndClose(await addImportExclusions(database.orm, changes), t('deleted'));
   }
 
   return {

@@ -8,6 +8,7 @@ import { readDeletions } from '../../database/readDeletions';
 import { entityTables } from '../../database/tables/entityTables';
 import { deleteRecord, type Change } from '../../domain/records/changes';
 import type { Subject } from '../../domain/records/records';
+import { addImportExclusions } from '../import/calendar/addImportExclusions';
 import { useSession } from '../session/sessionContext';
 
 async function readDependentDeletions(orm: Orm, subjectId: string): Promise<Change[]> {
@@ -67,6 +68,7 @@ export function useSubjectDeletion(): (subject: Subject) => Promise<Change[] | n
         message: t('delete.message', { items }),
         confirmLabel: t('delete.confirm'),
       }));
-    return isConfirmed ? [deleteRecord('subject', id), ...dependentDeletions] : null;
+    if (!isConfirmed) return null;
+    return addImportExclusions(database.orm, [deleteRecord('subject', id), ...dependentDeletions]);
   };
 }

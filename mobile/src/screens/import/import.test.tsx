@@ -108,6 +108,65 @@ describe('calendar import', () => {
     });
   });
 
+  describe('after an earlier import', () => {
+    async function importLectureAndEssay() {
+      const app = await renderApp();
+      await previewCalendar(app, LECTURE, ESSAY);
+      await confirmImport();
+      return app;
+    }
+
+    it.each([
+      ['calendarEvent', /^Law Lecture,/],
+      ['deadline', /^Essay is due,/],
+    ])('skips a deleted %s', async (entityType, rowLabel) => {
+      const app = await importLectureAndEssay();
+      await pressButton(rowLabel);
+      await pressButton('Delete');
+
+      await previewCalendar(app, LECTURE, ESSAY);
+      await pressButton('Import 1 entry');
+
+      await screen.findByText('1 entry imported');
+      expect(await app.readRecords(entityType)).toEqual([]);
+    });
+
+    it('unticks the entries of a deleted subject', async () => {
+      const app = await importLectureAndEssay();
+      const [{ subjectId }] = await app.readRecords('calendarEvent');
+      await openRoute('SubjectEditor', { subjectId });
+      await pressButton('Delete');
+      await pressButton('Delete subject');
+
+      await previewCalendar(app, LECTURE, ESSAY);
+
+      expect(await screen.findByRole('checkbox', { name: /^Law Lecture,/ })).not.toBeChecked();
+    });
+
+    it('restores a deleted entry that is ticked', async () => {
+      const app = await importLectureAndEssay();
+      await pressButton(/^Essay is due,/);
+      await pressButton('Delete');
+      await previewCalendar(app, LECTURE, ESSAY);
+
+      await pressControl('checkbox', /^Essay is due,/);
+      await pressButton('Import 2 entries');
+
+      await screen.findByText('2 entries imported');
+      expect(await app.readRecords('deadline')).toHaveLength(1);
+      expect(await app.readRecords('importExclusion')).toEqual([]);
+    });
+
+    it('ticks every entry when that import was undone', async () => {
+      const app = await importLectureAndEssay();
+      await pressButton('Undo');
+
+      await previewCalendar(app, LECTURE, ESSAY);
+
+      expect(await screen.findByRole('button', { name: 'Import 2 entries' })).toBeOnTheScreen();
+    });
+  });
+
   it.each([
     [/^1 event is left out/, ['DTSTART:soon']],
     [/shortened to 200 characters/, ['DTSTART:20270311', `SUMMARY:${'x'.repeat(201)}`]],

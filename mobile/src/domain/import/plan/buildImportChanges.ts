@@ -1,6 +1,6 @@
 import { createDeadline } from '../../deadlines/createDeadline';
 import { createDue } from '../../deadlines/dueDates';
-import { putRecord, updateRecord, type Change } from '../../records/changes';
+import { deleteRecord, putRecord, updateRecord, type Change } from '../../records/changes';
 import { FIELD_LIMITS } from '../../records/fieldRules.generated';
 import type { Deadline } from '../../records/records';
 import {
@@ -69,6 +69,19 @@ function buildDeadlineChange(
     : updateRecord('deadline', id, fields);
 }
 
+/** Selecting a group deletes its exclusions. Otherwise they follow the file, as a record does. */
+function buildExclusionChanges(plan: ImportPlan, { entries, isSelected }: EntryGroup): Change[] {
+  return entries.flatMap((entry) => {
+    const exclusion = plan.exclusions.get(entry);
+    if (!exclusion) return [];
+    return isSelected
+      ? deleteRecord('importExclusion', exclusion.id)
+      : updateRecord('importExclusion', exclusion.id, {
+          importSource: formatImportSource(plan.calendarId, entry),
+        });
+  });
+}
+
 /** `groups` are those of `plan`, in the same order, as the user has edited them. */
 export function buildImportChanges(
   plan: ImportPlan,
@@ -81,6 +94,7 @@ export function buildImportChanges(
   const replacedRecords: ImportedRecord[] = [];
 
   for (const [index, group] of groups.entries()) {
+    if (group.isExcluded) changes.push(...buildExclusionChanges(plan, group));
     if (!group.isSelected) continue;
     const proposal = plan.groups[index];
     const groupValues = { kind: group.kind, subjectId: getGroupSubjectId(group) };

@@ -7,8 +7,8 @@ import { foldText } from '../../text/foldText';
 import { ENTRY_KINDS, type CalendarEntry, type EntryKind } from '../calendar/calendarEntry';
 import { groupToMap } from '../groupToMap';
 import { truncateText } from '../truncateText';
-import { classifyEntries, findCourseCode } from './classifyEntries';
-import type { ImportedRecord } from './importedRecords';
+import { classifyEntries, findCourseCode, type Classification } from './classifyEntries';
+import type { ExcludedRecord, ImportedRecord } from './importedRecords';
 import { matchEntries } from './matchEntries';
 
 /** The entries of one course and kind. The user can change the last three fields. */
@@ -19,6 +19,8 @@ export type EntryGroup = {
   entries: CalendarEntry[];
   /** The existing or proposed subject that is named after the course. */
   courseSubjectId: string;
+  /** True for entries whose records the user deleted. */
+  isExcluded: boolean;
   kind: EntryKind;
   subjectId: string | null;
   isSelected: boolean;
@@ -30,11 +32,17 @@ export type ImportPlan = {
   /** Each is created only if a selected group uses it. */
   proposedSubjects: Subject[];
   matches: Map<CalendarEntry, ImportedRecord>;
+  exclusions: Map<CalendarEntry, ExcludedRecord>;
   /** The records of this calendar that the file no longer holds, in time order. */
   missingRecords: ImportedRecord[];
 };
 
-type PlanContext = { subjects: Subject[]; records: ImportedRecord[]; generateId: () => string };
+type PlanContext = {
+  subjects: Subject[];
+  records: ImportedRecord[];
+  excludedRecords: ExcludedRecord[];
+  generateId: () => string;
+};
 
 /** An event has no subject, and a class always has one. */
 export function getGroupSubjectId({ kind, subjectId, courseSubjectId }: EntryGroup): string | null {
@@ -58,7 +66,7 @@ function indexSubjectIds(subjects: Subject[], records: ImportedRecord[]): Map<st
 
 function groupEntries(
   entries: CalendarEntry[],
-  matches: ImportPlan['matches'],
+  { matches, exclusions }: Pick<ImportPlan, 'matches' | 'exclusions'>,
   { subjects, records, generateId }: PlanContext,
 ): Pick<ImportPlan, 'groups' | 'proposedSubjects'> {
   const subjectIds = indexSubjectIds(subjects, records);
@@ -76,9 +84,18 @@ function groupEntries(
     return id;
   }
 
-  // Classes come first, because their titles give a course its most readable name.
-  const classifications = sortBy(classifyEntries(entries), ({ kind }) => ENTRY_KINDS.indexOf(kind));
-  const membersById = groupToMap(classifications, ({ kind, courseKey }) => `${kind} ${courseKey}`);
+  /** Excluded entries are grouped by title, so that one can be selected without the others. */
+  function getGroupId({ entry, kind, courseKey }: Classification): string {
+    return exclusions.has(entry) ? `${kind} ${courseKey}\n${entry.title}` : `${kind} ${courseKey}`;
+  }
+
+  // Classes come first, because their titles give a course its most readable name. Excluded entries
+  // come last, so that they take the subject of their course's remaining records.
+  const classifications = sortBy(classifyEntries(entries), [
+    ({ entry }) => exclusions.has(entry),
+    ({ kind }) => ENTRY_KINDS.indexOf(kind),
+  ]);
+  const membersById = groupToMap(classifications, getGroupId);
 
   const groups = [...membersById].map(([id, members]): EntryGroup => {
     const [{ entry: firstEntry, kind, courseKey, courseName, hasCourse }] = members;
@@ -92,14 +109,16 @@ function groupEntries(
       subjectIds.set(courseKey, courseSubjectId).set(foldText(courseName), courseSubjectId);
     const hasSubject = record ? record.subjectId !== null : hasCourse || Boolean(knownSubjectId);
     const hasOneTitle = groupedEntries.every(({ title }) => title === firstEntry.title);
+    const isExcluded = exclusions.has(firstEntry);
     return {
       id,
       title: hasOneTitle ? firstEntry.title : courseName,
       entries: groupedEntries,
       courseSubjectId,
+      isExcluded,
       kind: record?.kind ?? kind,
       subjectId: hasSubject ? courseSubjectId : null,
-      isSelected: true,
+      isSelected: !isExcluded,
     };
   });
   return { groups, proposedSubjects };
@@ -107,8 +126,14 @@ function groupEntries(
 
 /** `entries` are in time order. A group that was imported before keeps its kind and subject. */
 export function buildImportPlan(entries: CalendarEntry[], context: PlanContext): ImportPlan {
-  const matches = matchEntries(entries, context.records);
-  const matchedRecords = new Set(matches.values());
+  const recordsByEntry = matchEntries(entries, [...context.records, ...context.excludedRecords]);
+  const matches: ImportPlan['matches'] = new Map();
+  const exclusions: ImportPlan['exclusions'] = new Map();
+  for (const [entry, record] of recordsByEntry) {
+    if (record.entityType === 'importExclusion') exclusions.set(entry, record);
+    else matches.set(entry, record);
+  }
+  const matchedRecords = new Set(recordsByEntry.values());
   // File names and PRODID do not identify a calendar, so the records that it shares do.
   const [calendarId = context.generateId()] =
     sortBy(
@@ -119,9 +144,10 @@ export function buildImportPlan(entries: CalendarEntry[], context: PlanContext):
     (record) => record.calendarId === calendarId && !matchedRecords.has(record),
   );
   return {
-    ...groupEntries(entries, matches, context),
+    ...groupEntries(entries, { matches, exclusions }, context),
     calendarId,
     matches,
+    exclusions,
     missingRecords: sortBy(missingRecords, ({ identity }) => identity.startAt),
   };
 }

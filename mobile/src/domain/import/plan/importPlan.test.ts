@@ -1,18 +1,23 @@
 import uniqueId from 'lodash/uniqueId';
 import { readImportFile } from '../../../../../dev/fixtures/readImportFile';
 import { buildEntity } from '../../../../../dev/fixtures/testRecords';
-import type { CalendarEvent, Deadline, Subject } from '../../records/records';
+import type { CalendarEvent, Deadline, ImportExclusion, Subject } from '../../records/records';
 import { addMinutesToDateTime } from '../../time/localTime';
 import { applyChanges } from '../../timetable/applyChanges';
 import type { CalendarEntry } from '../calendar/calendarEntry';
 import { parseCalendarFile } from '../parseCalendarFile';
 import { buildImportChanges } from './buildImportChanges';
 import { buildImportPlan, getGroupSubjectId } from './buildImportPlan';
-import { toImportedRecord } from './importedRecords';
+import { toExcludedRecord, toImportedRecord } from './importedRecords';
 
-type Store = { subjects: Subject[]; events: CalendarEvent[]; deadlines: Deadline[] };
+type Store = {
+  subjects: Subject[];
+  events: CalendarEvent[];
+  deadlines: Deadline[];
+  exclusions: ImportExclusion[];
+};
 
-const EMPTY_STORE: Store = { subjects: [], events: [], deadlines: [] };
+const EMPTY_STORE: Store = { subjects: [], events: [], deadlines: [], exclusions: [] };
 
 function buildEntry(overrides: Partial<CalendarEntry> = {}): CalendarEntry {
   const { startAt = '2027-03-10T10:00' } = overrides;
@@ -20,9 +25,13 @@ function buildEntry(overrides: Partial<CalendarEntry> = {}): CalendarEntry {
   return { ...span, uid: '1', title: 'MA101 Exam', location: '', categories: [], ...overrides };
 }
 
-function buildPlan(entries: CalendarEntry[], { subjects, events, deadlines } = EMPTY_STORE) {
+function buildPlan(
+  entries: CalendarEntry[],
+  { subjects, events, deadlines, exclusions } = EMPTY_STORE,
+) {
   const records = [...events, ...deadlines].map(toImportedRecord);
-  return buildImportPlan(entries, { subjects, records, generateId: uniqueId });
+  const excludedRecords = exclusions.map(toExcludedRecord);
+  return buildImportPlan(entries, { subjects, records, excludedRecords, generateId: uniqueId });
 }
 
 function importEntries(entries: CalendarEntry[], store = EMPTY_STORE): Store {
@@ -32,6 +41,7 @@ function importEntries(entries: CalendarEntry[], store = EMPTY_STORE): Store {
     subjects: applyChanges('subject', store.subjects, changes),
     events: applyChanges('calendarEvent', store.events, changes),
     deadlines: applyChanges('deadline', store.deadlines, changes),
+    exclusions: applyChanges('importExclusion', store.exclusions, changes),
   };
 }
 
@@ -177,5 +187,39 @@ describe('importing again', () => {
       changes: [{ operation: 'put', entityType: 'calendarEvent' }],
       replacedRecords: [{ entityType: 'deadline' }],
     });
+  });
+});
+
+describe('importing a deleted record again', () => {
+  function importAndDelete(entry: CalendarEntry): Store {
+    const store = importEntries([entry]);
+    const exclusions = store.deadlines.map(({ id, importSource }) => ({ id, importSource }));
+    return { ...store, deadlines: [], exclusions };
+  }
+
+  it.each([
+    ['nothing', {}],
+    ['the UID', { uid: '2' }],
+    ['the title', { title: 'MA101 Final exam' }],
+    ['the date', { startAt: '2027-03-24T10:00' }],
+  ])('skips it when %s changed', (_name, overrides) => {
+    const store = importAndDelete(buildEntry());
+
+    expect(importEntries([buildEntry(overrides)], store).deadlines).toEqual([]);
+  });
+
+  it('skips it after two successive changes', () => {
+    const renamedEntry = buildEntry({ title: 'MA101 Final exam' });
+    const store = importEntries([renamedEntry], importAndDelete(buildEntry()));
+
+    expect(importEntries([{ ...renamedEntry, uid: '2' }], store).deadlines).toEqual([]);
+  });
+
+  it('imports the other weeks of its series', () => {
+    const entries = [buildEntry(), buildEntry({ startAt: '2027-03-17T10:00' })];
+
+    const { deadlines } = importEntries(entries, importAndDelete(buildEntry()));
+
+    expect(deadlines).toMatchObject([{ dueAt: '2027-03-17T10:00' }]);
   });
 });

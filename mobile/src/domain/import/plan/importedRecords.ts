@@ -1,4 +1,4 @@
-import type { CalendarEvent, Deadline } from '../../records/records';
+import type { CalendarEvent, Deadline, ImportExclusion } from '../../records/records';
 import { foldText } from '../../text/foldText';
 import type { LocalDateTime } from '../../time/localTime';
 import type { CalendarEntry, EntryKind } from '../calendar/calendarEntry';
@@ -10,17 +10,24 @@ const PART_LIMIT = { maxLength: 200 };
 /** An entry as its file stated it. Editing the record in the app does not change this. */
 export type EntryIdentity = { startAt: LocalDateTime; uid: string; label: string };
 
+/** The parsed `importSource` of a record. */
+export type ImportSource = {
+  /** Shared by the records that came from versions of one calendar. */
+  calendarId: string;
+  identity: EntryIdentity;
+};
+
 /** A record that an earlier import created. */
-export type ImportedRecord = {
+export type ImportedRecord = ImportSource & {
   entityType: 'calendarEvent' | 'deadline';
   id: string;
   kind: EntryKind;
   subjectId: string | null;
   title: string;
-  /** Shared by the records that came from versions of one calendar. */
-  calendarId: string;
-  identity: EntryIdentity;
 };
+
+/** What remains of an imported record that the user deleted. */
+export type ExcludedRecord = ImportSource & { entityType: 'importExclusion'; id: string };
 
 export function getEntryIdentity({
   startAt,
@@ -40,6 +47,11 @@ export function formatImportSource(calendarId: string, entry: CalendarEntry): st
   return [calendarId, startAt, uid, label].join('\n');
 }
 
+function parseImportSource(importSource: string | null): ImportSource {
+  const [calendarId = '', startAt = '', uid = '', label = ''] = importSource?.split('\n') ?? [];
+  return { calendarId, identity: { startAt, uid, label } };
+}
+
 export function getEntryKind(record: Pick<CalendarEvent, 'subjectId'> | Deadline): EntryKind {
   if ('kind' in record) return record.kind;
   return record.subjectId ? 'class' : 'event';
@@ -47,14 +59,16 @@ export function getEntryKind(record: Pick<CalendarEvent, 'subjectId'> | Deadline
 
 export function toImportedRecord(record: CalendarEvent | Deadline): ImportedRecord {
   const { id, subjectId, title, importSource } = record;
-  const [calendarId = '', startAt = '', uid = '', label = ''] = importSource?.split('\n') ?? [];
   return {
     entityType: 'kind' in record ? 'deadline' : 'calendarEvent',
     id,
     kind: getEntryKind(record),
     subjectId,
     title,
-    calendarId,
-    identity: { startAt, uid, label },
+    ...parseImportSource(importSource),
   };
+}
+
+export function toExcludedRecord({ id, importSource }: ImportExclusion): ExcludedRecord {
+  return { entityType: 'importExclusion', id, ...parseImportSource(importSource) };
 }

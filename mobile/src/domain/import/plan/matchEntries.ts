@@ -2,7 +2,7 @@ import minBy from 'lodash/minBy';
 import type { CalendarEntry } from '../calendar/calendarEntry';
 import { MILLISECONDS_PER_DAY } from '../calendar/wallTime';
 import { groupToMap } from '../groupToMap';
-import { getEntryIdentity, type EntryIdentity, type ImportedRecord } from './importedRecords';
+import { getEntryIdentity, type EntryIdentity, type ImportSource } from './importedRecords';
 
 /** Beyond this distance, a reused UID or title belongs to another term. */
 const MAX_MOVE_DAYS = 60;
@@ -21,14 +21,14 @@ function measureDistanceDays(first: EntryIdentity, second: EntryIdentity): numbe
  * Pairs entries with the records of earlier imports. Producers both reuse and regenerate UIDs, so a
  * pair must agree on two of UID, label and start. The strongest evidence is used first.
  */
-export function matchEntries(
+export function matchEntries<Source extends ImportSource>(
   entries: CalendarEntry[],
-  records: ImportedRecord[],
-): Map<CalendarEntry, ImportedRecord> {
-  const matches = new Map<CalendarEntry, ImportedRecord>();
+  records: Source[],
+): Map<CalendarEntry, Source> {
+  const matches = new Map<CalendarEntry, Source>();
   if (records.length === 0) return matches;
   const items = entries.map((entry) => ({ entry, identity: getEntryIdentity(entry) }));
-  const matchedRecords = new Set<ImportedRecord>();
+  const matchedRecords = new Set<Source>();
 
   /** Pairs each open entry with the nearest open record of its key, and returns the pair count. */
   function matchByKey(getKey: GetKey): number {

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
+import partition from 'lodash/partition';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +39,8 @@ export function CalendarImportForm({
   const existingSubjects = useSubjects();
   const subjects = [...existingSubjects, ...proposedSubjects];
   const subjectsById = keyBy(subjects, 'id');
-  const groupsBySubject = groupBy(groups, getSubjectKey);
+  const [excludedGroups, otherGroups] = partition(groups, 'isExcluded');
+  const groupsBySubject = groupBy(otherGroups, getSubjectKey);
   const openGroup = groups.find(({ id }) => id === openGroupId);
   const removesAll = removedIds.length === missingRecords.length;
 
@@ -52,6 +54,7 @@ export function CalendarImportForm({
       },
       items: missingRecords,
     },
+    { key: 'excluded', title: t('excluded'), items: excludedGroups },
     ...subjects.map((subject) => ({
       key: subject.id,
       title: subject.name,

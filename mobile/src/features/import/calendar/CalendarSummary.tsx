@@ -34,6 +34,7 @@ export const CalendarSummary = memo(function CalendarSummary({
       detail={joinDetails(formatPeriod(entries, 'shortDayMonthYear'), document.name)}
       notes={[
         plan.matches.size > 0 && t('summary.known', { count: plan.matches.size }),
+        plan.exclusions.size > 0 && t('summary.excluded', { count: plan.exclusions.size }),
         skippedCount > 0 && t('summary.skipped', { count: skippedCount }),
         shortenedCount > 0 &&
           t('summary.shortened', { count: shortenedCount, ...FIELD_LIMITS.calendarEvent.title }),

@@ -1,13 +1,21 @@
 import { isNotNull } from 'drizzle-orm';
 import { useTranslation } from 'react-i18next';
 import type { Orm } from '../../../database/openDatabase';
-import { calendarEvents, deadlines } from '../../../database/tables/planner.tables';
+import {
+  calendarEvents,
+  deadlines,
+  importExclusions,
+} from '../../../database/tables/planner.tables';
 import { EXPORT_UID_SUFFIX, listPlannerEntries } from '../../../domain/export/listPlannerEntries';
 import type { CalendarEntry } from '../../../domain/import/calendar/calendarEntry';
 import { ImportError } from '../../../domain/import/importError';
 import { createCalendarTask } from '../../../domain/import/parseCalendarFile';
 import { buildImportPlan, type ImportPlan } from '../../../domain/import/plan/buildImportPlan';
-import { toImportedRecord, type ImportedRecord } from '../../../domain/import/plan/importedRecords';
+import {
+  toExcludedRecord,
+  toImportedRecord,
+  type ImportedRecord,
+} from '../../../domain/import/plan/importedRecords';
 import { useServices } from '../../../services/ServicesContext';
 import { readPlanner } from '../../export/exportQueries';
 import { useSubjects } from '../../subjects/SubjectsProvider';
@@ -56,9 +64,10 @@ export function useCalendarPreview(document: ImportDocument | null): PreviewStat
         const entries = await removeOwnEntries(orm, fileEntries);
         if (entries.length === 0) throw new ImportError('ownExport');
 
+        const excludedRecords = (await orm.select().from(importExclusions)).map(toExcludedRecord);
         const plan = buildImportPlan(
           entries.map((entry) => ({ ...entry, title: entry.title || t('untitled') })),
-          { subjects, records: await readImportedRecords(orm), generateId },
+          { subjects, records: await readImportedRecords(orm), excludedRecords, generateId },
         );
         return { document, plan, ...findings };
       }),
