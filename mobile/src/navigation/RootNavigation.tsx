@@ -28,6 +28,7 @@ import { roomRoutes } from './routes/roomRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 import { timetableRoutes } from './routes/timetableRoutes';
 import { wellbeingRoutes } from './routes/wellbeingRoutes';
+import { getOptionsAboveSheet, listSheetRouteNames, type ScreenContext } from './sheetOptions';
 import { TabNavigator } from './TabNavigator';
 
 type NavigationTheme = Theme & { isReducedMotion?: boolean };
@@ -37,10 +38,31 @@ const useIsSignedOut = (): boolean => !useIsSignedIn();
 const useNeedsSetup = (): boolean =>
   useAppSelector(({ auth }) => auth.account?.hasCompletedSetup === false);
 
+const featureRoutes = {
+  ...everydayRoutes,
+  ...flashcardRoutes,
+  ...focusRoutes,
+  ...gameRoutes,
+  ...gradeRoutes,
+  ...houseRoutes,
+  ...importRoutes,
+  ...plannerRoutes,
+  ...plusRoutes,
+  ...relaxationRoutes,
+  ...reminderRoutes,
+  ...revisionRoutes,
+  ...roomRoutes,
+  ...settingsRoutes,
+  ...timetableRoutes,
+  ...wellbeingRoutes,
+};
+const sheetRouteNames = listSheetRouteNames(featureRoutes);
+
 const RootStack = createNativeStackNavigator({
-  screenOptions: ({ theme }: { theme: NavigationTheme }) => ({
+  screenOptions: ({ theme, ...screen }: ScreenContext & { theme: NavigationTheme }) => ({
     headerShown: false,
     animation: theme.isReducedMotion ? 'none' : 'default',
+    ...getOptionsAboveSheet(screen, sheetRouteNames),
   }),
   screenLayout: ({ children }) => (
     <OverlayHost>
@@ -57,22 +79,7 @@ const RootStack = createNativeStackNavigator({
       screens: {
         Setup: { if: useNeedsSetup, screen: SetupScreen },
         Tabs: TabNavigator,
-        ...everydayRoutes,
-        ...flashcardRoutes,
-        ...focusRoutes,
-        ...gameRoutes,
-        ...gradeRoutes,
-        ...houseRoutes,
-        ...importRoutes,
-        ...plannerRoutes,
-        ...plusRoutes,
-        ...relaxationRoutes,
-        ...reminderRoutes,
-        ...revisionRoutes,
-        ...roomRoutes,
-        ...settingsRoutes,
-        ...timetableRoutes,
-        ...wellbeingRoutes,
+        ...featureRoutes,
       },
     },
     Shared: { screens: { LoginCode: LoginCodeScreen } },
