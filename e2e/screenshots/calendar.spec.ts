@@ -97,7 +97,11 @@ test('a very full week with a 12-hour clock and Sunday first', async ({ openApp 
   await expect(findButton(page, /^Swim,/)).toBeVisible();
   await capturePeriod(page, 'March 7–13', 'calendar-week-full');
 
-  await pressButton(page, /^2 more,/);
+  await pressButton(page, /^3 things,/);
+  await captureScreen(page, 'calendar-week-day-list');
+  await pressButton(page, 'Close');
+
+  await selectOption(page, 'Day');
   await capturePeriod(page, 'March 10', 'calendar-day-full');
 
   await selectOption(page, 'Month');

@@ -1,5 +1,11 @@
 import { assignLanes } from './assignLanes';
-import { createTimeScale, getBlockFrame, getSlotTime, getTimeOffset } from './timeScale';
+import {
+  createTimeScale,
+  getBlockFrame,
+  getBlockHitSlop,
+  getSlotTime,
+  getTimeOffset,
+} from './timeScale';
 
 const options = { viewportHeight: 0, minHourHeight: 60 };
 const scale = { startHour: 8, endHour: 18, hourHeight: 60 };
@@ -61,5 +67,24 @@ describe('getBlockFrame', () => {
       width: 50,
       height: 45,
     });
+  });
+});
+
+describe('getBlockHitSlop', () => {
+  const frame = { top: 100, left: 0, width: 30, height: 24 };
+
+  it.each([
+    ['extends a lone block equally', [], { top: 10, bottom: 10 }],
+    ['extends away from an adjacent block', [{ top: 76 }], { top: 0, bottom: 20 }],
+    ['takes half of each narrow gap', [{ top: 68 }, { top: 130 }], { top: 4, bottom: 3 }],
+    ['ignores a block in another lane', [{ top: 90, left: 30 }], { top: 10, bottom: 10 }],
+  ])('%s', (_title, otherPositions, expected) => {
+    const frames = [frame, ...otherPositions.map((position) => ({ ...frame, ...position }))];
+
+    expect(getBlockHitSlop(frame, frames, 44)).toEqual(expected);
+  });
+
+  it('is zero for a block of minHeight', () => {
+    expect(getBlockHitSlop(frame, [frame], 24)).toEqual({ top: 0, bottom: 0 });
   });
 });

@@ -12,6 +12,7 @@ import type { LaneAssignment } from './assignLanes';
 export type TimeScale = { startHour: number; endHour: number; hourHeight: number };
 
 export type Frame = { top: number; left: number; width: number; height: number };
+export type VerticalSlop = { top: number; bottom: number };
 
 type TimeScaleOptions = {
   viewportHeight: number;
@@ -74,4 +75,24 @@ export function getBlockFrame(
     width,
     height: getDurationHeight(scale, endMinute - startMinute),
   };
+}
+
+/**
+ * Returns how far the touch area of `frame` extends towards `minHeight`. It takes at most half of
+ * the gap to one of `frames`, so that it covers neither that block nor its touch area.
+ */
+export function getBlockHitSlop(frame: Frame, frames: Frame[], minHeight: number): VerticalSlop {
+  const missingHeight = Math.max(0, minHeight - frame.height);
+  let maxTop = missingHeight;
+  let maxBottom = missingHeight;
+  for (const other of frames) {
+    const isInOtherLane =
+      other.left + other.width <= frame.left || frame.left + frame.width <= other.left;
+    if (other === frame || isInOtherLane) continue;
+    if (other.top < frame.top)
+      maxTop = clamp((frame.top - other.top - other.height) / 2, 0, maxTop);
+    else maxBottom = clamp((other.top - frame.top - frame.height) / 2, 0, maxBottom);
+  }
+  const top = Math.min(maxTop, Math.max(missingHeight / 2, missingHeight - maxBottom));
+  return { top, bottom: Math.min(maxBottom, missingHeight - top) };
 }

@@ -44,6 +44,7 @@ export function MonthCell({
       aria-checked={isSelected}
       label={spokenLabel}
       haptic="selection"
+      hitSlop={styles.cell.marginHorizontal}
       onPress={onPress}
       style={[
         styles.cell,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/AppPressable';
 import { Icon } from '../../../components/Icon';
 import { useTheme } from '../../../theme/ThemeProvider';
@@ -8,21 +8,17 @@ import { GridText } from '../GridText';
 import type { ItemPresentation } from '../useItemPresenter';
 import { CELL_MARGIN } from './useGridMetrics';
 
+export const SMALL_CHIP_HEIGHT = 24;
+
 type AllDayChipProps = { presentation: ItemPresentation; size: 'small' | 'large' };
 
 export function AllDayChip({ presentation, size }: AllDayChipProps): ReactElement {
-  const { title, timeText, spokenLabel, icon, tint, openEditor } = presentation;
+  const { title, timeText, icon, tint } = presentation;
   const { container, content } = useTheme().tints[tint];
   const isLarge = size === 'large';
-  const slop = (MIN_TOUCH_SIZE - styles[size].minHeight) / 2;
 
   return (
-    <AppPressable
-      label={spokenLabel}
-      hitSlop={{ top: slop, bottom: slop }}
-      onPress={openEditor}
-      style={[styles.chip, styles[size], { backgroundColor: container }]}
-    >
+    <View style={[styles.chip, styles[size], { backgroundColor: container }]}>
       <Icon icon={icon} size={isLarge ? 16 : 12} color={content} strokeWidth={2} />
       <GridText
         variant={isLarge ? 'captionStrong' : 'labelStrong'}
@@ -36,11 +32,22 @@ export function AllDayChip({ presentation, size }: AllDayChipProps): ReactElemen
           {timeText}
         </GridText>
       )}
+    </View>
+  );
+}
+
+/** A chip inside a full-size touch target. */
+export function AllDayButton(chipProps: AllDayChipProps): ReactElement {
+  const { spokenLabel, openEditor } = chipProps.presentation;
+  return (
+    <AppPressable label={spokenLabel} onPress={openEditor} style={styles.button}>
+      <AllDayChip {...chipProps} />
     </AppPressable>
   );
 }
 
 const styles = StyleSheet.create({
+  button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -48,7 +55,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   small: {
-    minHeight: 24,
+    minHeight: SMALL_CHIP_HEIGHT,
     gap: spacing.xxs,
     marginHorizontal: CELL_MARGIN,
     paddingHorizontal: spacing.xs,

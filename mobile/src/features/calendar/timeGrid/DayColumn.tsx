@@ -3,7 +3,8 @@ import { Column } from '../../../components/Stack';
 import { assignLanes } from '../../../domain/calendar/assignLanes';
 import type { CalendarDay } from '../../../domain/calendar/calendarDays';
 import { isTimedItem } from '../../../domain/calendar/calendarItems';
-import { getBlockFrame, type TimeScale } from '../../../domain/calendar/timeScale';
+import { getBlockFrame, getBlockHitSlop, type TimeScale } from '../../../domain/calendar/timeScale';
+import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
 import { useItemPresenter } from '../useItemPresenter';
 import { ItemBlock } from './ItemBlock';
 import { SlotLayer } from './SlotLayer';
@@ -17,15 +18,22 @@ export const DayColumn = memo(function DayColumn({
   ...scale
 }: DayColumnProps): ReactElement {
   const presentItem = useItemPresenter();
+  const blocks = assignLanes(day.items.filter(isTimedItem)).map((assignment) => ({
+    item: assignment.item,
+    frame: getBlockFrame(scale, assignment, width),
+  }));
+  const frames = blocks.map(({ frame }) => frame);
+
   return (
     <Column isFlexible>
       <SlotLayer date={day.date} scale={scale} />
-      {assignLanes(day.items.filter(isTimedItem)).map((assignment, index) => (
+      {blocks.map(({ item, frame }, index) => (
         <ItemBlock
           key={index}
-          item={assignment.item}
-          presentation={presentItem(assignment.item)}
-          frame={getBlockFrame(scale, assignment, width)}
+          item={item}
+          presentation={presentItem(item)}
+          frame={frame}
+          hitSlop={getBlockHitSlop(frame, frames, MIN_TOUCH_SIZE)}
           fontScale={fontScale}
         />
       ))}

@@ -4,17 +4,17 @@ import type { CalendarDay } from '../../../domain/calendar/calendarDays';
 import { isInAllDayRow } from '../../../domain/calendar/calendarItems';
 import { getWeekRange, listDates, type LocalDate } from '../../../domain/time/localDate';
 import { useFormatter } from '../../../i18n/LocaleProvider';
-import { spacing } from '../../../theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens';
 import { useHolidayPresenter } from '../useHolidayPresenter';
 import { useItemPresenter } from '../useItemPresenter';
-import { AllDayChip } from './AllDayChip';
+import { AllDayButton } from './AllDayChip';
 import { DateStrip } from './DateStrip';
 import { TimeGrid } from './TimeGrid';
 
 const MIN_HOUR_HEIGHT = 64;
 
-/** Two and a half rows of chips: the cut row shows that the list scrolls. */
-const MAX_CHIP_LIST_HEIGHT = 112;
+/** Three and a half rows of chips: the cut row shows that the list scrolls. */
+const MAX_CHIP_LIST_HEIGHT = 3.5 * MIN_TOUCH_SIZE;
 
 type DayViewProps = { day: CalendarDay; onSelectDate: (date: LocalDate) => void };
 
@@ -37,9 +37,9 @@ export function DayView({ day, onSelectDate }: DayViewProps): ReactElement {
         style={styles.chipList}
         contentContainerStyle={styles.chips}
       >
-        {day.holiday && <AllDayChip size="large" presentation={presentHoliday(day.holiday)} />}
+        {day.holiday && <AllDayButton size="large" presentation={presentHoliday(day.holiday)} />}
         {day.items.filter(isInAllDayRow).map((item) => (
-          <AllDayChip key={item.key} size="large" presentation={presentItem(item)} />
+          <AllDayButton key={item.key} size="large" presentation={presentItem(item)} />
         ))}
       </ScrollView>
       <TimeGrid days={[day]} minHourHeight={MIN_HOUR_HEIGHT} />
@@ -53,8 +53,7 @@ const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.xs,
   },
 });

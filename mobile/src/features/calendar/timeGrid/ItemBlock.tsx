@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { AppPressable } from '../../../components/AppPressable';
 import type { CalendarItem } from '../../../domain/calendar/calendarItems';
-import type { Frame } from '../../../domain/calendar/timeScale';
+import type { Frame, VerticalSlop } from '../../../domain/calendar/timeScale';
 import type { ThemeColors } from '../../../theme/palettes';
 import { useTheme } from '../../../theme/ThemeProvider';
 import type { Tint } from '../../../theme/tints';
-import { MIN_TOUCH_SIZE, radius } from '../../../theme/tokens';
+import { radius } from '../../../theme/tokens';
 import type { ItemPresentation } from '../useItemPresenter';
 import { BlockContent } from './BlockContent';
 import { CELL_MARGIN } from './useGridMetrics';
@@ -15,6 +15,8 @@ type ItemBlockProps = {
   item: CalendarItem;
   presentation: ItemPresentation;
   frame: Frame;
+  /** Measured from `frame`. */
+  hitSlop: VerticalSlop;
   fontScale: number;
 };
 
@@ -44,17 +46,27 @@ function getBlockStyle(
   }
 }
 
-export function ItemBlock({ item, presentation, frame, fontScale }: ItemBlockProps): ReactElement {
+export function ItemBlock({
+  item,
+  presentation,
+  frame,
+  hitSlop,
+  fontScale,
+}: ItemBlockProps): ReactElement {
   const { colors, tints } = useTheme();
   const tint = tints[presentation.tint];
   const width = frame.width - 2 * CELL_MARGIN;
   const height = frame.height - 2 * CELL_MARGIN;
-  const slop = Math.max(0, (MIN_TOUCH_SIZE - height) / 2);
 
   return (
     <AppPressable
       label={presentation.spokenLabel}
-      hitSlop={{ top: slop, bottom: slop }}
+      hitSlop={{
+        top: hitSlop.top + CELL_MARGIN,
+        bottom: hitSlop.bottom + CELL_MARGIN,
+        left: CELL_MARGIN,
+        right: CELL_MARGIN,
+      }}
       onPress={presentation.openEditor}
       style={[styles.block, { ...frame, width, height }, getBlockStyle(item, tint, colors)]}
     >

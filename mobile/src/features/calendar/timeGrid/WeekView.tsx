@@ -19,7 +19,7 @@ export function WeekView({ days, onSelectDate }: WeekViewProps): ReactElement {
     <>
       <View style={{ paddingLeft: gutterWidth, paddingRight: GRID_END_PADDING }}>
         <DateStrip dates={visibleDays.map(({ date }) => date)} onSelectDate={onSelectDate} />
-        <AllDayRow days={visibleDays} onSelectDate={onSelectDate} />
+        <AllDayRow days={visibleDays} />
       </View>
       <TimeGrid days={visibleDays} minHourHeight={MIN_HOUR_HEIGHT} />
     </>
