@@ -20,7 +20,7 @@ const MIN_BOTTOM_OFFSET = 80;
 
 export type SnackbarRequest = { message: string; action?: { label: string; onPress: () => void } };
 
-type ShowSnackbar = (request: SnackbarRequest) => void;
+type ShowSnackbar = (request: SnackbarRequest | null) => void;
 type SnackbarProps = SnackbarRequest & { barHeight: number; onDismiss: () => void };
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
@@ -68,7 +68,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
   const [current, setCurrent] = useState<{ key: string; request: SnackbarRequest } | null>(null);
   const [barHeight, setBarHeight] = useState(0);
   const showSnackbar = useCallback<ShowSnackbar>(
-    (request) => setCurrent({ key: uniqueId(), request }),
+    (request) => setCurrent(request && { key: uniqueId(), request }),
     [],
   );
 
@@ -87,7 +87,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
   );
 }
 
-/** Returns the function that shows a snackbar in place of the current one. */
+/** Returns the function that shows a snackbar in place of the current one, or none for `null`. */
 export function useSnackbar(): ShowSnackbar {
   return useRequiredContext(SnackbarContext, 'SnackbarProvider');
 }
