@@ -9,6 +9,9 @@ import { Badge, type BadgeProps } from './Badge';
 import { Icon } from './Icon';
 import { joinSpoken } from './joinText';
 
+/** A longer title needs more than two lines beside a badge, so the badge joins the subtitle. */
+const MAX_TITLE_LENGTH_BESIDE_BADGE = 26;
+
 export type ListRowProps = Pick<AppPressableProps, 'role' | 'aria-checked' | 'aria-expanded'> & {
   title: string;
   subtitle?: string;
@@ -43,22 +46,27 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
   const hasChevron = onPress !== undefined && !badge && !trailing && !trailingControl;
+  const hasFullWidthTitle = badge !== undefined && title.length > MAX_TITLE_LENGTH_BESIDE_BADGE;
 
+  const titleText = (
+    <AppText
+      variant="bodyStrong"
+      numberOfLines={3}
+      color={isStruckThrough ? colors.textSecondary : undefined}
+      style={[isStruckThrough && styles.struckThrough, hasFullWidthTitle && styles.fullWidth]}
+    >
+      {title}
+    </AppText>
+  );
   const content = (
     <>
       {leading}
       <View style={styles.body}>
+        {hasFullWidthTitle && titleText}
         <View style={styles.text}>
-          <AppText
-            variant="bodyStrong"
-            numberOfLines={3}
-            color={isStruckThrough ? colors.textSecondary : undefined}
-            style={isStruckThrough && styles.struckThrough}
-          >
-            {title}
-          </AppText>
+          {!hasFullWidthTitle && titleText}
           {subtitle ? (
-            <AppText variant="caption" numberOfLines={4}>
+            <AppText variant="caption" numberOfLines={hasFullWidthTitle ? 2 : 4}>
               {subtitle}
             </AppText>
           ) : null}
@@ -113,5 +121,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 108 },
+  fullWidth: { width: '100%' },
   struckThrough: { textDecorationLine: 'line-through' },
 });

@@ -227,3 +227,48 @@ describe('the notice of an expired trial', () => {
     expect(screen.queryByText(noticeText)).toBeNull();
   });
 });
+
+describe('a day without classes', () => {
+  it('names the start of a coming semester', async () => {
+    await renderApp({ records: term, now: '2027-01-25T10:00' });
+
+    expect(await screen.findByText('Your semester starts on 1 February.')).toBeOnTheScreen();
+  });
+
+  it('names the end of a holiday', async () => {
+    await renderApp({ records: [...term, buildTestRecord('holiday', { endDate: '2027-03-12' })] });
+
+    expect(await screen.findByText('You’re off until 12 March.')).toBeOnTheScreen();
+  });
+});
+
+describe('the offer of a next semester', () => {
+  const offerLabel = /^Set up your next semester/;
+
+  it('is absent on the last day of the semester', async () => {
+    await renderApp({ records: term, now: '2027-06-25T10:00' });
+
+    await screen.findByText(/^A quiet day/);
+
+    expect(screen.queryByText(offerLabel)).toBeNull();
+  });
+
+  it('leads through the semester editor to the grid', async () => {
+    await renderApp({ records: term, now: '2027-06-26T10:00' });
+
+    await pressButton(offerLabel);
+    await pressButton('Save');
+
+    expect(
+      await screen.findByRole('button', { name: /^Semester, 1 Sept? 2027/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('can be hidden', async () => {
+    await renderApp({ records: term, now: '2027-06-26T10:00' });
+
+    await pressButton('Hide');
+
+    expect(screen.queryByText(offerLabel)).toBeNull();
+  });
+});

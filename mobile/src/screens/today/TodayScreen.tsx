@@ -19,11 +19,15 @@ import { ReminderNotices } from '../../features/reminders/ReminderNotices';
 import { TodayStudyBlocks } from '../../features/revision/TodayStudyBlocks';
 import { DailyFocusCard } from '../../features/today/DailyFocusCard';
 import { FirstUseChecklist } from '../../features/today/FirstUseChecklist';
+import { NextSemesterOffer } from '../../features/today/NextSemesterOffer';
 import { TodaySchedule } from '../../features/today/TodaySchedule';
 import { UpcomingDeadlines } from '../../features/today/UpcomingDeadlines';
 import { useTodayOverview } from '../../features/today/useTodayOverview';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useNow } from '../../services/useClock';
+
+/** A longer greeting does not fit on one line at the full title size. */
+const MAX_FULL_SIZE_GREETING_LENGTH = 19;
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation(['today', 'deadlines']);
@@ -32,12 +36,14 @@ export function TodayScreen(): ReactElement {
   const [firstName] = useAccount().displayName.split(' ');
   const now = useNow();
   const overview = useTodayOverview();
+  const greeting = joinSpoken(t(`greeting.${getDayPeriod(getTimePart(now))}`), firstName);
   const addDeadline = (): void => navigation.navigate('DeadlineEditor', {});
 
   return (
     <TabScreen
       caption={joinDetails(formatDate(getDatePart(now)), overview?.periodLabel)}
-      title={joinSpoken(t(`greeting.${getDayPeriod(getTimePart(now))}`), firstName)}
+      title={greeting}
+      isTitleCompact={greeting.length > MAX_FULL_SIZE_GREETING_LENGTH}
       actions={
         <IconButton
           variant="primary"
@@ -60,9 +66,11 @@ export function TodayScreen(): ReactElement {
             icon={Inbox}
             deadlines={overview.passedDeadlines}
           />
+          {overview.endedSemester && <NextSemesterOffer endedSemester={overview.endedSemester} />}
           {overview.isEmpty && (
             <EmptyState
               title={t('empty.title')}
+              message={overview.emptyMessage}
               actions={[
                 {
                   label: t('empty.class'),
