@@ -19,10 +19,6 @@ export { expect };
 
 export const sampleTerm = buildSampleTerm(TEST_DATE, TEST_TIME_ZONE);
 
-// react-native-web calls an `onLayout` handler a task after reading it. FlashList throws this if the
-// list has shrunk in between. React Native dispatches to the current handler.
-const STALE_LAYOUT_MESSAGE = 'index out of bounds, not enough layouts';
-
 export type TestAccount = { id: string; email: string; token: string };
 
 type AccountOptions = { records?: FixtureRecord[]; accountFields?: AccountUpdate };
@@ -96,7 +92,7 @@ export const test = baseTest.extend<Fixtures, { server: DevServer }>({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(uncaughtErrors.filter(({ message }) => message !== STALE_LAYOUT_MESSAGE)).toEqual([]);
+    expect(uncaughtErrors).toEqual([]);
   },
 
   openApp: ({ server, createAccount, openDevice }, provide) =>

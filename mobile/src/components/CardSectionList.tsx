@@ -1,11 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/tokens';
-import { useContentPadding } from './layout/ScreenScrollView';
 import { ListCardItem } from './ListCard';
 import { SectionHeader } from './Section';
-import { useDeferredDrawDistance } from './useDeferredDrawDistance';
+import { VirtualList } from './VirtualList';
 
 type HeaderProps = ComponentProps<typeof SectionHeader>;
 
@@ -61,8 +59,7 @@ export function CardSectionList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
-      {...useDeferredDrawDistance()}
+    <VirtualList
       data={flattenSections(sections)}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
@@ -70,11 +67,7 @@ export function CardSectionList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       onEndReached={onEndReached}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={useContentPadding()}
     />
   );
 }
