@@ -66,9 +66,19 @@ test('a first deck with long text', async ({ openApp }) => {
   await pressButton(page, 'Start review');
   await pressButton(page, 'Show answer');
   await captureScreen(page, 'review-long-text');
+  await pressButton(page, /^Again,/);
+  await pressButton(page, 'Show answer');
+  await captureScreen(page, 'review-repeat');
   await pressButton(page, /^Good,/);
   await expect(findText(page, /^You went through 1 card/)).toBeVisible();
   await captureScreen(page, 'review-end');
+
+  await pressButton(page, 'Done');
+  await expect(findButton(page, 'Practise anyway')).toBeVisible();
+  await captureScreen(page, 'deck-done');
+  await pressButton(page, 'Practise anyway');
+  await pressButton(page, 'Show answer');
+  await captureScreen(page, 'review-practice');
 });
 
 test('many decks', async ({ openApp }) => {

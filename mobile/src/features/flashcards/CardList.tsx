@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Search from 'lucide-react-native/icons/search';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
-import { useContentPadding } from '../../components/layout/ScreenScrollView';
 import { ListCardItem } from '../../components/ListCard';
 import { SectionHeader } from '../../components/Section';
 import { Column } from '../../components/Stack';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useDeferredDrawDistance } from '../../components/useDeferredDrawDistance';
+import { VirtualList } from '../../components/VirtualList';
 import type { DeckSummary } from '../../domain/flashcards/reviewLoad';
 import type { Card } from '../../domain/records/records';
 import { useFormatter } from '../../i18n/LocaleProvider';
@@ -37,10 +36,7 @@ export function CardList({ summary }: { summary: DeckSummary }): ReactElement {
 
   const header = (
     <Column gap="md">
-      <ReviewLoadCard
-        summaries={[summary]}
-        onStart={() => navigation.navigate('CardReview', { deckId })}
-      />
+      <ReviewLoadCard summaries={[summary]} deckId={deckId} />
       <SectionHeader
         title={t('cards.heading')}
         detail={formatNumber(summary.cardCount)}
@@ -60,8 +56,7 @@ export function CardList({ summary }: { summary: DeckSummary }): ReactElement {
   return (
     <>
       <CardSearchField value={searchText} onChange={searchCards} />
-      <FlashList
-        {...useDeferredDrawDistance()}
+      <VirtualList
         ref={listRef}
         data={cards}
         keyExtractor={({ id }) => id}
@@ -74,10 +69,6 @@ export function CardList({ summary }: { summary: DeckSummary }): ReactElement {
         ListEmptyComponent={hasNoMatch ? noMatchState : null}
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={useContentPadding()}
       />
     </>
   );

@@ -1,9 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { eq } from 'drizzle-orm';
+import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/form/FormTextField';
 import { StepperRow } from '../../components/form/StepperRow';
+import { IconTile } from '../../components/IconTile';
 import { EditorLayout } from '../../components/layout/EditorLayout';
 import { ListCard } from '../../components/ListCard';
 import { usePrompts } from '../../components/overlay/PromptProvider';
@@ -75,6 +77,7 @@ export function DeckEditor({ deck }: { deck: Deck | null }): ReactElement {
         <ListCard>
           <StepperRow
             title={t('deckEditor.newCards')}
+            leading={<IconTile icon={Layers} />}
             value={values.newCardsPerDay ?? DEFAULT_NEW_CARDS_PER_DAY}
             minimum={limits.newCardsPerDay.minimum}
             maximum={limits.newCardsPerDay.maximum}

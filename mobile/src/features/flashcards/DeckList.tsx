@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useContentPadding } from '../../components/layout/ScreenScrollView';
 import { ListCardItem } from '../../components/ListCard';
 import { SectionHeader } from '../../components/Section';
 import { Column } from '../../components/Stack';
-import { useDeferredDrawDistance } from '../../components/useDeferredDrawDistance';
+import { VirtualList } from '../../components/VirtualList';
 import type { DeckSummary } from '../../domain/flashcards/reviewLoad';
 import { DeckRow } from './DeckRow';
 import { ReviewLoadCard } from './ReviewLoadCard';
@@ -17,8 +15,7 @@ export function DeckList({ summaries }: { summaries: DeckSummary[] }): ReactElem
   const navigation = useNavigation();
 
   return (
-    <FlashList
-      {...useDeferredDrawDistance()}
+    <VirtualList
       data={summaries}
       keyExtractor={({ deck }) => deck.id}
       renderItem={({ item, index }) => (
@@ -29,10 +26,7 @@ export function DeckList({ summaries }: { summaries: DeckSummary[] }): ReactElem
       ListHeaderComponent={
         <Column gap="md">
           {summaries.some(({ cardCount }) => cardCount > 0) && (
-            <ReviewLoadCard
-              summaries={summaries}
-              onStart={() => navigation.navigate('CardReview', {})}
-            />
+            <ReviewLoadCard summaries={summaries} />
           )}
           <SectionHeader
             title={t('decks.heading')}
@@ -45,7 +39,6 @@ export function DeckList({ summaries }: { summaries: DeckSummary[] }): ReactElem
           />
         </Column>
       }
-      contentContainerStyle={useContentPadding()}
     />
   );
 }

@@ -6,26 +6,31 @@ import { PressableCard } from '../../components/Card';
 import { joinSpoken } from '../../components/joinText';
 import { Ring } from '../../components/Ring';
 import { Row } from '../../components/Stack';
+import type { QueueEntry } from '../../domain/flashcards/reviewState';
 import { calculateIntervalDays, RATINGS, type Rating } from '../../domain/flashcards/scheduleCard';
-import type { Card } from '../../domain/records/records';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
 
 export const RATING_BUTTON_HEIGHT = 64;
 const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
 
-type RatingButtonsProps = { card: Card; onRate: (rating: Rating) => void };
+/** An answer that leaves the schedule unchanged only decides whether the card returns. */
+const UNSCHEDULED_RATINGS: readonly Rating[] = ['again', 'good'];
 
-export function RatingButtons({ card, onRate }: RatingButtonsProps): ReactElement {
+type RatingButtonsProps = QueueEntry & { onRate: (rating: Rating) => void };
+
+export function RatingButtons({ card, mode, onRate }: RatingButtonsProps): ReactElement {
   const { t } = useTranslation('flashcards');
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const ratings = mode === 'scheduled' ? RATINGS : UNSCHEDULED_RATINGS;
 
   return (
     <Row gap="sm" align="stretch" isWrapping>
-      {RATINGS.map((rating) => {
+      {ratings.map((rating) => {
         const label = t(`review.rating.${rating}`);
-        const intervalText = t('count.days', { count: calculateIntervalDays(card, rating) });
+        const intervalDays = calculateIntervalDays(card, mode === 'repeat' ? 'again' : rating);
+        const intervalText = mode !== 'practice' && t('count.days', { count: intervalDays });
         const isPrimary = rating === 'good';
         const textColor = isPrimary ? colors.onPrimary : undefined;
         return (
@@ -44,9 +49,11 @@ export function RatingButtons({ card, onRate }: RatingButtonsProps): ReactElemen
             <AppText variant="bodyStrong" align="center" color={textColor}>
               {label}
             </AppText>
-            <AppText variant="caption" align="center" color={textColor}>
-              {intervalText}
-            </AppText>
+            {intervalText !== false && (
+              <AppText variant="caption" align="center" color={textColor}>
+                {intervalText}
+              </AppText>
+            )}
           </PressableCard>
         );
       })}

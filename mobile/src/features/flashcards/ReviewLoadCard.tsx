@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,10 +12,12 @@ import { calculateReviewLoad, type DeckSummary } from '../../domain/flashcards/r
 import { spacing } from '../../theme/tokens';
 import { useNextReviewText } from './useNextReviewText';
 
-type ReviewLoadCardProps = { summaries: DeckSummary[]; onStart: () => void };
+/** Without `deckId`, the review covers every deck. */
+type ReviewLoadCardProps = { summaries: DeckSummary[]; deckId?: string };
 
-export function ReviewLoadCard({ summaries, onStart }: ReviewLoadCardProps): ReactElement {
+export function ReviewLoadCard({ summaries, deckId }: ReviewLoadCardProps): ReactElement {
   const { t } = useTranslation('flashcards');
+  const navigation = useNavigation();
   const nextReviewText = useNextReviewText(summaries);
   const { dueCount, newCount, totalCount } = calculateReviewLoad(summaries);
 
@@ -22,6 +26,15 @@ export function ReviewLoadCard({ summaries, onStart }: ReviewLoadCardProps): Rea
       <HighlightCard overline={t('summary.heading')}>
         <AppText variant="headline">{t('summary.done')}</AppText>
         {nextReviewText && <AppText variant="caption">{nextReviewText}</AppText>}
+        {summaries.some(({ cardCount, unreviewedCount }) => cardCount > unreviewedCount) && (
+          <Button
+            variant="tonal"
+            label={t('summary.practice')}
+            icon={Repeat}
+            onPress={() => navigation.navigate('CardReview', { deckId, isPractice: true })}
+            style={styles.button}
+          />
+        )}
       </HighlightCard>
     );
   }
@@ -34,7 +47,12 @@ export function ReviewLoadCard({ summaries, onStart }: ReviewLoadCardProps): Rea
           newCount > 0 && t('count.new', { count: newCount }),
         )}
       </AppText>
-      <Button label={t('summary.start')} icon={Play} onPress={onStart} style={styles.button} />
+      <Button
+        label={t('summary.start')}
+        icon={Play}
+        onPress={() => navigation.navigate('CardReview', { deckId })}
+        style={styles.button}
+      />
     </HighlightCard>
   );
 }

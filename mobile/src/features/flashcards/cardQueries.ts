@@ -1,4 +1,17 @@
-import { and, count, desc, eq, isNotNull, isNull, lt, lte, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  isNotNull,
+  isNull,
+  lt,
+  lte,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { Orm } from '../../database/openDatabase';
 import { isOneOf } from '../../database/rows';
 import { cards, decks } from '../../database/tables/study.tables';
@@ -76,6 +89,17 @@ export async function readReviewQueue(
     queue.push(...newCards);
   }
   return queue;
+}
+
+/** At most `MAX_REVIEW_SIZE` cards that were reviewed before, the least well known first. */
+export async function readPracticeQueue(orm: Orm, deckId?: string): Promise<Card[]> {
+  return orm
+    .select(getTableColumns(cards))
+    .from(cards)
+    .innerJoin(decks, eq(decks.id, cards.deckId))
+    .where(and(isReviewed, deckId ? eq(cards.deckId, deckId) : undefined))
+    .orderBy(cards.intervalDays, cards.ease, cards.id)
+    .limit(MAX_REVIEW_SIZE);
 }
 
 /** Newest first. `beforeId` is the id of the previous page's last card. */

@@ -8,7 +8,13 @@ import { useToday } from '../../services/useClock';
 import { useDatabaseQuery } from '../data/useDatabaseQuery';
 import { useQueryMeta } from '../data/useQueryMeta';
 import { useSession } from '../session/sessionContext';
-import { CARD_PAGE_SIZE, readCardPage, readDeckSummaries, readReviewQueue } from './cardQueries';
+import {
+  CARD_PAGE_SIZE,
+  readCardPage,
+  readDeckSummaries,
+  readPracticeQueue,
+  readReviewQueue,
+} from './cardQueries';
 
 /** Without `deckId`, every deck. All screens share one cached read. */
 export function useDeckSummaries(deckId?: string): DeckSummary[] | undefined {
@@ -42,17 +48,32 @@ export function useCardPages(
 }
 
 /** Reads the queue once for each `reviewId`. Neither an answer nor a sync reads it again. */
-export function useReviewQueue(deckId?: string): {
+export function useReviewQueue(
+  deckId: string | undefined,
+  startsWithPractice: boolean,
+): {
   reviewId: string;
+  isPractice: boolean;
   queue: Card[] | undefined;
   startNextReview: () => void;
 } {
   const { clock, generateId } = useServices();
-  const [reviewId, setReviewId] = useState(generateId);
+  const [{ reviewId, isPractice }, setReview] = useState(() => ({
+    reviewId: generateId(),
+    isPractice: startsWithPractice,
+  }));
   const queue = useDatabaseQuery({
-    key: ['reviewQueue', reviewId, deckId],
+    key: ['reviewQueue', reviewId, deckId, isPractice],
     dependsOn: [],
-    read: (orm) => readReviewQueue(orm, toLocalDate(clock.getNow()), deckId),
+    read: (orm) =>
+      isPractice
+        ? readPracticeQueue(orm, deckId)
+        : readReviewQueue(orm, toLocalDate(clock.getNow()), deckId),
   });
-  return { reviewId, queue, startNextReview: () => setReviewId(generateId()) };
+  return {
+    reviewId,
+    isPractice,
+    queue,
+    startNextReview: () => setReview({ reviewId: generateId(), isPractice: false }),
+  };
 }

@@ -5,13 +5,21 @@ import { CardReview } from '../../features/flashcards/CardReview';
 import { useDeckSummaries, useReviewQueue } from '../../features/flashcards/useFlashcards';
 
 /** Without `deckId`, the review covers every deck. */
-export function CardReviewScreen({ route }: StaticScreenProps<{ deckId?: string }>): ReactElement {
-  const { deckId } = route.params;
+export function CardReviewScreen({
+  route,
+}: StaticScreenProps<{ deckId?: string; isPractice?: boolean }>): ReactElement {
+  const { deckId, isPractice = false } = route.params;
   const summaries = useDeckSummaries(deckId);
-  const { reviewId, queue, startNextReview } = useReviewQueue(deckId);
+  const review = useReviewQueue(deckId, isPractice);
 
-  if (!queue || !summaries) return <StackScreen dismissAction="close" />;
+  if (!review.queue || !summaries) return <StackScreen dismissAction="close" />;
   return (
-    <CardReview key={reviewId} queue={queue} summaries={summaries} onContinue={startNextReview} />
+    <CardReview
+      key={review.reviewId}
+      queue={review.queue}
+      isPractice={review.isPractice}
+      summaries={summaries}
+      onContinue={review.startNextReview}
+    />
   );
 }

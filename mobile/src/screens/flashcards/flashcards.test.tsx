@@ -11,7 +11,7 @@ const records = [deck, firstCard, secondCard];
 
 async function rateCard(ratingLabel: string) {
   await pressButton('Show answer');
-  await pressButton(new RegExp(`^${ratingLabel},`));
+  await pressButton(new RegExp(`^${ratingLabel}`));
 }
 
 describe('a review', () => {
@@ -43,6 +43,60 @@ describe('a review', () => {
     await rateCard('Good');
 
     expect(screen.getByText('chat')).toBeOnTheScreen();
+  });
+
+  it.each([0, 1, 30])(
+    'keeps 1 day after Again and Good on a card with interval %i',
+    async (intervalDays) => {
+      const firstReviewedOn = intervalDays > 0 ? '2027-01-01' : null;
+      const card = buildTestRecord('card', { intervalDays, firstReviewedOn });
+      const { readRecords } = await renderApp({ route, records: [deck, card] });
+
+      await rateCard('Again');
+      await rateCard('Good');
+
+      expect(await readRecords('card')).toMatchObject([{ intervalDays: 1, dueOn: '2027-03-11' }]);
+    },
+  );
+
+  it('offers only Again and Good for a repeated card', async () => {
+    await renderApp({ route, records: [deck, firstCard] });
+    await rateCard('Again');
+
+    await pressButton('Show answer');
+
+    expect(screen.getAllByRole('button', { name: /days?$/ })).toHaveLength(2);
+    expect(screen.getByRole('button', { name: 'Good, 1 day' })).toBeOnTheScreen();
+  });
+
+  it('keeps the schedule of Again when the answer to its repeat is undone', async () => {
+    const { readRecords } = await renderApp({ route, records: [deck, firstCard] });
+    await rateCard('Again');
+    await rateCard('Good');
+
+    await pressButton('Undo last answer');
+
+    expect(await readRecords('card')).toMatchObject([{ intervalDays: 1, dueOn: '2027-03-11' }]);
+  });
+
+  it('shows an edit of the current card', async () => {
+    await renderApp({ route, records });
+
+    await pressButton('Edit card');
+    await enterText('Front', 'le chat');
+    await pressButton('Save');
+
+    expect(await screen.findByText('le chat')).toBeOnTheScreen();
+  });
+
+  it('continues without a card that is deleted', async () => {
+    await renderApp({ route, records });
+
+    await pressButton('Edit card');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('élève')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 1')).toBeOnTheScreen();
   });
 
   it('restores the card and its schedule on Undo', async () => {
@@ -88,6 +142,33 @@ describe('a review', () => {
 
     expect(await screen.findByText(/^That didn’t save/)).toBeOnTheScreen();
     expect(screen.getByText('chat')).toBeOnTheScreen();
+  });
+});
+
+describe('practice', () => {
+  const route = ['Deck', { deckId: deck.id }];
+  const schedule = { dueOn: '2027-03-14', firstReviewedOn: '2027-03-01' };
+  const cards = [
+    buildTestRecord('card', { ...schedule, id: 'card-1', intervalDays: 20 }),
+    buildTestRecord('card', { ...schedule, id: 'card-2', intervalDays: 4, front: 'élève' }),
+  ];
+
+  it('starts with the card that has the shortest interval', async () => {
+    await renderApp({ route, records: [deck, ...cards] });
+
+    await pressButton('Practise anyway');
+
+    expect(await screen.findByText('1 of 2')).toBeOnTheScreen();
+    expect(screen.getByText('élève')).toBeOnTheScreen();
+  });
+
+  it('changes no schedule', async () => {
+    const { readRecords } = await renderApp({ route, records: [deck, ...cards] });
+
+    await pressButton('Practise anyway');
+    for (const ratingLabel of ['Again', 'Good', 'Good']) await rateCard(ratingLabel);
+
+    expect(await readRecords('card')).toMatchObject(cards.map(({ fields }) => fields));
   });
 });
 
