@@ -35,6 +35,11 @@ test('Focus timer', async ({ openApp }) => {
   await scrollToHistory(page);
   await captureScreen(page, 'focus-history');
 
+  await pressButton(page, /^Chemistry, Today/);
+  await expect(findButton(page, 'Save')).toBeVisible();
+  await captureScreen(page, 'focus-session-editor');
+  await pressButton(page, 'Close');
+
   await pressButton(page, /^Background sound/);
   await selectOption(page, 'Soft rain');
   await captureScreen(page, 'focus-sounds');
@@ -61,6 +66,12 @@ test('Focus timer', async ({ openApp }) => {
 
   await pressButton(page, /^25 min of focus/);
   await captureScreen(page, 'focus-completed');
+
+  await pressButton(page, 'Take a 5 min break');
+  await setNow(page, '2027-03-10T11:01');
+  await captureScreen(page, 'focus-break');
+  await pressButton(page, 'Minimise');
+  await captureScreen(page, 'focus-bar-break');
 });
 
 test('Focus timer for a study block', async ({ openApp }) => {

@@ -5,6 +5,7 @@ import { MILLISECONDS_PER_SECOND, SECONDS_PER_MINUTE } from '../time/seconds';
 
 export const MIN_TIMER_MINUTES = 15;
 export const MAX_TIMER_MINUTES = 90;
+export const BREAK_TIMER_MINUTES = 5;
 
 export type TimerSettings = {
   minutes: number;
@@ -20,6 +21,8 @@ export type Timer = TimerSettings & {
   startedAtMs: number;
   endsAtMs: number;
   pausedAtMs: number | null;
+  /** A break logs no session. */
+  isBreak?: boolean;
 };
 
 export function createTimer(settings: TimerSettings, sessionId: string, now: Date): Timer {
@@ -31,6 +34,19 @@ export function createTimer(settings: TimerSettings, sessionId: string, now: Dat
     startedAtMs: now.getTime(),
     endsAtMs: now.getTime() + minutes * MILLISECONDS_PER_MINUTE,
     pausedAtMs: null,
+  };
+}
+
+export function createBreakTimer(sessionId: string, now: Date): Timer {
+  return {
+    minutes: BREAK_TIMER_MINUTES,
+    subjectId: null,
+    studyBlock: null,
+    sessionId,
+    startedAtMs: now.getTime(),
+    endsAtMs: now.getTime() + BREAK_TIMER_MINUTES * MILLISECONDS_PER_MINUTE,
+    pausedAtMs: null,
+    isBreak: true,
   };
 }
 
@@ -52,11 +68,11 @@ export function calculateRemainingSeconds(timer: Timer, now: Date): number {
   return Math.ceil(clamp(remainingMs, 0, durationMs) / MILLISECONDS_PER_SECOND);
 }
 
-/** The session that ending the timer at `now` logs, or `null` before its first full minute. */
+/** The session that ending the timer at `now` logs: `null` for a break or within the first minute. */
 export function buildFocusSession(timer: Timer, now: Date): FocusSession | null {
   const remainingSeconds = calculateRemainingSeconds(timer, now);
   const minutes = timer.minutes - Math.ceil(remainingSeconds / SECONDS_PER_MINUTE);
-  if (minutes === 0) return null;
+  if (timer.isBreak || minutes === 0) return null;
   return {
     id: timer.sessionId,
     subjectId: timer.subjectId,

@@ -11,7 +11,7 @@ const MAX_RING_SIZE = 320;
 const RING_TO_WINDOW_RATIO = 0.74;
 const FONT_TO_RING_RATIO = 0.22;
 
-export function CountdownRing({ timer }: { timer: Timer }): ReactElement {
+export function CountdownRing({ timer, color }: { timer: Timer; color?: string }): ReactElement {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const { minutesText, secondsText, remainingFraction, statusText, spokenLabel } =
@@ -26,7 +26,7 @@ export function CountdownRing({ timer }: { timer: Timer }): ReactElement {
         progress={remainingFraction}
         size={size}
         thickness={10}
-        color={isTimerPaused(timer) ? colors.outline : undefined}
+        color={isTimerPaused(timer) ? colors.outline : color}
       >
         {/* The serif font has no tabular figures. Equal halves keep the colon in one position. */}
         <Row style={styles.countdown}>

@@ -1,28 +1,24 @@
-import Trash from 'lucide-react-native/icons/trash';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { joinDetails, joinSpoken } from '../../components/joinText';
 import { ListRow } from '../../components/ListRow';
 import { PagedListCard } from '../../components/PagedListCard';
 import { Section } from '../../components/Section';
-import { deleteRecord } from '../../domain/records/changes';
 import type { FocusSession } from '../../domain/records/records';
 import { toLocalDate } from '../../domain/time/localDate';
 import { toLocalTime } from '../../domain/time/localTime';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
-import { useCommitChanges } from '../data/useCommitChanges';
 import { useSubjectLookup } from '../subjects/SubjectsProvider';
 
 const PAGE_SIZE = 5;
 
 function FocusSessionRow({ session }: { session: FocusSession }): ReactElement {
-  const { t } = useTranslation('focus');
   const { formatDuration, formatRelativeDate, formatTime } = useFormatter();
   const today = useToday();
-  const commitChanges = useCommitChanges();
+  const navigation = useNavigation();
   const getSubject = useSubjectLookup();
   const { name, icon, tint } = getSubject(session.subjectId);
   const startedAt = new Date(session.startedAt);
@@ -32,25 +28,13 @@ function FocusSessionRow({ session }: { session: FocusSession }): ReactElement {
     formatDuration(session.minutes),
   ];
 
-  function deleteSession(): void {
-    void commitChanges([deleteRecord('focusSession', session.id)], {
-      undoMessage: t('sessions.deleted'),
-    });
-  }
-
   return (
     <ListRow
       title={name}
       subtitle={joinDetails(...details)}
       leading={<IconTile icon={icon} tint={tint} />}
-      trailingControl={
-        <IconButton
-          variant="plain"
-          icon={Trash}
-          label={t('sessions.delete', { description: joinSpoken(name, ...details) })}
-          onPress={deleteSession}
-        />
-      }
+      spokenLabel={joinSpoken(name, ...details)}
+      onPress={() => navigation.navigate('FocusSessionEditor', { sessionId: session.id })}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
+import Coffee from 'lucide-react-native/icons/coffee';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import TimerIcon from 'lucide-react-native/icons/timer';
@@ -23,7 +24,7 @@ import { FLOATING_SHADOW, radius, spacing } from '../../theme/tokens';
 import { useSubjectLookup } from '../subjects/SubjectsProvider';
 import { timerCleared } from './timerSlice';
 import { useCountdown } from './useCountdown';
-import { useTogglePause } from './useTimerActions';
+import { useFinishTimer, useTogglePause } from './useTimerActions';
 
 type TimerBarProps = {
   icon: LucideIcon;
@@ -103,6 +104,23 @@ function CountdownBar({ timer }: { timer: Timer }): ReactElement {
   );
 }
 
+function BreakBar({ timer }: { timer: Timer }): ReactElement {
+  const { t } = useTranslation('focus');
+  const finishTimer = useFinishTimer(timer);
+  const { minutesText, secondsText, remainingFraction, spokenLabel } = useCountdown(timer);
+
+  return (
+    <TimerBar
+      icon={Coffee}
+      progress={remainingFraction}
+      title={`${minutesText}:${secondsText}`}
+      subtitle={t('break.title')}
+      spokenLabel={joinSpoken(spokenLabel, t('break.title'))}
+      control={<IconButton icon={X} label={t('break.finish')} onPress={finishTimer} />}
+    />
+  );
+}
+
 /** Shows the active timer above the tabs, and then its result until that is dismissed. */
 export function RunningTimerBar(): ReactElement | null {
   const { t } = useTranslation(['focus', 'common']);
@@ -110,6 +128,7 @@ export function RunningTimerBar(): ReactElement | null {
   const dispatch = useAppDispatch();
   const { activeTimer, result } = useAppSelector(({ timer }) => timer);
 
+  if (activeTimer?.isBreak) return <BreakBar timer={activeTimer} />;
   if (activeTimer) return <CountdownBar timer={activeTimer} />;
   if (!result) return null;
   return (

@@ -33,7 +33,7 @@ function ActiveTimerWatcher({ timer }: { timer: Timer }): null {
   const hasEnded = useRemainingSeconds(timer) === 0;
 
   useTimerNotification(timer);
-  useAmbientSound(soundId, !isTimerPaused(timer) && !hasEnded);
+  useAmbientSound(soundId, !timer.isBreak && !isTimerPaused(timer) && !hasEnded);
 
   const completeTimer = useEffectEvent(() => {
     void finishTimer();
@@ -43,7 +43,9 @@ function ActiveTimerWatcher({ timer }: { timer: Timer }): null {
     playBell();
     haptics.playEffect('success');
     const routeName = navigation.getState()?.routes.at(-1)?.name ?? '';
-    if (!RESULT_ROUTE_NAMES.includes(routeName)) showSnackbar({ message: t('notification.title') });
+    if (timer.isBreak) showSnackbar({ message: t('break.over') });
+    else if (!RESULT_ROUTE_NAMES.includes(routeName))
+      showSnackbar({ message: t('notification.title') });
   });
 
   useEffect(() => {

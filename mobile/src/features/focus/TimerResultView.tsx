@@ -5,12 +5,13 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { IconIllustration } from '../../components/IconIllustration';
 import { StackScreen } from '../../components/layout/StackScreen';
-import { Column } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { BREAK_TIMER_MINUTES } from '../../domain/focus/timer';
 import { updateRecord } from '../../domain/records/changes';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useAppDispatch } from '../../store/hooks';
@@ -19,6 +20,7 @@ import { useCommitChanges } from '../data/useCommitChanges';
 import { useRecord } from '../data/useRecord';
 import { timerCleared, type TimerResult } from './timerSlice';
 import { TimerSubjectBadge } from './TimerSubjectBadge';
+import { useStartBreak } from './useTimerActions';
 
 function StudyBlockStatus({ studyBlockId }: { studyBlockId: string }): ReactElement | null {
   const { t } = useTranslation('focus');
@@ -26,7 +28,14 @@ function StudyBlockStatus({ studyBlockId }: { studyBlockId: string }): ReactElem
   const block = useRecord('studyBlock', studyBlockId);
 
   if (!block) return null;
-  if (block.done) return <Badge icon={Check} tint="primary" label={t('result.blockDone')} />;
+  if (block.done) {
+    return (
+      <Row gap="sm">
+        <Icon icon={Check} size={16} />
+        <AppText variant="caption">{t('result.blockDone')}</AppText>
+      </Row>
+    );
+  }
   return (
     <Button
       variant="tonal"
@@ -44,6 +53,7 @@ export function TimerResultView({ session, studyBlock }: TimerResult): ReactElem
   const { formatDuration } = useFormatter();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const startBreak = useStartBreak();
   const title = t('result.title', { duration: formatDuration(session.minutes) });
   useAnnouncement(title);
   // Covers the system's back button and gesture as well as the buttons on the screen.
@@ -59,6 +69,12 @@ export function TimerResultView({ session, studyBlock }: TimerResult): ReactElem
       footer={
         <>
           <Button label={t('common:actions.done')} onPress={navigation.goBack} />
+          <Button
+            variant="outline"
+            icon={Coffee}
+            label={t('break.start', { duration: formatDuration(BREAK_TIMER_MINUTES) })}
+            onPress={startBreak}
+          />
           <Button
             variant="text"
             label={t('result.again')}

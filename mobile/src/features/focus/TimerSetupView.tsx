@@ -1,5 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { StackScreen } from '../../components/layout/StackScreen';
@@ -7,8 +7,14 @@ import { NotificationPermissionNotice } from '../notifications/NotificationPermi
 import { useNotificationPermission } from '../notifications/useNotificationPermission';
 import { usePreference } from '../preferences/usePreference';
 import { SubjectPicker } from '../subjects/SubjectPicker';
+import { useSubjects } from '../subjects/SubjectsProvider';
 import { FocusHistory } from './FocusHistory';
-import { PERMISSION_REQUESTED_PREFERENCE, TIMER_MINUTES_PREFERENCE } from './focusPreferences';
+import {
+  PERMISSION_REQUESTED_PREFERENCE,
+  TIMER_MINUTES_PREFERENCE,
+  TIMER_SUBJECT_PREFERENCE,
+} from './focusPreferences';
+import { NextStudyBlock } from './NextStudyBlock';
 import { TimerLengthPicker } from './TimerLengthPicker';
 import { TimerSoundPicker } from './TimerSoundPicker';
 import { useStartTimer } from './useTimerActions';
@@ -19,7 +25,8 @@ export function TimerSetupView(): ReactElement {
   const permission = useNotificationPermission();
   const [hasRequestedPermission] = usePreference(PERMISSION_REQUESTED_PREFERENCE);
   const [minutes, setMinutes] = usePreference(TIMER_MINUTES_PREFERENCE);
-  const [subjectId, setSubjectId] = useState<string | null>(null);
+  const [lastSubjectId, setSubjectId] = usePreference(TIMER_SUBJECT_PREFERENCE);
+  const subjectId = useSubjects().find(({ id }) => id === lastSubjectId)?.id ?? null;
 
   return (
     <StackScreen
@@ -39,6 +46,7 @@ export function TimerSetupView(): ReactElement {
       {(hasRequestedPermission || permission === 'denied') && (
         <NotificationPermissionNotice message={t('notification.disabled')} />
       )}
+      <NextStudyBlock />
       <FocusHistory />
     </StackScreen>
   );

@@ -6,6 +6,11 @@ export const TIMER_MINUTES_PREFERENCE: Preference<number> = {
   defaultValue: 25,
 };
 
+export const TIMER_SUBJECT_PREFERENCE: Preference<string | null> = {
+  key: 'focus.subjectId',
+  defaultValue: null,
+};
+
 export const TIMER_SOUND_PREFERENCE: Preference<AmbientSoundId> = {
   key: 'focus.soundId',
   defaultValue: 'none',

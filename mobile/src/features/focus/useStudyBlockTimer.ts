@@ -5,7 +5,7 @@ import { useAppSelector } from '../../store/hooks';
 import { useRecord } from '../data/useRecord';
 import { useStartTimer } from './useTimerActions';
 
-/** Starts a timer for the block unless one is active or the block is deleted, then calls `onSettled`. */
+/** Starts the block's timer unless it is deleted or a focus timer is active. Then calls `onSettled`. */
 export function useStudyBlockTimer(studyBlockId: string | undefined, onSettled: () => void): void {
   const { t } = useTranslation('focus');
   const showSnackbar = useSnackbar();
@@ -16,7 +16,7 @@ export function useStudyBlockTimer(studyBlockId: string | undefined, onSettled: 
   const isLoaded = block !== undefined && deadline !== undefined;
 
   const handleBlockLoaded = useEffectEvent(() => {
-    if (block && !activeTimer) {
+    if (block && (!activeTimer || activeTimer.isBreak)) {
       startTimer({
         minutes: block.minutes,
         subjectId: deadline?.subjectId ?? null,

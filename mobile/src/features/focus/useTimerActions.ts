@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   buildFocusSession,
+  createBreakTimer,
   createTimer,
   toggleTimerPause,
   type Timer,
@@ -33,6 +34,12 @@ export function useStartTimer(): (settings: TimerSettings) => void {
     setHasRequestedPermission(true);
     void requestPermission(t('notification.explanation'));
   };
+}
+
+export function useStartBreak(): () => void {
+  const { clock, generateId } = useServices();
+  const dispatch = useAppDispatch();
+  return () => dispatch(timerChanged(createBreakTimer(generateId(), clock.getNow())));
 }
 
 export function useTogglePause(timer: Timer): () => void {

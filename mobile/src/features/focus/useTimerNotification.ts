@@ -21,8 +21,8 @@ export function useTimerNotification(timer: Timer): void {
     } else if (permission === 'granted') {
       void push.schedule({
         id: TIMER_NOTIFICATION_ID,
-        title: t('notification.title'),
-        body: t('result.completed'),
+        title: t(timer.isBreak ? 'break.over' : 'notification.title'),
+        body: t(timer.isBreak ? 'break.overMessage' : 'result.completed'),
         triggerAt: new Date(timer.endsAtMs + NOTIFICATION_DELAY_MS),
         payload: { type: 'timer' },
       });

@@ -42,6 +42,24 @@ async function renderBlockTimer() {
 }
 
 describe('setup', () => {
+  it('keeps the subject of the last timer', async () => {
+    await renderFocus();
+    await pressControl('radio', 'Biology');
+
+    await pressButton('Start focusing');
+    await pressButton('Finish here');
+
+    expect(await screen.findByRole('radio', { name: 'Biology' })).toBeChecked();
+  });
+
+  it("starts today's next study block", async () => {
+    await renderFocus();
+
+    await pressButton(/^Start the next block, Genetics/);
+
+    expect(await screen.findByRole('timer')).toHaveTextContent('30:00until 14:30');
+  });
+
   it('starts with the length set by preset and step', async () => {
     await renderFocus();
     await pressControl('radio', '45 min');
@@ -215,6 +233,48 @@ describe('a study block', () => {
   });
 });
 
+describe('a break', () => {
+  /** Starts the break at 14:25. */
+  async function renderBreak() {
+    const app = await renderRunningTimer();
+    await app.setNow('2027-03-10T14:25');
+    await pressButton('Take a 5 min break');
+    return app;
+  }
+
+  it('lasts 5 minutes', async () => {
+    await renderBreak();
+
+    expect(screen.getByRole('timer')).toHaveTextContent('05:00until 14:30');
+  });
+
+  it('returns to the setup when it ends', async () => {
+    const { setNow } = await renderBreak();
+
+    await setNow('2027-03-10T14:30');
+
+    expect(await screen.findByText('Your break is over')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start focusing' })).toBeOnTheScreen();
+  });
+
+  it('logs no session', async () => {
+    const { setNow, readRecords } = await renderBreak();
+
+    await setNow('2027-03-10T14:30');
+
+    expect(await readRecords('focusSession')).toMatchObject([{ minutes: 25 }]);
+  });
+
+  it('is replaced by the timer of a study block', async () => {
+    await renderBreak();
+    await pressButton('Minimise');
+
+    await pressButton(/^Start the timer, Genetics/);
+
+    expect(await screen.findByRole('timer')).toHaveTextContent('30:00until 14:55');
+  });
+});
+
 describe('the notification', () => {
   async function findTimerNotification({ push }) {
     return (await push.listPending()).find(({ id }) => id === 'timer');
@@ -371,17 +431,41 @@ describe('history', () => {
     expect(await screen.findByLabelText('Your focus time, Sunday 1 h')).toBeOnTheScreen();
   });
 
+  it('changes the subject and length of a session', async () => {
+    const { readRecords } = await renderFocus({
+      records: [
+        ...records,
+        buildTestRecord('focusSession', {
+          subjectId: null,
+          minutes: 25,
+          startedAt: parseLocalDateTime('2027-03-10T09:00').toISOString(),
+        }),
+      ],
+    });
+
+    await pressButton(/^No subject, Today/);
+    await pressControl('radio', 'Biology');
+    await pressButton('Decrease: Length');
+    await pressButton('Save');
+
+    expect(await readRecords('focusSession')).toMatchObject([
+      { subjectId: 'subject', minutes: 20 },
+    ]);
+  });
+
   it('deletes a session', async () => {
     await renderFocus({ records: sessionRecords });
 
-    await pressButton('Delete: No subject, Today, 09:00, 25 min');
+    await pressButton('No subject, Today, 09:00, 25 min');
+    await pressButton('Delete');
 
     expect(await screen.findByLabelText('Your focus time, Monday 45 min')).toBeOnTheScreen();
   });
 
   it('restores a deleted session with Undo', async () => {
     const { readRecords } = await renderFocus({ records: sessionRecords });
-    await pressButton(/^Delete: No subject, Today/);
+    await pressButton(/^No subject, Today/);
+    await pressButton('Delete');
 
     await pressButton('Undo');
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { ActiveTimerView } from '../../features/focus/ActiveTimerView';
+import { BreakView } from '../../features/focus/BreakView';
 import { TimerResultView } from '../../features/focus/TimerResultView';
 import { TimerSetupView } from '../../features/focus/TimerSetupView';
 import { useStudyBlockTimer } from '../../features/focus/useStudyBlockTimer';
@@ -18,8 +19,9 @@ export function FocusScreen({ route }: StaticScreenProps<{ studyBlockId?: string
     navigation.dispatch(CommonActions.setParams({ studyBlockId: undefined })),
   );
 
-  if (activeTimer) return <ActiveTimerView timer={activeTimer} />;
+  if (activeTimer && !activeTimer.isBreak) return <ActiveTimerView timer={activeTimer} />;
   if (studyBlockId) return <StackScreen title={t('title')} dismissAction="minimize" />;
+  if (activeTimer) return <BreakView timer={activeTimer} />;
   if (result) return <TimerResultView {...result} />;
   return <TimerSetupView />;
 }
