@@ -2,12 +2,14 @@ import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { DeferredContent } from '../../components/DeferredContent';
 import { HighlightCard } from '../../components/HighlightCard';
 import { ListCard } from '../../components/ListCard';
 import { Section } from '../../components/Section';
 import { calculateOverallAverage } from '../../domain/grades/averages';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useSubjects } from '../subjects/SubjectsProvider';
+import { NextTestList } from './NextTestList';
 import { SubjectAverageRow } from './SubjectAverageRow';
 import type { GradeSummary } from './useGrades';
 
@@ -37,6 +39,9 @@ export function GradeOverview({ summaries }: { summaries: GradeSummary[] }): Rea
           )}
         </ListCard>
       </Section>
+      <DeferredContent>
+        <NextTestList summaries={summaries} />
+      </DeferredContent>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import type { Forecast, ForecastScope } from '../../domain/grades/neededScore';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useDeadlineFormatter } from '../deadlines/useDeadlineFormatter';
+import { useNeededScoreMessage } from './useNeededScoreMessage';
 
 type NeededScoreTextProps = { forecast: Forecast; scope: ForecastScope };
 
@@ -18,10 +19,7 @@ export function NeededScoreText({ forecast, scope }: NeededScoreTextProps): Reac
   const { status } = neededScore;
   const isShortMessage = status === 'needed' || status === 'alreadyReached';
 
-  const message =
-    status === 'needed'
-      ? t(`forecast.needed.${scope}`, { score: neededScore.score })
-      : t(`forecast.${status}`);
+  const message = useNeededScoreMessage(forecast, scope);
   const weightText = weight > 0 && t('weightValue', { weight: formatNumber(weight) });
   const details =
     scope === 'allRemaining' && allRemaining

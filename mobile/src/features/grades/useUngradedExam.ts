@@ -1,4 +1,4 @@
-import { and, between, desc, eq, notExists } from 'drizzle-orm';
+import { and, between, desc, eq, gte, isNull, notExists, or, sql } from 'drizzle-orm';
 import type { Orm } from '../../database/openDatabase';
 import { deadlines } from '../../database/tables/planner.tables';
 import { grades } from '../../database/tables/study.tables';
@@ -13,6 +13,16 @@ const RECENT_DAY_COUNT = 21;
 const MAX_DISMISSED_ID_COUNT = 100;
 const DISMISSED_EXAM_IDS: Preference<string[]> = { key: 'dismissedGradePrompts', defaultValue: [] };
 
+// A grade that was entered by hand has no `deadlineId`.
+const isGradeOfExam = or(
+  eq(grades.deadlineId, deadlines.id),
+  and(
+    isNull(grades.deadlineId),
+    eq(grades.subjectId, deadlines.subjectId),
+    gte(grades.date, sql`date(${deadlines.dueAt})`),
+  ),
+);
+
 async function readRecentUngradedExams(orm: Orm, today: LocalDate): Promise<Deadline[]> {
   return orm
     .select()
@@ -21,13 +31,13 @@ async function readRecentUngradedExams(orm: Orm, today: LocalDate): Promise<Dead
       and(
         between(deadlines.dueAt, addDaysToDate(today, -RECENT_DAY_COUNT), addDaysToDate(today, 1)),
         eq(deadlines.kind, 'exam'),
-        notExists(orm.select().from(grades).where(eq(grades.deadlineId, deadlines.id))),
+        notExists(orm.select().from(grades).where(isGradeOfExam)),
       ),
     )
     .orderBy(desc(deadlines.dueAt));
 }
 
-/** The latest recent exam that has ended, has no linked grade and was not dismissed. */
+/** The latest recent exam that has ended, has no grade and was not dismissed. */
 export function useUngradedExam(): {
   exam: Deadline | undefined;
   dismissExam: (examId: string) => void;

@@ -46,6 +46,7 @@ export function SubjectGradesScreen({ route }: SubjectGradesScreenProps): ReactE
               icon={icon}
               tint={tint}
               title={t('noGrades')}
+              message={t('noGradesMessage')}
               actions={[{ label: t('addFirst'), icon: Plus, onPress: addGrade }]}
             />
           )}

@@ -13,14 +13,14 @@ const grade = buildTestRecord('grade');
 const exam = buildTestRecord('deadline', { weight: 2 });
 const route = ['SubjectGrades', { subjectId: subject.id }];
 
-describe('the needed score card', () => {
-  const outOfReachRecords = [
-    buildTestRecord('subject', { targetGrade: 65 }),
-    buildTestRecord('grade', { score: 40, weight: 20 }),
-    buildTestRecord('deadline', { weight: 10 }),
-    buildTestRecord('deadline', { id: 'final', weight: 70, dueAt: '2027-06-01T09:00' }),
-  ];
+const outOfReachRecords = [
+  buildTestRecord('subject', { targetGrade: 65 }),
+  buildTestRecord('grade', { score: 40, weight: 20 }),
+  buildTestRecord('deadline', { weight: 10 }),
+  buildTestRecord('deadline', { id: 'final', weight: 70, dueAt: '2027-06-01T09:00' }),
+];
 
+describe('the needed score card', () => {
   it('calculates the score once a missing target is set', async () => {
     await renderApp({ route, records: [buildTestRecord('subject'), grade, exam] });
 
@@ -131,6 +131,18 @@ describe('the grade editor', () => {
 });
 
 describe('the overview', () => {
+  it('lists the needed score of the next test', async () => {
+    await renderApp({ route: ['Grades'], records: [subject, grade, exam] });
+
+    expect(await screen.findByText('Need 85 on next test')).toBeOnTheScreen();
+  });
+
+  it('lists the needed average when only that is within reach', async () => {
+    await renderApp({ route: ['Grades'], records: outOfReachRecords });
+
+    expect(await screen.findByText('Need 72 on average')).toBeOnTheScreen();
+  });
+
   it('shows no average for a subject whose only grade has weight 0', async () => {
     await renderApp({
       route: ['Grades'],
@@ -179,6 +191,16 @@ describe('the prompt after an exam', () => {
     ]);
   });
 
+  it('stays when the subject has only earlier grades', async () => {
+    await renderApp({
+      records: [subject, passedExam, buildTestRecord('grade', { date: '2027-03-07' })],
+    });
+
+    await openStudyTab();
+
+    expect(await screen.findByText(promptTitle)).toBeOnTheScreen();
+  });
+
   it('stays dismissed after a relaunch', async () => {
     const { relaunchApp } = await renderApp({ records: [subject, passedExam] });
     await openStudyTab();
@@ -194,6 +216,10 @@ describe('the prompt after an exam', () => {
     ['during the exam', { now: '2027-03-08T09:20' }],
     ['after 21 days', { now: '2027-03-30T09:00' }],
     ['without Plus', { account: EXPIRED_TRIAL }],
+    [
+      'once its subject has a later grade',
+      { records: [subject, passedExam, buildTestRecord('grade', { date: '2027-03-09' })] },
+    ],
     [
       'once graded',
       { records: [passedExam, buildTestRecord('grade', { deadlineId: passedExam.id })] },
