@@ -55,3 +55,38 @@ test('a block that is dropped on a class keeps its position', async ({ openApp }
   await expect(findText(page, 'You have something on then. Try a free gap.')).toBeVisible();
   await expect.poll(() => card.boundingBox()).toEqual(initialBox);
 });
+
+test.describe('on a short screen', () => {
+  const contextOptions = { viewport: { width: 390, height: 560 } };
+
+  test('a block that is held at the bottom edge scrolls to the evening', async ({ openApp }) => {
+    const page = await openApp({ records, contextOptions });
+    await openRevisionPlan(page);
+    const handle = page.getByTestId(`drag-handle-${block.id}`);
+    await handle.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+
+    await startDrag(page, block.id);
+    await page.mouse.move(300, 445, { steps: 5 });
+    await expect(findText(page, '22:00')).toBeInViewport({ ratio: 1 });
+    await page.mouse.move(300, 300, { steps: 5 });
+    await dragOver(page, page.getByText('19:00', { exact: true }));
+    await page.mouse.up();
+
+    await expect(findButton(page, /^Study block, Genetics, 18:45/)).toBeVisible();
+  });
+
+  test('a block that is held at the top edge scrolls to the morning', async ({ openApp }) => {
+    const page = await openApp({ records, contextOptions });
+    await openRevisionPlan(page);
+    await findText(page, 'Progress').evaluate((element) =>
+      element.scrollIntoView({ block: 'end' }),
+    );
+    const firstHour = page.getByText('11:00', { exact: true });
+
+    await startDrag(page, block.id);
+    await expect(firstHour).not.toBeInViewport();
+    await page.mouse.move(300, 100, { steps: 5 });
+
+    await expect(firstHour).toBeInViewport();
+  });
+});

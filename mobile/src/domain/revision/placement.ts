@@ -11,7 +11,7 @@ import {
 import { listBusyPeriodsOnDate } from './busyPeriods';
 import { doIntervalsOverlap } from './intervals';
 import { buildPlanDays, findBestStart } from './planDays';
-import type { RevisionInput } from './revisionInput';
+import { listPlannedDeadlines, type RevisionInput } from './revisionInput';
 import {
   DAYTIME,
   DEFAULT_BLOCK_MINUTES,
@@ -118,9 +118,20 @@ export function moveToAdjacentTime(
   return findFreePlacement(placements) ?? { conflict: 'noFreeTime' };
 }
 
+/** The default deadline of a block that is added on `date`: the next one after it, or else on it. */
+export function findDeadlineForDate(input: RevisionInput, date: LocalDate): Deadline | undefined {
+  const deadlines = listPlannedDeadlines(input).filter(({ dueAt }) => getDatePart(dueAt) >= date);
+  return deadlines.find(({ dueAt }) => getDatePart(dueAt) > date) ?? deadlines[0];
+}
+
 /** The default start of a block that is added by hand. It is `now` when no free time is left. */
-export function suggestStart(input: RevisionInput, deadline: Deadline): LocalDateTime {
+export function suggestStart(
+  input: RevisionInput,
+  deadline: Deadline,
+  firstDate = getDatePart(input.now),
+): LocalDateTime {
   for (const day of buildPlanDays(input, getDatePart(deadline.dueAt), input.blocks)) {
+    if (day.date < firstDate) continue;
     const startMinute = findBestStart(day, deadline, DEFAULT_BLOCK_MINUTES);
     if (startMinute !== undefined) return combineDateTime(day.date, fromMinuteOfDay(startMinute));
   }

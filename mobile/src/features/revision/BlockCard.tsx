@@ -20,6 +20,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, radius, spacing } from '../../theme/tokens';
 import { useSubjectLookup } from '../subjects/SubjectsProvider';
 import { BlockCheckbox } from './BlockCheckbox';
+import type { AutoScroll } from './useAutoScroll';
 import { useBlockAccessibilityActions } from './useBlockAccessibilityActions';
 import { useBlockFormatter } from './useBlockFormatter';
 import { useDragGesture, type DragHandlers } from './useDragGesture';
@@ -27,6 +28,7 @@ import { useDragGesture, type DragHandlers } from './useDragGesture';
 type BlockCardProps = DragHandlers & {
   input: RevisionInput;
   block: StudyBlockWithDeadline;
+  autoScroll: AutoScroll;
   /** While the card is dragged: the result of dropping it now. */
   preview?: Placement;
 };
@@ -34,6 +36,7 @@ type BlockCardProps = DragHandlers & {
 export function BlockCard({
   input,
   block,
+  autoScroll,
   preview,
   ...dragHandlers
 }: BlockCardProps): ReactElement {
@@ -44,7 +47,7 @@ export function BlockCard({
   const formatBlockHours = useBlockFormatter();
   const getSubject = useSubjectLookup();
   const accessibilityProps = useBlockAccessibilityActions(input, block);
-  const { gesture, dragStyle } = useDragGesture(block, dragHandlers);
+  const { gesture, dragStyle } = useDragGesture(block, autoScroll, dragHandlers);
   const { title, subjectId } = block.deadline;
   const subject = getSubject(subjectId);
   const hasOverlap = !block.done && findConflict(input, block) === 'busy';

@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import sumBy from 'lodash/sumBy';
 import Coffee from 'lucide-react-native/icons/coffee';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Plus from 'lucide-react-native/icons/plus';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Hint } from '../../components/form/Hint';
+import { joinSpoken } from '../../components/joinText';
 import { Section } from '../../components/Section';
 import {
   buildAgenda,
@@ -12,14 +15,15 @@ import {
   isBusyRow,
   type AgendaRow,
 } from '../../domain/revision/agenda';
+import { findDeadlineForDate } from '../../domain/revision/placement';
 import { isRestDay } from '../../domain/revision/revisionInput';
 import type { LocalDate } from '../../domain/time/localDate';
 import { getDatePart } from '../../domain/time/localTime';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { BusyRow, calculateGapHeight, GapRow, NightRow, TimedRow } from './AgendaRows';
 import { BlockCard } from './BlockCard';
+import type { DragEvent } from './useAutoScroll';
 import type { BlockDrag, DragPosition } from './useBlockDrag';
-import type { DragEvent } from './useDragGesture';
 import type { RevisionData } from './useRevisionData';
 
 type PlanAgendaProps = { data: RevisionData; date: LocalDate; drag: BlockDrag };
@@ -30,7 +34,7 @@ function Timeline({
   drag,
 }: Omit<PlanAgendaProps, 'date'> & { rows: AgendaRow[] }): ReactElement {
   const rowHeights = useRef(new Map<string, number>());
-  const { activeDrag, updateDrag, endDrag } = drag;
+  const { activeDrag, autoScroll, updateDrag, endDrag } = drag;
 
   function toDragPosition(rowIndex: number, event: DragEvent): DragPosition {
     const measuredRows = rows.map((row) => ({
@@ -58,6 +62,7 @@ function Timeline({
                 <BlockCard
                   input={data}
                   block={row.block}
+                  autoScroll={autoScroll}
                   preview={preview}
                   onDrag={(event) => updateDrag(row.block, toDragPosition(index, event))}
                   onDrop={(event) => endDrag(row.block, event && toDragPosition(index, event))}
@@ -75,15 +80,22 @@ function Timeline({
 }
 
 export function PlanAgenda({ data, date, drag }: PlanAgendaProps): ReactElement {
-  const { t } = useTranslation('revision');
+  const { t } = useTranslation(['revision', 'common']);
+  const navigation = useNavigation();
   const { formatDuration, formatRelativeDate } = useFormatter();
   const rows = buildAgenda(data, date);
   const totalMinutes = sumBy(rows, (row) => (row.type === 'block' ? row.block.minutes : 0));
   const title = formatRelativeDate(date, getDatePart(data.now), 'weekdayDayMonth');
+  const addAction = findDeadlineForDate(data, date) && {
+    label: t('common:actions.add'),
+    spokenLabel: joinSpoken(t('addBlock'), title),
+    icon: Plus,
+    onPress: () => navigation.navigate('StudyBlockEditor', { date }),
+  };
 
   if (totalMinutes === 0) {
     return (
-      <Section title={title}>
+      <Section title={title} action={addAction}>
         <Hint
           icon={Coffee}
           text={t(isRestDay(date, data.settings) ? 'agenda.restDay' : 'agenda.noBlocks')}
@@ -97,7 +109,7 @@ export function PlanAgenda({ data, date, drag }: PlanAgendaProps): ReactElement 
     );
   }
   return (
-    <Section title={title} detail={formatDuration(totalMinutes)}>
+    <Section title={title} detail={formatDuration(totalMinutes)} action={addAction}>
       <Timeline data={data} rows={rows} drag={drag} />
       <Hint icon={GripVertical} text={t('move.hint')} />
     </Section>

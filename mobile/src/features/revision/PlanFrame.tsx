@@ -7,7 +7,7 @@ import { StackScreen, type StackScreenProps } from '../../components/layout/Stac
 
 /** The header that every state of the plan screen shares. */
 export function PlanFrame(
-  screenProps: Pick<StackScreenProps, 'footer' | 'children'>,
+  screenProps: Pick<StackScreenProps, 'footer' | 'isScrollable' | 'children'>,
 ): ReactElement {
   const { t } = useTranslation('revision');
   const navigation = useNavigation();

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pin from 'lucide-react-native/icons/pin';
@@ -30,8 +31,8 @@ export function StudyBlockEditor(options: StudyBlockEditorOptions): ReactElement
   const { data, block } = options;
   const { t } = useTranslation(['revision', 'deadlines', 'common']);
   const navigation = useNavigation();
-  const { formatDuration } = useFormatter();
-  const { editor, deadline, conflict } = useStudyBlockEditor(options);
+  const { formatDuration, formatTime } = useFormatter();
+  const { editor, deadline, conflict, freeStart } = useStudyBlockEditor(options);
   const { values, setValues } = editor;
   const date = getDatePart(values.start);
   const time = getTimePart(values.start);
@@ -83,6 +84,15 @@ export function StudyBlockEditor(options: StudyBlockEditorOptions): ReactElement
         />
       </Row>
       <ValidationMessage message={conflict && t(`conflict.${conflict}`)} />
+      {freeStart !== undefined && (
+        <Button
+          variant="tonal"
+          size="small"
+          icon={ArrowRight}
+          label={t('editor.useFreeTime', { time: formatTime(getTimePart(freeStart)) })}
+          onPress={() => setValues({ start: freeStart, isPinned: true })}
+        />
+      )}
       <ListCard>
         <StepperRow
           title={t('deadlines:editor.length')}

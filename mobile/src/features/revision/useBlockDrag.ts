@@ -8,6 +8,7 @@ import type { LocalDate } from '../../domain/time/localDate';
 import { getDatePart } from '../../domain/time/localTime';
 import { useServices } from '../../services/ServicesContext';
 import { useDateHitTest } from './DateDropTargets';
+import { useAutoScroll, type AutoScroll } from './useAutoScroll';
 import { useBlockMove } from './useBlockMove';
 
 /** The finger's window position, and the start minute that the agenda shows at the card. */
@@ -19,6 +20,7 @@ type DropTarget = { placement: Placement; date?: LocalDate };
 export type BlockDrag = {
   activeDrag: (DropTarget & { block: StudyBlockWithDeadline }) | null;
   targetDates: LocalDate[];
+  autoScroll: AutoScroll;
   updateDrag: (block: StudyBlockWithDeadline, position: DragPosition) => void;
   /** `position` is `null` for a cancelled gesture. Resolves with whether the block moved. */
   endDrag: (block: StudyBlockWithDeadline, position: DragPosition | null) => Promise<boolean>;
@@ -30,6 +32,7 @@ export function useBlockDrag(input: RevisionInput, selectedDate: LocalDate): Blo
   const targetDates = listSurroundingDates(selectedDate, getDatePart(input.now));
   const findTargetDate = useDateHitTest(targetDates);
   const [activeDrag, setActiveDrag] = useState<BlockDrag['activeDrag']>(null);
+  const autoScroll = useAutoScroll(activeDrag !== null);
   // Several gesture events can arrive between two renders.
   const lastTarget = useRef<DropTarget | null>(null);
 
@@ -45,6 +48,7 @@ export function useBlockDrag(input: RevisionInput, selectedDate: LocalDate): Blo
   return {
     activeDrag,
     targetDates,
+    autoScroll,
     updateDrag: (block, position) => {
       const target = resolveTarget(block, position);
       if (isEqual(target, lastTarget.current)) return;

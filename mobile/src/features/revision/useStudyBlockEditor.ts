@@ -1,8 +1,15 @@
 import { useState } from 'react';
 import { saveRecord } from '../../domain/records/changes';
 import type { Deadline, StudyBlock } from '../../domain/records/records';
-import { findConflict, suggestStart, type Conflict } from '../../domain/revision/placement';
+import {
+  findConflict,
+  moveToDate,
+  suggestStart,
+  type Conflict,
+} from '../../domain/revision/placement';
 import { DEFAULT_BLOCK_MINUTES } from '../../domain/revision/studyBlocks';
+import type { LocalDate } from '../../domain/time/localDate';
+import { getDatePart, type LocalDateTime } from '../../domain/time/localTime';
 import { useServices } from '../../services/ServicesContext';
 import { useEditor, type Editor } from '../data/useEditor';
 import type { RevisionData } from './useRevisionData';
@@ -11,12 +18,20 @@ export type StudyBlockEditorOptions = {
   data: RevisionData;
   block: StudyBlock | null;
   initialDeadline: Deadline;
+  initialDate?: LocalDate;
 };
 
-export function useStudyBlockEditor({ data, block, initialDeadline }: StudyBlockEditorOptions): {
+export function useStudyBlockEditor({
+  data,
+  block,
+  initialDeadline,
+  initialDate,
+}: StudyBlockEditorOptions): {
   editor: Editor<StudyBlock>;
   deadline: Deadline;
   conflict: Conflict | undefined;
+  /** With a conflict: the nearest free start on the same date, if there is one. */
+  freeStart: LocalDateTime | undefined;
 } {
   const { generateId } = useServices();
   // The suggested start must not become a past time while the editor is open.
@@ -26,7 +41,7 @@ export function useStudyBlockEditor({ data, block, initialDeadline }: StudyBlock
       block ?? {
         id: generateId(),
         deadlineId: initialDeadline.id,
-        start: suggestStart(data, initialDeadline),
+        start: suggestStart(data, initialDeadline, initialDate),
         minutes: DEFAULT_BLOCK_MINUTES,
         done: false,
         isPinned: true,
@@ -49,5 +64,11 @@ export function useStudyBlockEditor({ data, block, initialDeadline }: StudyBlock
       getConflict(values) ? null : [saveRecord('studyBlock', values, block)],
   });
 
-  return { editor, deadline: getDeadline(editor.values), conflict: getConflict(editor.values) };
+  const { values } = editor;
+  const deadline = getDeadline(values);
+  const conflict = getConflict(values);
+  const freeStart =
+    conflict && moveToDate(data, { ...values, deadline }, getDatePart(values.start)).start;
+
+  return { editor, deadline, conflict, freeStart };
 }

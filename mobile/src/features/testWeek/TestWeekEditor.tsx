@@ -11,6 +11,7 @@ import { EditorLayout } from '../../components/layout/EditorLayout';
 import { ListCard } from '../../components/ListCard';
 import { Section } from '../../components/Section';
 import { FIELD_LIMITS } from '../../domain/records/fieldRules.generated';
+import type { Deadline } from '../../domain/records/records';
 import { calculateTargetMinutes } from '../../domain/revision/revisionInput';
 import { appendRow, updateRow } from '../../domain/testWeek/examRows';
 import { useFormatter } from '../../i18n/LocaleProvider';
@@ -23,7 +24,7 @@ const WEIGHT_STEP = 5;
 export function TestWeekEditor({
   onSaved,
 }: {
-  onSaved: (examCount: number) => void;
+  onSaved: (exams: Deadline[]) => void;
 }): ReactElement {
   const { t } = useTranslation(['testWeek', 'deadlines']);
   const { formatDuration } = useFormatter();

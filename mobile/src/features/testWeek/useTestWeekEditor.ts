@@ -17,7 +17,7 @@ import { useSubjectLookup } from '../subjects/SubjectsProvider';
 
 type TestWeekValues = { rows: ExamRow[]; weight: number; durationMinutes: number };
 
-export function useTestWeekEditor(onSaved: (examCount: number) => void): {
+export function useTestWeekEditor(onSaved: (exams: Deadline[]) => void): {
   editor: Editor<TestWeekValues>;
   examCount: number;
   /** By row index: the stored exam, or the exam of a row above, that the row overlaps. */
@@ -56,7 +56,7 @@ export function useTestWeekEditor(onSaved: (examCount: number) => void): {
       if (exams.length === 0) return null;
       return exams.map((exam) => putRecord('deadline', { ...exam, id: generateId() }));
     },
-    onSaved: (values) => onSaved(compact(buildDrafts(values)).length),
+    onSaved: (values) => onSaved(compact(buildDrafts(values))),
   });
   const drafts = buildDrafts(editor.values);
 

@@ -130,7 +130,44 @@ describe('the plan screen', () => {
   });
 });
 
+describe('adding a block to the selected day', () => {
+  it('suggests that day and the next exam after it', async () => {
+    const laterExam = buildTestRecord('deadline', { id: 'later', dueAt: '2027-03-16T09:00' });
+    const { readRecords } = await renderPlan({ records: [...planRecords, laterExam] });
+    await pressControl('radio', /^Sunday/);
+
+    await pressButton('Add a study block, Sunday 14 March');
+    await pressButton('Save');
+
+    expect(await readRecords('studyBlock')).toContainEqual(
+      expect.objectContaining({ deadlineId: 'later', start: '2027-03-14T09:00' }),
+    );
+  });
+
+  it('is not offered after the last exam', async () => {
+    await renderPlan();
+
+    await pressControl('radio', /^Sunday/);
+
+    expect(screen.queryByRole('button', { name: /^Add a study block/ })).toBeNull();
+  });
+});
+
 describe('moving a block', () => {
+  it('offers the nearest free time for a conflict in the editor', async () => {
+    const nextBlock = buildTestRecord('studyBlock', { id: 'next', start: '2027-03-10T16:30' });
+    const { readBlock } = await renderPlan({
+      route: ['StudyBlockEditor', { studyBlockId: block.id }],
+      records: [...planRecords, nextBlock],
+    });
+    await pressButton('Increase: Length');
+
+    await pressButton('Move to 15:55');
+    await pressButton('Save');
+
+    expect(await readBlock()).toMatchObject({ start: '2027-03-10T15:55', minutes: 35 });
+  });
+
   it('plays haptics on lift, snap and drop', async () => {
     const { services } = await renderPlan();
 
@@ -244,6 +281,16 @@ describe('the test week', () => {
       { kind: 'exam', title: 'Biology exam', dueAt: '2027-03-15T09:00', weight: 20 },
       { dueAt: '2027-03-17T09:00' },
     ]);
+  });
+
+  it('lists the saved exams', async () => {
+    await renderApp({ route: ['TestWeek'], records: [subject] });
+    await chooseSubject(1);
+    await chooseSubject(3);
+
+    await pressButton('Save 2 exams');
+
+    expect(await screen.findAllByText('Biology exam')).toHaveLength(2);
   });
 
   it('requires a subject when every row is blank', async () => {

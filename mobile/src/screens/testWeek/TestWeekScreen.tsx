@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import type { Deadline } from '../../domain/records/records';
 import { TestWeekConfirmation } from '../../features/testWeek/TestWeekConfirmation';
 import { TestWeekEditor } from '../../features/testWeek/TestWeekEditor';
 
 export function TestWeekScreen(): ReactElement {
-  const [savedExamCount, setSavedExamCount] = useState(0);
-  return savedExamCount > 0 ? (
-    <TestWeekConfirmation examCount={savedExamCount} />
+  const [savedExams, setSavedExams] = useState<Deadline[]>([]);
+  return savedExams.length > 0 ? (
+    <TestWeekConfirmation exams={savedExams} />
   ) : (
-    <TestWeekEditor onSaved={setSavedExamCount} />
+    <TestWeekEditor onSaved={setSavedExams} />
   );
 }
