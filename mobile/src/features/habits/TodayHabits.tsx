@@ -14,6 +14,9 @@ import { spacing } from '../../theme/tokens';
 import { useSetHabitLog, useWeeklyProgress } from './useHabits';
 import { useWeeklyCountLabel } from './useWeeklyCountLabel';
 
+/** A longer name would need a third line in half a row. */
+const MAX_SHORT_NAME_LENGTH = 18;
+
 function HabitTile({ progress }: { progress: HabitProgress }): ReactElement {
   const { habit, isLoggedToday } = progress;
   const sizeStyle = useTileSizeStyle('horizontal');
@@ -28,7 +31,7 @@ function HabitTile({ progress }: { progress: HabitProgress }): ReactElement {
       label={joinSpoken(habit.name, countLabel)}
       haptic={isLoggedToday ? 'selection' : 'success'}
       onPress={() => setHabitLog(today, !isLoggedToday)}
-      style={[styles.tile, sizeStyle]}
+      style={[styles.tile, sizeStyle, habit.name.length > MAX_SHORT_NAME_LENGTH && styles.fullRow]}
     >
       <CheckboxMark isChecked={isLoggedToday} />
       <Column isFlexible>
@@ -65,4 +68,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingVertical: spacing.sm + spacing.xxs,
   },
+  fullRow: { flexBasis: '100%' },
 });

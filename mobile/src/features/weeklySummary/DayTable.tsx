@@ -27,7 +27,11 @@ function Cell({ metric, children }: { metric: Metric; children: ReactNode }): Re
   const isDuration = metric === 'focus' || metric === 'sleep';
   return (
     <Column align="center" style={isDuration ? styles.wideCell : styles.narrowCell}>
-      {children}
+      {children || (
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          –
+        </AppText>
+      )}
     </Column>
   );
 }
@@ -105,7 +109,7 @@ function DayRow({ day, maxFocusMinutes, maxSleepMinutes }: DayRowProps): ReactEl
   );
 }
 
-/** The four metrics side by side for each day up to today. A cell without a record is blank. */
+/** The four metrics side by side for each day up to today. A cell without a record has a dash. */
 export const DayTable = memo(function DayTable({ days }: { days: DaySummary[] }): ReactElement {
   const { t } = useTranslation('wellbeing');
   const today = useToday();

@@ -146,6 +146,16 @@ describe('mood', () => {
     expect(await readRecords('mood')).toEqual([{ id: TODAY, date: TODAY, score: 4, note: null }]);
   });
 
+  it("adds today's mood from the empty calendar", async () => {
+    const { readRecords } = await renderApp({ route: ['MoodCalendar'] });
+
+    await pressButton('Add a mood');
+    await pressControl('radio', 'Good');
+    await pressButton('Save');
+
+    expect(await readRecords('mood')).toMatchObject([{ date: TODAY, score: 4 }]);
+  });
+
   it('keeps the note when the score of the day changes', async () => {
     const { readRecords } = await renderApp({ records: [mood] });
 
