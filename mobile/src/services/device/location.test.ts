@@ -34,6 +34,16 @@ it('returns null when location services are off', async () => {
   expect(await deviceLocation.getCurrentPosition()).toBeNull();
 });
 
+it('disables the Android settings dialog', async () => {
+  getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
+
+  await deviceLocation.getCurrentPosition();
+
+  expect(getCurrentPositionAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
+});
+
 it('returns null when no position arrives before the timeout', async () => {
   getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 
