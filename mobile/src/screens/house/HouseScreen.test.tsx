@@ -133,7 +133,7 @@ describe('members', () => {
 
     await pressButton('House settings');
 
-    expect(await screen.findByText('Housemate 3')).toBeOnTheScreen();
+    await screen.findByText('Housemate 3');
     expect(screen.queryAllByRole('button', { name: /^Remove/ })).toHaveLength(expectedCount);
   });
 
@@ -195,7 +195,7 @@ describe('without Plus', () => {
     expect(await readRecords('repayment')).toEqual([]);
   });
 
-  it('leaves the house and drops its local copy', async () => {
+  it('deletes the local records of a house that the member leaves', async () => {
     const { services, readRecords } = await renderHouse({
       records: [EXPENSE],
       account: EXPIRED_TRIAL,
@@ -203,7 +203,7 @@ describe('without Plus', () => {
 
     await leaveHouse(services);
 
-    expect(await screen.findByText('Good morning, Mia')).toBeOnTheScreen();
+    await screen.findByText('Good morning, Mia');
     expect(await readRecords('expense')).toEqual([]);
   });
 });

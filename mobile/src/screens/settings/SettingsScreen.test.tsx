@@ -14,7 +14,7 @@ it('keeps a name that was edited offline after a relaunch', async () => {
   expect(await screen.findByText('Good morning, Jo')).toBeOnTheScreen();
 });
 
-it('applies the theme and dark mode at once', async () => {
+it('applies the palette of the selected theme and mode', async () => {
   await renderApp({ route });
 
   await pressControl('radio', 'Mist');
@@ -41,7 +41,7 @@ describe('signing out', () => {
     await waitFor(() => expect(services.sqlite.listFileNames()).toEqual([]));
   });
 
-  it('asks first when a change is unsynced', async () => {
+  it('asks for confirmation when a change is unsynced', async () => {
     await renderApp({ route });
     await pressControl('radio', 'Blush');
     await screen.findByText(/1 change waiting/);
@@ -71,12 +71,13 @@ describe('deleting the account', () => {
     expect(screen.getByText(/subscription keeps renewing/)).toBeOnTheScreen();
   });
 
-  it('stays signed in and says why when offline', async () => {
-    await renderApp({ route });
+  it('keeps the local database when offline', async () => {
+    const { services } = await renderApp({ route });
 
     await pressButton('Delete account');
     await pressButton('Delete everything');
+    await screen.findByText(/can’t reach Dogear/);
 
-    expect(await screen.findByText(/can’t reach Dogear/)).toBeOnTheScreen();
+    expect(services.sqlite.listFileNames()).toHaveLength(1);
   });
 });
