@@ -1,17 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import {
-  useForm,
-  useWatch,
-  type DefaultValues,
-  type FieldValues,
-  type Path,
-  type UseFormReturn,
-} from 'react-hook-form';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useDiscardPrompt } from '../../components/layout/useDiscardPrompt';
 import type { Change } from '../../domain/records/changes';
 import { useServices } from '../../services/ServicesContext';
 import { useCommitChanges } from './useCommitChanges';
+import { useEditorForm } from './useEditorForm';
 
 type EditorOptions<Values extends FieldValues> = {
   defaultValues: Values;
@@ -45,8 +39,7 @@ export function useEditor<Values extends FieldValues>({
   const navigation = useNavigation();
   const { haptics } = useServices();
   const commitChanges = useCommitChanges();
-  const form = useForm<Values>({ defaultValues: defaultValues as DefaultValues<Values> });
-  const values = useWatch({ control: form.control }) as Values;
+  const { form, values } = useEditorForm(defaultValues);
   const allowRemoval = useDiscardPrompt(form.formState.isDirty);
   const [hasSaveError, setHasSaveError] = useState(false);
   // Stays set once the editor is closing, because it can be tapped during the transition.
