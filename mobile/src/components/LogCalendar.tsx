@@ -22,7 +22,8 @@ type LogCalendarProps = {
   /** A `checkbox` day is checked while it has a marker. */
   dayRole: 'button' | 'checkbox';
   getMarker: (date: LocalDate) => DayMarker | undefined;
-  onDayPress: (date: LocalDate) => void;
+  /** A stable function lets the unchanged days skip their render. */
+  onDayPress: (date: LocalDate, hasMarker: boolean) => void;
 };
 
 type DayButtonProps = Pick<LogCalendarProps, 'dayRole' | 'onDayPress'> &
@@ -47,7 +48,7 @@ const DayButton = memo(function DayButton({
       label={joinSpoken(formatDate(date), spokenLabel)}
       disabled={date > today}
       haptic="selection"
-      onPress={() => onDayPress(date)}
+      onPress={() => onDayPress(date, icon !== undefined)}
       style={[
         styles.day,
         { backgroundColor: tint?.container },

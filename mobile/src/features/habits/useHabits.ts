@@ -1,4 +1,5 @@
 import { and, between, eq } from 'drizzle-orm';
+import { useCallback } from 'react';
 import type { Orm } from '../../database/openDatabase';
 import { readDeletions } from '../../database/readDeletions';
 import { habitLogs, habits } from '../../database/tables/wellbeing.tables';
@@ -60,7 +61,10 @@ export function useWeeklyProgress(): HabitProgress[] | undefined {
 
 export function useSetHabitLog(habitId: string): (date: LocalDate, isLogged: boolean) => void {
   const commitChanges = useCommitChanges();
-  return (date, isLogged) => void commitChanges([buildHabitLogChange(habitId, date, isLogged)]);
+  return useCallback(
+    (date, isLogged) => void commitChanges([buildHabitLogChange(habitId, date, isLogged)]),
+    [commitChanges, habitId],
+  );
 }
 
 /** Returns the changes that delete the habit and its logs. */
