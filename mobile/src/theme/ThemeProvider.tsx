@@ -1,5 +1,12 @@
 import mapValues from 'lodash/mapValues';
-import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useDeferredValue,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { buildPaperTheme } from './buildPaperTheme';
 import { palettes, type ColorScheme, type ThemeColors, type ThemeName } from './palettes';
@@ -55,6 +62,19 @@ export function ThemeProvider({
       <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
     </ThemeContext>
   );
+}
+
+/** While `isDeferred`, a theme change reaches the children in a later, interruptible render. */
+export function DeferredThemeProvider({
+  isDeferred,
+  children,
+}: {
+  isDeferred: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const theme = useTheme();
+  const deferredTheme = useDeferredValue(theme);
+  return <ThemeContext value={isDeferred ? deferredTheme : theme}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {
