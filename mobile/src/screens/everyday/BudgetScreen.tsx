@@ -5,7 +5,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardSectionList } from '../../components/CardSectionList';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { StackScreen } from '../../components/layout/StackScreen';
@@ -14,9 +13,8 @@ import { Column } from '../../components/Stack';
 import { usePeriodPager } from '../../components/usePeriodPager';
 import { getDefaultEntryDate } from '../../domain/budget/monthSummary';
 import { parseLocalDate, type LocalDate } from '../../domain/time/localDate';
-import { BudgetEntryRow } from '../../features/budget/BudgetEntryRow';
 import { BudgetHistorySheet } from '../../features/budget/BudgetHistorySheet';
-import { CategoryBreakdown } from '../../features/budget/CategoryBreakdown';
+import { BudgetMonthList } from '../../features/budget/BudgetMonthList';
 import { MonthSummary } from '../../features/budget/MonthSummary';
 import { useBudgetMonth } from '../../features/budget/useBudgetMonth';
 import { useToday } from '../../services/useClock';
@@ -60,22 +58,13 @@ export function BudgetScreen(): ReactElement {
       }
     >
       {budgetMonth && (
-        <CardSectionList
+        <BudgetMonthList
+          budgetMonth={budgetMonth}
           header={
             <Column gap={isEmpty ? 'xxl' : 'md'}>
               <PagerCard {...pagerProps}>
                 <MonthSummary {...budgetMonth} />
               </PagerCard>
-              <CategoryBreakdown
-                breakdown={budgetMonth.spending}
-                month={budgetMonth.month}
-                isIncome={false}
-              />
-              <CategoryBreakdown
-                breakdown={budgetMonth.income}
-                month={budgetMonth.month}
-                isIncome
-              />
               {isEmpty && (
                 <EmptyState
                   icon={Wallet}
@@ -87,8 +76,6 @@ export function BudgetScreen(): ReactElement {
               )}
             </Column>
           }
-          sections={[{ key: 'entries', title: t('latest'), items: budgetMonth.entries }]}
-          renderItem={(entry) => <BudgetEntryRow entry={entry} />}
         />
       )}
       {isHistoryOpen && (
