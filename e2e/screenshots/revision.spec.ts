@@ -44,6 +44,10 @@ test('the plan and dragging', async ({ openApp }) => {
   await setNow(page, '2027-03-11T08:00');
   await expect(findButton(page, 'Update my plan')).toBeVisible();
   await captureScreen(page, 'revision-outdated');
+  await pressButton(page, 'Back');
+  await expect(findButton(page, 'Update my plan')).toBeVisible();
+  await captureScreen(page, 'revision-update-prompt');
+  await pressButton(page, /^Revision,/);
 
   await setNow(page, '2027-03-19T08:00');
   await captureScreen(page, 'revision-read-only');

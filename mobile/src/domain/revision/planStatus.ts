@@ -1,5 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
+import sumBy from 'lodash/sumBy';
+import { FIELD_LIMITS } from '../records/fieldRules.generated';
 import { getDatePart } from '../time/localTime';
 import { buildRevisionPlan, isFixed } from './buildRevisionPlan';
 import { listBusyPeriods } from './busyPeriods';
@@ -52,6 +54,17 @@ function getPlanStatus(input: RevisionInput, progressList: RevisionProgress[]): 
       unplacedMinutes > (rebuiltShortfalls[deadline.id]?.unplacedMinutes ?? 0),
   );
   return canPlaceMore ? 'outdated' : 'incomplete';
+}
+
+/** Whether a higher daily limit or fewer rest days would place more time than the stored plan. */
+export function canSettingsPlaceMore(input: RevisionInput, { progressList }: PlanSummary): boolean {
+  const dailyMinutes = FIELD_LIMITS.revisionSettings.dailyMinutes.maximum;
+  const settings = { ...input.settings, dailyMinutes, restWeekdays: [] };
+  const { shortfalls } = buildRevisionPlan({ ...input, settings });
+  return (
+    sumBy(shortfalls, 'unplacedMinutes') <
+    sumBy(progressList, ({ unplacedMinutes }) => Math.max(0, unplacedMinutes))
+  );
 }
 
 /** Describes the stored blocks of `input`. */

@@ -2,18 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { joinDetails } from '../../components/joinText';
-import { ListRow } from '../../components/ListRow';
+import { PromptCard } from '../../components/PromptCard';
 import type { Deadline } from '../../domain/records/records';
 import { getDatePart } from '../../domain/time/localTime';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
-import { spacing } from '../../theme/tokens';
 import { useEntitlement } from '../plus/useEntitlement';
 import { useSubjectLookup } from '../subjects/SubjectsProvider';
 import type { GradeDefaults } from './useGradeEditor';
@@ -41,30 +37,22 @@ export const UngradedExamPrompt = memo(function UngradedExamPrompt(): ReactEleme
   if (!plus || !exam) return null;
   const { name, icon, tint } = getSubject(exam.subjectId);
   return (
-    <Card style={styles.card}>
-      <ListRow
-        title={t('prompt.title', { title: exam.title })}
-        subtitle={joinDetails(name, formatRelativeDate(getDatePart(exam.dueAt), today))}
-        leading={<IconTile icon={icon} tint={tint} />}
-        trailingControl={
-          <IconButton
-            variant="plain"
-            icon={X}
-            label={t('prompt.dismiss')}
-            onPress={() => dismissExam(exam.id)}
-          />
-        }
-      />
-      <Button
-        variant="tonal"
-        size="small"
-        label={t('prompt.record')}
-        onPress={() => navigation.navigate('GradeEditor', toGradeDefaults(exam))}
-      />
-    </Card>
+    <PromptCard
+      title={t('prompt.title', { title: exam.title })}
+      subtitle={joinDetails(name, formatRelativeDate(getDatePart(exam.dueAt), today))}
+      leading={<IconTile icon={icon} tint={tint} />}
+      trailingControl={
+        <IconButton
+          variant="plain"
+          icon={X}
+          label={t('prompt.dismiss')}
+          onPress={() => dismissExam(exam.id)}
+        />
+      }
+      action={{
+        label: t('prompt.record'),
+        onPress: () => navigation.navigate('GradeEditor', toGradeDefaults(exam)),
+      }}
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingTop: spacing.xs, paddingHorizontal: spacing.md + spacing.xxs },
 });

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -9,7 +10,7 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { HighlightCard } from '../../components/HighlightCard';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { buildPlanChanges } from '../../domain/revision/buildRevisionPlan';
-import type { PlanSummary } from '../../domain/revision/planStatus';
+import { canSettingsPlaceMore, type PlanSummary } from '../../domain/revision/planStatus';
 import type { RevisionInput } from '../../domain/revision/revisionInput';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { spacing } from '../../theme/tokens';
@@ -34,17 +35,42 @@ function NoticeCard({ title, lines, action }: NoticeCardProps): ReactElement {
   );
 }
 
-/** Offers the update of an outdated plan, or lists the time that did not fit. */
-export function PlanNotice({
-  input,
-  summary,
-}: {
-  input: RevisionInput;
-  summary: PlanSummary;
-}): ReactElement | null {
+type PlanNoticeProps = { input: RevisionInput; summary: PlanSummary };
+
+function ShortfallNotice({ input, summary }: PlanNoticeProps): ReactElement {
   const { t } = useTranslation('revision');
   const navigation = useNavigation();
   const { formatDuration } = useFormatter();
+  const shortfalls = summary.progressList.filter(({ unplacedMinutes }) => unplacedMinutes > 0);
+  const canAdjust = useMemo(() => canSettingsPlaceMore(input, summary), [input, summary]);
+
+  return (
+    <NoticeCard
+      title={t('status.incomplete')}
+      lines={shortfalls.map(({ deadline, unplacedMinutes }) =>
+        t('shortfall', { title: deadline.title, duration: formatDuration(unplacedMinutes) }),
+      )}
+      action={
+        canAdjust
+          ? {
+              label: t('settings.adjust'),
+              icon: SlidersHorizontal,
+              onPress: () => navigation.navigate('RevisionSettings'),
+            }
+          : {
+              label: t('addBlock'),
+              icon: Plus,
+              onPress: () =>
+                navigation.navigate('StudyBlockEditor', { deadlineId: shortfalls[0]?.deadline.id }),
+            }
+      }
+    />
+  );
+}
+
+/** Offers the update of an outdated plan, or lists the time that did not fit. */
+export function PlanNotice({ input, summary }: PlanNoticeProps): ReactElement | null {
+  const { t } = useTranslation('revision');
   const commitChanges = useCommitChanges();
 
   if (summary.status === 'complete') return null;
@@ -61,21 +87,7 @@ export function PlanNotice({
       />
     );
   }
-  return (
-    <NoticeCard
-      title={t('status.incomplete')}
-      lines={summary.progressList
-        .filter(({ unplacedMinutes }) => unplacedMinutes > 0)
-        .map(({ deadline, unplacedMinutes }) =>
-          t('shortfall', { title: deadline.title, duration: formatDuration(unplacedMinutes) }),
-        )}
-      action={{
-        label: t('settings.adjust'),
-        icon: SlidersHorizontal,
-        onPress: () => navigation.navigate('RevisionSettings'),
-      }}
-    />
-  );
+  return <ShortfallNotice input={input} summary={summary} />;
 }
 
 const styles = StyleSheet.create({

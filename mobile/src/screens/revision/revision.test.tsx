@@ -4,6 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { buildTestRecord } from '../../../../dev/fixtures/testRecords';
 import {
+  advanceTimers,
   EXPIRED_TRIAL,
   performAction,
   pressButton,
@@ -72,6 +73,20 @@ describe('the plan screen', () => {
     expect(screen.getByText('Genetics: 4 h left over')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Adjust my time', '2027-03-11T10:00'],
+    ['Add a study block', '2027-03-12T22:30'],
+  ])('offers "%s" for unplaced time at %s', async (name, now) => {
+    await renderPlan({ now, records: [subject, buildTestRecord('deadline', { weight: 100 })] });
+
+    await pressButton('Build my plan');
+
+    await screen.findByText(/^Some time didn't fit/);
+    expect(
+      screen.getAllByRole('button', { name: /^(Adjust my time|Add a study block)$/ })[0],
+    ).toHaveAccessibleName(name);
+  });
+
   it('spreads a missed block again with one tap', async () => {
     const { readRecords } = await renderPlan({ now: '2027-03-11T08:00' });
 
@@ -127,6 +142,34 @@ describe('the plan screen', () => {
     await dragBlock(48);
 
     expect(navigationRef.getCurrentRoute()?.name).toBe('Paywall');
+  });
+});
+
+describe('the update prompt on Study', () => {
+  const route = ['Tabs', { screen: 'Study' }];
+
+  it('spreads the block of a missed day again', async () => {
+    const { readRecords } = await renderPlan({ route, now: '2027-03-11T08:00' });
+
+    await pressButton('Update my plan');
+
+    expect(await readRecords('studyBlock')).toMatchObject([
+      { start: '2027-03-11T09:00' },
+      { start: '2027-03-12T09:00' },
+    ]);
+  });
+
+  it.each([
+    ['before a day is missed', { now: '2027-03-10T20:00' }],
+    ['without Plus', { now: '2027-03-11T08:00', account: EXPIRED_TRIAL }],
+    ['without a built plan', { now: '2027-03-11T08:00', records: [subject, exam, block] }],
+  ])('is absent %s', async (_description, options) => {
+    await renderPlan({ route, ...options });
+
+    await screen.findByRole('button', { name: /^Revision,/ });
+    await advanceTimers(100);
+
+    expect(screen.queryByText('Update my plan')).toBeNull();
   });
 });
 

@@ -17,6 +17,7 @@ import { FocusTile } from '../../features/focus/FocusTile';
 import { GamesRow } from '../../features/games/GamesRow';
 import { GradesTile } from '../../features/grades/GradesTile';
 import { UngradedExamPrompt } from '../../features/grades/UngradedExamPrompt';
+import { PlanUpdatePrompt } from '../../features/revision/PlanUpdatePrompt';
 import { RevisionTile } from '../../features/revision/RevisionTile';
 import { useSemesters } from '../../features/schedule/useSchedule';
 import { SubjectList } from '../../features/subjects/SubjectList';
@@ -77,6 +78,7 @@ export function StudyScreen(): ReactElement {
             <GradesTile />
           </TileGrid>
           <GamesRow />
+          <PlanUpdatePrompt />
           <UngradedExamPrompt />
           <SubjectList outstandingDeadlines={deadlines} />
         </>
