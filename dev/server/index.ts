@@ -14,6 +14,7 @@ import { createLogMailer } from './logMailer.js';
 import { createMemoryRepositories } from './memory/index.js';
 
 const DEFAULT_PORT = 4000;
+const RATE_LIMIT = 100_000;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 const logger = createLogger(process.env.LOG_LEVEL || 'warn');
@@ -36,7 +37,12 @@ const app = createApp({
   mailer,
   clock,
   logger,
-  config: { jwtSecret: 'dogear-development-secret', trustedProxyCount: 0, ipRateLimit: 100_000 },
+  config: {
+    jwtSecret: 'dogear-development-secret',
+    trustedProxyCount: 0,
+    ipRateLimit: RATE_LIMIT,
+    accountRateLimit: RATE_LIMIT,
+  },
 });
 
 // The browser preview runs on another origin. Phones need no CORS.

@@ -15,14 +15,15 @@ export function serveRoutes(
   { network }: Pick<FakeServices, 'network'>,
   handlers: Record<string, RouteHandler>,
 ) {
-  const requests: { route: string; body: unknown }[] = [];
+  const requests: { route: string; query: Record<string, string>; body: unknown }[] = [];
   network.setHandler(async (request) => {
-    const route = `${request.method} ${request.url.slice(network.apiUrl.length)}`;
+    const { pathname, searchParams } = new URL(request.url);
+    const route = `${request.method} ${pathname}`;
     const handleRoute = handlers[route];
     if (!handleRoute) throw new TypeError('Network request failed');
     const isJson = request.headers.get('Content-Type') === 'application/json';
     const body = isJson ? await request.json() : undefined;
-    requests.push({ route, body });
+    requests.push({ route, query: Object.fromEntries(searchParams), body });
     return handleRoute(body);
   });
   return requests;

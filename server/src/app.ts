@@ -2,16 +2,15 @@ import { createSecretKey } from 'node:crypto';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { createErrorHandler, rejectUnknownRoute } from './middleware/errorHandler.js';
+import type { RateLimits } from './middleware/rateLimit.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
 import { createRouter } from './routes/router.js';
 import type { ServiceContext } from './services/context.js';
 
-export interface AppConfig {
+export interface AppConfig extends RateLimits {
   jwtSecret: string;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustedProxyCount: number;
-  /** Sign-in requests per IP address in 15 minutes. */
-  ipRateLimit: number;
 }
 
 export interface AppDependencies extends Omit<ServiceContext, 'secretKey'> {
@@ -27,7 +26,7 @@ export function createApp({ config, ...dependencies }: AppDependencies): Express
   app.disable('etag');
   app.use(createRequestLogger(context.logger));
   app.use(helmet());
-  app.use(createRouter(context, config.ipRateLimit));
+  app.use(createRouter(context, config));
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(context));
   return app;

@@ -57,6 +57,7 @@ const app = createApp({
     jwtSecret: environment.JWT_SECRET,
     trustedProxyCount: environment.TRUST_PROXY,
     ipRateLimit: environment.IP_RATE_LIMIT,
+    accountRateLimit: environment.ACCOUNT_RATE_LIMIT,
   },
 });
 

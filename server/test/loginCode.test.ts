@@ -41,15 +41,28 @@ describe('POST /auth/code', () => {
     expect(sentCount).toBe(10);
   });
 
-  it('limits sends to 20 until the day has elapsed', async ({ server }) => {
+  it.for([
+    { elapsedHours: 23, status: 429 },
+    { elapsedHours: 24, status: 204 },
+  ])(
+    'returns $status for a 21st send $elapsedHours hours after the first',
+    async ({ elapsedHours, status }, { server }) => {
+      const { email } = await requestCodes(server, 10);
+      server.advanceClock(HOUR_MS);
+      await requestCodes(server, 10, email);
+      server.advanceClock((elapsedHours - 1) * HOUR_MS);
+
+      await server.requestCode(email).expect(status);
+    },
+  );
+
+  it('sends 10 more codes after an hour', async ({ server }) => {
     const { email } = await requestCodes(server, 10);
     server.advanceClock(HOUR_MS);
-    expect((await requestCodes(server, 10, email)).sentCount).toBe(10);
 
-    server.advanceClock(HOUR_MS);
-    await server.requestCode(email).expect(429);
-    server.advanceClock(DAY_MS);
-    await server.requestCode(email).expect(204);
+    const { sentCount } = await requestCodes(server, 10, email);
+
+    expect(sentCount).toBe(10);
   });
 
   it('shares the send limit between servers', async ({ server, startServer }) => {
@@ -103,6 +116,12 @@ describe('POST /auth/verify', () => {
     const response = await server.verifyCode(createTestEmail(), '123456').expect(400);
 
     expect(response.body.error.code).toBe('invalid_code');
+  });
+
+  it('rejects the code of another email', async ({ server }) => {
+    const [first, second] = [await requestCodes(server, 1), await requestCodes(server, 1)];
+
+    await server.verifyCode(second.email, server.readLoginCode(first.email)).expect(400);
   });
 
   it.for([

@@ -6,6 +6,10 @@ import { it } from './support/testServer.js';
 
 const SENDER = 'login@example.com';
 
+function refuseMail() {
+  return Promise.reject(new Error('Mailbox unavailable'));
+}
+
 it.for([
   ['en', 'Your Dogear code'],
   ['de', 'Dein Dogear-Code'],
@@ -36,16 +40,23 @@ it.for([
   },
 );
 
-it('returns mail_unavailable for a refused mail, without counting the send', async ({
-  startServer,
-}) => {
-  const { url } = await startSmtpListener(() => Promise.reject(new Error('Mailbox unavailable')));
+it('returns mail_unavailable for a refused mail', async ({ startServer }) => {
+  const { url } = await startSmtpListener(refuseMail);
   const server = await startServer({ mailer: createSmtpMailer(url, SENDER) });
 
-  const response = await server.requestCode('refused@example.com').expect(503);
+  const response = await server.requestCode(createTestEmail()).expect(503);
 
   expect(response.body.error.code).toBe('mail_unavailable');
-  const state = await server.repositories.loginStates.lockByEmail('refused@example.com');
+});
+
+it('does not count a refused mail towards the send limits', async ({ startServer }) => {
+  const { url } = await startSmtpListener(refuseMail);
+  const server = await startServer({ mailer: createSmtpMailer(url, SENDER) });
+  const email = createTestEmail();
+
+  await server.requestCode(email).expect(503);
+
+  const state = await server.repositories.loginStates.lockByEmail(email);
   expect(state).toMatchObject({ hourlySendCount: 0, dailySendCount: 0 });
 });
 
@@ -65,7 +76,7 @@ it('keeps the delivered code valid when the next mail is refused', async ({ star
   const server = await startServer({ mailer: createSmtpMailer(url, SENDER) });
   const email = createTestEmail();
   await server.requestCode(email).expect(204);
-  beforeAccept.mockRejectedValue(new Error('Service unavailable'));
+  beforeAccept.mockImplementation(refuseMail);
 
   await server.requestCode(email).expect(503);
 

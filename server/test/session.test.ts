@@ -5,7 +5,7 @@ import { DAY_MS } from '../src/domain/durations.js';
 import { deleteExpiredRows } from '../src/services/cleanup.service.js';
 import { START_TIME } from './support/fixtures.js';
 import { formatPath, operations } from './support/openApi.js';
-import { it } from './support/testServer.js';
+import { it, JWT_SECRET } from './support/testServer.js';
 
 it.for(operations.filter(({ requiresToken }) => requiresToken))(
   'returns unauthorized for $method $path without a token',
@@ -24,18 +24,29 @@ it('requires a token everywhere but for sign-in, avatars and health', () => {
   expect(publicPaths).toEqual(['/auth/code', '/auth/verify', '/media/{id}', '/health']);
 });
 
-it('rejects a token signed with another secret', async ({ server }) => {
+it.for([
+  ['another secret', (claims: object) => jwt.sign(claims, 'another-secret')],
+  ['no signature', (claims: object) => jwt.sign(claims, null, { algorithm: 'none' })],
+  ['no session id', (claims: object) => jwt.sign({ ...claims, sid: undefined }, JWT_SECRET)],
+] as const)('rejects a token with %s', async ([, signClaims], { server }) => {
   const { token } = await server.signIn();
-  const foreignToken = jwt.sign(jwt.decode(token) as object, 'another-secret');
+  const invalidToken = signClaims(jwt.decode(token) as object);
 
-  await server.createAgent(foreignToken).get('/account').expect(401);
+  const response = await server.createAgent(invalidToken).get('/account').expect(401);
+
+  expect(response.body.error.code).toBe('unauthorized');
 });
 
-it('expires a token after 180 days', async ({ server }) => {
+it('accepts a token after 179 days', async ({ server }) => {
   const client = await server.signIn();
   server.advanceClock(179 * DAY_MS);
+
   await client.http.get('/account').expect(200);
-  server.advanceClock(DAY_MS);
+});
+
+it('rejects a token after 180 days', async ({ server }) => {
+  const client = await server.signIn();
+  server.advanceClock(180 * DAY_MS);
 
   const response = await client.http.get('/account').expect(401);
 

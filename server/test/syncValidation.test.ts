@@ -2,6 +2,8 @@ import { expect } from 'vitest';
 import { CHORE, createEdit, createTimestamp, DEADLINE, SHOPPING_ITEM } from './support/fixtures.js';
 import { it } from './support/testServer.js';
 
+const FREE_SLOT = { weekday: 1, start: '10:00', end: '11:00' };
+
 it.for([
   ['an unknown entityType', { entityType: 'constructor' }],
   ['a malformed timestamp', { timestamp: '2027-03-10T09:00:00Z' }],
@@ -14,6 +16,11 @@ it.for([
   ['a title over its maximum length', { fields: { ...DEADLINE, title: 'x'.repeat(201) } }],
   ['null in a required field', { fields: { ...DEADLINE, title: null } }],
   ['a wall-clock time with a zone', { fields: { ...DEADLINE, dueAt: '2027-03-13T09:00Z' } }],
+  [
+    'an instant with 10 fractional digits',
+    { entityType: 'gameResult', fields: { playedAt: '2027-03-10T07:00:00.0123456789Z' } },
+  ],
+  ['71 free slots', { entityType: 'room', fields: { freeSlots: Array(71).fill(FREE_SLOT) } }],
   ['part of a field group', { fields: { dueAt: '2027-03-14T09:00' } }],
   ['part of an optional field group', { entityType: 'class', fields: { endDate: '2027-03-14' } }],
   [
@@ -33,7 +40,7 @@ it.for([
   ],
   [
     'a reversed free slot',
-    { entityType: 'room', fields: { freeSlots: [{ weekday: 1, start: '10:00', end: '09:00' }] } },
+    { entityType: 'room', fields: { freeSlots: [{ ...FREE_SLOT, end: '09:00' }] } },
   ],
   ['a chore in an account scope', { entityType: 'chore', fields: CHORE }],
   [
@@ -51,6 +58,15 @@ it.for([
 
   expect(response.rejectedChanges).toMatchObject([{ index: 0, code: 'invalid_change' }]);
   expect(response.records).toMatchObject([{ id: validChange.id }]);
+});
+
+it('describes only the first invalid free slot', async ({ server }) => {
+  const client = await server.signIn();
+  const freeSlots = [FREE_SLOT, null, null];
+
+  const { rejectedChanges } = await client.postSync([client.createChange('room', { freeSlots })]);
+
+  expect(rejectedChanges[0].message.match(/freeSlots\.\d+/g)).toEqual(['freeSlots.1']);
 });
 
 it('lists rejections in request order', async ({ server }) => {
@@ -77,6 +93,20 @@ it('does not write to the scope of another account', async ({ server }) => {
   const response = await client.postSync([createEdit(change, { isDeleted: true })]);
 
   expect(response).toMatchObject({ records: [], rejectedChanges: [{ code: 'forbidden_scope' }] });
+  expect((await owner.postSync()).records).toMatchObject([{ fields: DEADLINE }]);
+});
+
+it('does not edit the record of another account that has the same id', async ({ server }) => {
+  const [owner, client] = [await server.signIn(), await server.signIn()];
+  const change = owner.createChange('deadline', DEADLINE);
+  await owner.postSync([change]);
+  const edit = createEdit(
+    { ...change, scopeId: client.account.id },
+    { ...DEADLINE, title: 'Essay' },
+  );
+
+  await client.postSync([edit]);
+
   expect((await owner.postSync()).records).toMatchObject([{ fields: DEADLINE }]);
 });
 

@@ -8,6 +8,7 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   IP_RATE_LIMIT: z.coerce.number().int().min(1).default(2000),
+  ACCOUNT_RATE_LIMIT: z.coerce.number().int().min(1).default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -7,9 +7,11 @@ function convertToApiError(error: unknown, { repositories, logger }: ServiceCont
   if (error instanceof ApiError) return error;
 
   // Express and its body parser mark the errors that a request causes with a 4xx status.
-  const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
-  if (status === 413) return new ApiError('payload_too_large', 'Request body exceeds the limit');
-  if (status < 500) return new ApiError('validation_error', 'Request URL or JSON is malformed');
+  if (error instanceof Error && 'status' in error && Number(error.status) < 500) {
+    return 'limit' in error
+      ? new ApiError('payload_too_large', `Request body exceeds ${error.limit} bytes`)
+      : new ApiError('validation_error', 'Request URL or JSON is malformed');
+  }
 
   logger.error({ error }, 'Unhandled request error');
   return repositories.isUnavailableError(error)
@@ -26,6 +28,7 @@ export function createErrorHandler(context: ServiceContext): ErrorRequestHandler
     if (response.headersSent) return next(error);
     const { code, message, details } = convertToApiError(error, context);
     const body: ErrorResponse = { error: { code, message, details } };
+    response.locals.errorCode = code;
     response.status(STATUS_BY_ERROR_CODE[code]).json(body);
   };
 }

@@ -1,5 +1,5 @@
-import type { IncomingMessage, ServerResponse } from 'node:http';
-import type { RequestHandler } from 'express';
+import type { IncomingMessage } from 'node:http';
+import type { RequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
 
@@ -10,14 +10,14 @@ function redactUrl(url = ''): string {
   return url.replace(/\?.*/, '').replaceAll(UUID_PATTERN, '{id}');
 }
 
-/** Logs method, path, status and duration. Headers, query strings and bodies are never logged. */
+/** Logs method, path, status, error code and duration, and no header, query string or body. */
 export function createRequestLogger(logger: Logger): RequestHandler {
   return pinoHttp({
     logger,
     wrapSerializers: false,
     serializers: {
       req: ({ method, url }: IncomingMessage) => ({ method, path: redactUrl(url) }),
-      res: ({ statusCode }: ServerResponse) => ({ statusCode }),
+      res: ({ statusCode, locals }: Response) => ({ statusCode, errorCode: locals.errorCode }),
       // The error handler logs the cause of a 5xx response.
       err: () => undefined,
     },

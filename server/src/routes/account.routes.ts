@@ -1,5 +1,6 @@
 import { deleteAccount, updateAccount } from '../services/account.service.js';
 import { accountSchema, accountUpdateSchema } from '../validations/account.schemas.js';
+import { memberRemovalQuerySchema } from '../validations/house.schemas.js';
 import { defineRoute } from './defineRoute.js';
 
 export const accountRoutes = [
@@ -30,7 +31,8 @@ export const accountRoutes = [
       path: '/account',
       operationId: 'deleteAccount',
       summary: 'Delete the account with its data, and leave its house',
+      query: memberRemovalQuerySchema,
     },
-    ({ context, caller }) => deleteAccount(context, caller.account),
+    ({ context, caller, query }) => deleteAccount(context, caller.account, query.utcOffsetMinutes),
   ),
 ];

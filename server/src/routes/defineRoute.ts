@@ -5,13 +5,14 @@ import type { Caller, ServiceContext } from '../services/context.js';
 import type { ErrorCode } from '../validations/error.schemas.js';
 
 /** What both the router and the OpenAPI document read. */
-interface RouteContract<Body, Params, Result> {
+interface RouteContract<Body, Params, Query, Result> {
   method: 'get' | 'post' | 'patch' | 'delete';
   /** In OpenAPI syntax: `/media/{id}`. */
   path: string;
   operationId: string;
   summary: string;
   params?: ZodObject & ZodType<Params>;
+  query?: ZodObject & ZodType<Query>;
   body?: ZodType<Body>;
   /** JSON by default. A multipart body is parsed to `{ file: Buffer }`. */
   bodyMediaType?: 'multipart/form-data';
@@ -22,7 +23,7 @@ interface RouteContract<Body, Params, Result> {
   responseMediaType?: string;
   /** Sent with a successful response, over the default `Cache-Control: no-store`. */
   responseHeaders?: Record<string, string>;
-  /** Codes other than those of authentication, validation and the IP limit. */
+  /** Codes other than those of authentication, validation and the rate limits. */
   errorCodes?: ErrorCode[];
   hasIpLimit?: boolean;
 }
@@ -32,13 +33,14 @@ export class SerializedJson {
   constructor(readonly text: string) {}
 }
 
-interface RouteInput<Body, Params> {
+interface RouteInput<Body, Params, Query> {
   context: ServiceContext;
   body: Body;
   params: Params;
+  query: Query;
 }
 
-export interface Route extends RouteContract<unknown, unknown, unknown> {
+export interface Route extends RouteContract<unknown, unknown, unknown, unknown> {
   isPublic: boolean;
   handleRequest(context: ServiceContext, request: Request, caller: Caller): Promise<unknown>;
 }
@@ -55,10 +57,10 @@ function parseInput<Value>(schema: ZodType<Value> | undefined, input: unknown): 
 }
 
 /** Defines a route that requires a bearer token. */
-export function defineRoute<Body = undefined, Params = unknown, Result = void>(
-  contract: RouteContract<Body, Params, Result>,
+export function defineRoute<Body = undefined, Params = unknown, Query = unknown, Result = void>(
+  contract: RouteContract<Body, Params, Query, Result>,
   handler: (
-    input: RouteInput<Body, Params> & { caller: Caller },
+    input: RouteInput<Body, Params, Query> & { caller: Caller },
   ) => Promise<NoInfer<Result> | SerializedJson>,
 ): Route {
   return {
@@ -69,14 +71,20 @@ export function defineRoute<Body = undefined, Params = unknown, Result = void>(
         context,
         caller,
         params: parseInput<Params>(contract.params, request.params),
+        query: parseInput<Query>(contract.query, request.query),
         body: parseInput(contract.body, request.body),
       }),
   };
 }
 
-export function definePublicRoute<Body = undefined, Params = unknown, Result = void>(
-  contract: RouteContract<Body, Params, Result>,
-  handler: (input: RouteInput<Body, Params>) => Promise<NoInfer<Result>>,
+export function definePublicRoute<
+  Body = undefined,
+  Params = unknown,
+  Query = unknown,
+  Result = void,
+>(
+  contract: RouteContract<Body, Params, Query, Result>,
+  handler: (input: RouteInput<Body, Params, Query>) => Promise<NoInfer<Result>>,
 ): Route {
   return { ...defineRoute(contract, handler), isPublic: true };
 }

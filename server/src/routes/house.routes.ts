@@ -13,6 +13,7 @@ import {
   houseUpdateSchema,
   joinRequestSchema,
   memberParamsSchema,
+  memberRemovalQuerySchema,
 } from '../validations/house.schemas.js';
 import { defineRoute } from './defineRoute.js';
 
@@ -37,7 +38,7 @@ export const houseRoutes = [
       summary: 'Join the house that has the join code',
       body: joinRequestSchema,
       response: houseSchema,
-      errorCodes: ['invalid_code', 'already_in_house', 'house_full', 'rate_limited'],
+      errorCodes: ['invalid_code', 'already_in_house', 'house_full'],
     },
     ({ context, caller, body }) => joinHouse(context, caller.account.id, body.joinCode),
   ),
@@ -75,10 +76,11 @@ export const houseRoutes = [
       operationId: 'leaveHouse',
       summary: 'Leave the house',
       params: houseParamsSchema,
+      query: memberRemovalQuerySchema,
       errorCodes: ['not_found'],
     },
-    ({ context, caller, params: { houseId } }) =>
-      leaveHouse(context, { houseId, accountId: caller.account.id }),
+    ({ context, caller, params: { houseId }, query }) =>
+      leaveHouse(context, { houseId, accountId: caller.account.id }, query.utcOffsetMinutes),
   ),
   defineRoute(
     {
@@ -87,9 +89,15 @@ export const houseRoutes = [
       operationId: 'removeHouseMember',
       summary: 'Remove a member, as the owner, and replace the join code',
       params: memberParamsSchema,
+      query: memberRemovalQuerySchema,
       errorCodes: ['forbidden', 'not_found'],
     },
-    ({ context, caller, params: { houseId, memberId } }) =>
-      removeMemberAsOwner(context, { houseId, accountId: caller.account.id }, memberId),
+    ({ context, caller, params: { houseId, memberId }, query }) =>
+      removeMemberAsOwner(
+        context,
+        { houseId, accountId: caller.account.id },
+        memberId,
+        query.utcOffsetMinutes,
+      ),
   ),
 ];

@@ -35,9 +35,9 @@ function describeResponse(
 
 function listErrorCodes(route: Route): ErrorCode[] {
   const codes: ErrorCode[] = ['internal_error', 'service_unavailable'];
-  if (route.body || route.params) codes.push('validation_error');
+  if (route.body || route.params || route.query) codes.push('validation_error');
   if (route.body) codes.push('payload_too_large');
-  if (route.hasIpLimit) codes.push('rate_limited');
+  if (route.hasIpLimit || !route.isPublic) codes.push('rate_limited');
   if (!route.isPublic) codes.push('unauthorized', 'account_deleted');
   return [...codes, ...(route.errorCodes ?? [])];
 }
@@ -54,12 +54,17 @@ function describeResponses(route: Route): Record<string, ZodOpenApiResponseObjec
   return responses;
 }
 
+function describeParameters({ params, query }: Route): ZodOpenApiOperationObject['requestParams'] {
+  if (!params && !query) return undefined;
+  return { ...(params && { path: params }), ...(query && { query }) };
+}
+
 function describeOperation(route: Route): ZodOpenApiOperationObject {
   return {
     operationId: route.operationId,
     summary: route.summary,
     security: route.isPublic ? [] : [{ bearerAuth: [] }],
-    requestParams: route.params && { path: route.params },
+    requestParams: describeParameters(route),
     requestBody: route.body && {
       required: true,
       content: { [route.bodyMediaType ?? JSON_MEDIA_TYPE]: { schema: route.body } },

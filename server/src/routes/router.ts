@@ -1,7 +1,12 @@
-import { json, Router, type RequestHandler, type Response } from 'express';
+import { Router, type RequestHandler, type Response } from 'express';
 import { createAuthenticator } from '../middleware/authenticate.js';
-import { createIpRateLimiter } from '../middleware/ipRateLimit.js';
+import { createJsonParser } from '../middleware/json.js';
 import { createMultipartParser } from '../middleware/multipart.js';
+import {
+  createAccountRateLimiter,
+  createIpRateLimiter,
+  type RateLimits,
+} from '../middleware/rateLimit.js';
 import type { ServiceContext } from '../services/context.js';
 import { SerializedJson, type Route } from './defineRoute.js';
 import { routes } from './index.js';
@@ -14,7 +19,7 @@ function createBodyParser({
 }: Route): RequestHandler {
   return bodyMediaType === 'multipart/form-data'
     ? createMultipartParser(maxBodyBytes)
-    : json({ limit: maxBodyBytes });
+    : createJsonParser(maxBodyBytes);
 }
 
 function sendResult(route: Route, response: Response, result: unknown): void {
@@ -25,15 +30,16 @@ function sendResult(route: Route, response: Response, result: unknown): void {
   else response.json(result);
 }
 
-export function createRouter(context: ServiceContext, ipRateLimit: number): Router {
+export function createRouter(context: ServiceContext, rateLimits: RateLimits): Router {
   const router = Router();
   const authenticator = createAuthenticator(context);
-  const ipRateLimiter = createIpRateLimiter(ipRateLimit);
+  const ipRateLimiter = createIpRateLimiter(rateLimits.ipRateLimit);
+  const accountRateLimiter = createAccountRateLimiter(rateLimits.accountRateLimit);
 
   for (const route of routes) {
     const middleware: RequestHandler[] = [];
     if (route.hasIpLimit) middleware.push(ipRateLimiter);
-    if (!route.isPublic) middleware.push(authenticator);
+    if (!route.isPublic) middleware.push(authenticator, accountRateLimiter);
     if (route.body) middleware.push(createBodyParser(route));
 
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ':$1');

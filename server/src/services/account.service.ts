@@ -4,7 +4,7 @@ import { DAY_MS } from '../domain/durations.js';
 import type { AccountPatch, RepositorySet } from '../repositories/types.js';
 import type { Account } from '../validations/account.schemas.js';
 import type { ServiceContext } from './context.js';
-import { removeHouseMember } from './houseMembership.service.js';
+import { lockHouseIfMember, removeHouseMember } from './houseMembership.service.js';
 
 const TRIAL_DURATION_MS = 7 * DAY_MS;
 
@@ -78,6 +78,7 @@ export function updateAccount(
 export async function deleteAccount(
   context: ServiceContext,
   { id, email }: Account,
+  utcOffsetMinutes: number,
 ): Promise<void> {
   await context.repositories.runInTransaction(async (transaction) => {
     await transaction.loginStates.delete(email);
@@ -86,11 +87,12 @@ export async function deleteAccount(
     if (house) {
       // Both scopes in one call, so that they lock in the same order as in a concurrent push.
       await transaction.scopes.lockByIds([id, house.id]);
-      await removeHouseMember(
-        transaction,
-        { houseId: house.id, accountId: id },
-        context.clock.now(),
-      );
+      const lockedHouse = await lockHouseIfMember(transaction, {
+        houseId: house.id,
+        accountId: id,
+      });
+      const removal = { accountId: id, now: context.clock.now(), utcOffsetMinutes };
+      if (lockedHouse) await removeHouseMember(transaction, lockedHouse, removal);
     }
     await transaction.accounts.delete(id);
   });

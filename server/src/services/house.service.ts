@@ -7,7 +7,7 @@ import { lockAccount } from './account.service.js';
 import type { ServiceContext } from './context.js';
 import {
   addHouseMember,
-  readHouse,
+  lockHouse,
   removeHouseMember,
   type Membership,
 } from './houseMembership.service.js';
@@ -20,12 +20,6 @@ async function generateUnusedJoinCode({ houses }: RepositorySet): Promise<string
   let joinCode = generateJoinCode();
   while (await houses.findByJoinCode(joinCode)) joinCode = generateJoinCode();
   return joinCode;
-}
-
-/** Members and settings change under the scope lock, so the result holds until the commit. */
-async function lockHouse(transaction: RepositorySet, membership: Membership): Promise<House> {
-  await transaction.scopes.lockByIds([membership.houseId]);
-  return readHouse(transaction, membership);
 }
 
 export function createHouse(
@@ -55,7 +49,7 @@ export function updateHouse(
   patch: Partial<HouseSettings>,
 ): Promise<House> {
   return context.repositories.runInTransaction(async (transaction) => {
-    const house = await lockHouse(transaction, membership);
+    const { house } = await lockHouse(transaction, membership);
     await transaction.houses.update(house.id, patch);
     await transaction.scopes.incrementRevision(house.id);
     return { ...house, ...patch };
@@ -70,10 +64,15 @@ export async function regenerateJoinCode(
   return updateHouse(context, membership, { joinCode });
 }
 
-export function leaveHouse(context: ServiceContext, membership: Membership): Promise<void> {
+export function leaveHouse(
+  context: ServiceContext,
+  membership: Membership,
+  utcOffsetMinutes: number,
+): Promise<void> {
   return context.repositories.runInTransaction(async (transaction) => {
-    await lockHouse(transaction, membership);
-    await removeHouseMember(transaction, membership, context.clock.now());
+    const lockedHouse = await lockHouse(transaction, membership);
+    const removal = { accountId: membership.accountId, now: context.clock.now(), utcOffsetMinutes };
+    await removeHouseMember(transaction, lockedHouse, removal);
   });
 }
 
@@ -82,9 +81,11 @@ export function removeMemberAsOwner(
   context: ServiceContext,
   callerMembership: Membership,
   memberId: string,
+  utcOffsetMinutes: number,
 ): Promise<void> {
   return context.repositories.runInTransaction(async (transaction) => {
-    const { id: houseId, ownerId, members } = await lockHouse(transaction, callerMembership);
+    const lockedHouse = await lockHouse(transaction, callerMembership);
+    const { id: houseId, ownerId, members } = lockedHouse.house;
     if (ownerId !== callerMembership.accountId) {
       throw new ApiError('forbidden', `Only the owner of house ${houseId} can remove a member`);
     }
@@ -93,6 +94,7 @@ export function removeMemberAsOwner(
     }
     const joinCode = await generateUnusedJoinCode(transaction);
     await transaction.houses.update(houseId, { joinCode });
-    await removeHouseMember(transaction, { houseId, accountId: memberId }, context.clock.now());
+    const removal = { accountId: memberId, now: context.clock.now(), utcOffsetMinutes };
+    await removeHouseMember(transaction, lockedHouse, removal);
   });
 }

@@ -12,7 +12,8 @@ export const localMonthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 /** A wall-clock time without a zone: `2027-03-13T09:00`. */
 export const localDateTimeSchema = z.iso.datetime({ local: true, precision: -1 }).length(16);
 
-export const instantSchema = z.iso.datetime();
+/** The maximum length admits nanoseconds. The format alone would admit any number of digits. */
+export const instantSchema = z.iso.datetime().max(30);
 
 /** ISO 8601 numbering: 1 is Monday and 7 is Sunday. */
 export const weekdaySchema = z.int().min(1).max(7);

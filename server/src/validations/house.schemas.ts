@@ -40,6 +40,19 @@ export const joinRequestSchema = z
 export const houseParamsSchema = z.strictObject({ houseId: z.uuid() });
 export const memberParamsSchema = houseParamsSchema.extend({ memberId: z.uuid() });
 
+export const memberRemovalQuerySchema = z.object({
+  utcOffsetMinutes: z.coerce
+    .number()
+    .int()
+    .min(-12 * 60)
+    .max(14 * 60)
+    .default(0)
+    .meta({
+      description:
+        'Minutes by which the time of the caller is ahead of UTC. Sets the date from which chores are unassigned.',
+    }),
+});
+
 export type HouseCreation = z.infer<typeof houseCreationSchema>;
 export type House = z.infer<typeof houseSchema>;
 export type HouseMember = z.infer<typeof houseMemberSchema>;

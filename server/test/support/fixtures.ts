@@ -1,5 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
-import type { RepositorySet } from '../../src/repositories/types.js';
+import { randomUUID } from 'node:crypto';
 
 export const START_TIME = new Date('2027-03-10T09:00:00.000Z');
 
@@ -29,19 +28,6 @@ export function createEdit(change: object, fields: object, offsetMs = 1, deviceI
   return { ...change, fields, timestamp: createTimestamp(offsetMs, deviceId) };
 }
 
-/** The first account owns the house, and the others join in order. */
-export async function createTestHouse({ houses, scopes }: RepositorySet, accountIds: string[]) {
-  const id = randomUUID();
-  const joinCode = randomBytes(3).toString('hex').toUpperCase();
-  await houses.create(id, {
-    name: 'Elm Street',
-    joinCode,
-    ownerId: accountIds[0],
-    currency: 'EUR',
-  });
-  for (const [index, accountId] of accountIds.entries()) {
-    await houses.addMember(id, accountId, new Date(START_TIME.getTime() + index));
-    await scopes.incrementRevision(id);
-  }
-  return id;
+export function createObjectWithKeys(keyCount: number) {
+  return Object.fromEntries(Array.from({ length: keyCount }, (_, index) => [`key-${index}`, 0]));
 }

@@ -7,7 +7,9 @@ export const operations = Object.entries(document.paths).flatMap(([path, operati
     method,
     path,
     requiresToken: operation.security.length > 0,
-    parameterNames: (operation.parameters ?? []).map(({ name }) => name),
+    parameterNames: (operation.parameters ?? [])
+      .filter((parameter) => parameter.in === 'path')
+      .map(({ name }) => name),
     bodySchema: operation.requestBody?.content['application/json']?.schema,
     statuses: Object.keys(operation.responses).map(Number),
   })),

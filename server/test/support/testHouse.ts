@@ -20,3 +20,5 @@ export async function setUpHouse(server: TestServer, memberCount = 3) {
     owner.createChange(entityType, { houseId, ...fields }, { scopeId: houseId });
   return { houseId, joinCode, clients, owner, member, createChange };
 }
+
+export type TestHouse = Awaited<ReturnType<typeof setUpHouse>>;

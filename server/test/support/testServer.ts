@@ -12,7 +12,7 @@ import { syncResponseSchema } from '../../src/validations/sync.schemas.js';
 import { createTestDatabase } from './database.js';
 import { createTestEmail, createTimestamp, START_TIME } from './fixtures.js';
 
-const JWT_SECRET = 'test-secret-of-at-least-32-characters';
+export const JWT_SECRET = 'test-secret-of-at-least-32-characters';
 
 type ServerOptions = Partial<AppConfig> & { mailer?: Mailer };
 
@@ -28,7 +28,13 @@ async function startTestServer(databaseUrl: string, { mailer, ...config }: Serve
     logger,
     mailer: mailer ?? logMailer,
     clock: { now: () => new Date(nowMs) },
-    config: { jwtSecret: JWT_SECRET, trustedProxyCount: 0, ipRateLimit: 10_000, ...config },
+    config: {
+      jwtSecret: JWT_SECRET,
+      trustedProxyCount: 0,
+      ipRateLimit: 10_000,
+      accountRateLimit: 10_000,
+      ...config,
+    },
   }).listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
   const http = supertest(httpServer);

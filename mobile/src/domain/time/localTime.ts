@@ -39,6 +39,11 @@ export function getTimePart(dateTime: LocalDateTime): LocalTime {
   return dateTime.slice(11, 16);
 }
 
+/** Positive east of UTC, the opposite of `getTimezoneOffset`. */
+export function getUtcOffsetMinutes(date: Date): number {
+  return -date.getTimezoneOffset();
+}
+
 export function toLocalTime(date: Date): LocalTime {
   return fromMinuteOfDay(date.getHours() * MINUTES_PER_HOUR + date.getMinutes());
 }

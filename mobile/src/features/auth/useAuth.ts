@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import noop from 'lodash/noop';
 import { createApiClient, getApiErrorCode, sendRequest } from '../../api/client';
 import { TOKEN_STORAGE_KEY } from '../../api/token';
+import { getUtcOffsetMinutes } from '../../domain/time/localTime';
 import { useLanguage } from '../../i18n/LocaleProvider';
 import { useServices } from '../../services/ServicesContext';
 import { useAppStore } from '../../store/hooks';
@@ -56,7 +57,10 @@ export function useDeleteAccount(): UseMutationResult<unknown, Error, undefined>
   const services = useServices();
   const store = useAppStore();
   return useMutation({
-    mutationFn: () => sendRequest((signal) => apiClient.DELETE('/account', { signal })),
+    mutationFn: () => {
+      const query = { utcOffsetMinutes: getUtcOffsetMinutes(services.clock.getNow()) };
+      return sendRequest((signal) => apiClient.DELETE('/account', { params: { query }, signal }));
+    },
     onSettled: async (_, error) => {
       if (!error || getApiErrorCode(error) === 'account_deleted')
         await signOutLocally(services, store);

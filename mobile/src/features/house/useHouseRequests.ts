@@ -1,4 +1,6 @@
 import { getApiErrorCode, sendRequest, type ApiSchemas } from '../../api/client';
+import { getUtcOffsetMinutes } from '../../domain/time/localTime';
+import { useServices } from '../../services/ServicesContext';
 import { useSession } from '../session/sessionContext';
 import { useApiClient } from '../session/useApiClient';
 
@@ -16,6 +18,7 @@ type HouseRequests = {
 export function useHouseRequests(): HouseRequests {
   const apiClient = useApiClient();
   const { runSync, requestSync } = useSession();
+  const { clock } = useServices();
 
   async function sendAndSync(startRequest: Parameters<typeof sendRequest>[0]): Promise<void> {
     await sendRequest(startRequest);
@@ -25,9 +28,10 @@ export function useHouseRequests(): HouseRequests {
   async function leaveHouse(houseId: string): Promise<void> {
     // The server rejects the house changes in the outbox once the membership has ended.
     await runSync();
+    const query = { utcOffsetMinutes: getUtcOffsetMinutes(clock.getNow()) };
     try {
       await sendRequest((signal) =>
-        apiClient.POST('/houses/{houseId}/leave', { params: { path: { houseId } }, signal }),
+        apiClient.POST('/houses/{houseId}/leave', { params: { path: { houseId }, query }, signal }),
       );
     } catch (error) {
       if (getApiErrorCode(error) !== 'not_found') throw error;
@@ -50,7 +54,10 @@ export function useHouseRequests(): HouseRequests {
     removeMember: (houseId, memberId) =>
       sendAndSync((signal) =>
         apiClient.DELETE('/houses/{houseId}/members/{memberId}', {
-          params: { path: { houseId, memberId } },
+          params: {
+            path: { houseId, memberId },
+            query: { utcOffsetMinutes: getUtcOffsetMinutes(clock.getNow()) },
+          },
           signal,
         }),
       ),

@@ -17,6 +17,13 @@ const freeSlotSchema = z
   })
   .refine((slot) => slot.start <= slot.end, 'end must not be before start');
 
+/** Zod would otherwise describe every invalid slot, of which one push can hold 35,000. */
+function truncateAfterInvalidSlot(slots: unknown): unknown {
+  if (!Array.isArray(slots)) return slots;
+  const invalidIndex = slots.findIndex((slot) => !z.validate(freeSlotSchema, slot));
+  return invalidIndex === -1 ? slots : slots.slice(0, invalidIndex + 1);
+}
+
 export const everydaySchemas = {
   meal: z.strictObject({
     date: localDateSchema,
@@ -45,6 +52,6 @@ export const everydaySchemas = {
     building: z.string().max(80),
     lat: z.number().min(-90).max(90),
     lng: z.number().min(-180).max(180),
-    freeSlots: z.array(freeSlotSchema).max(70),
+    freeSlots: z.preprocess(truncateAfterInvalidSlot, z.array(freeSlotSchema).max(70)),
   }),
 };
