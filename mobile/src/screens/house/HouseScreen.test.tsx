@@ -47,7 +47,7 @@ async function renderHouse({ tab = 'Costs', house = HOUSE, ...options } = {}) {
 
 async function leaveHouse(services: Parameters<typeof serveRoutes>[0]) {
   let cursors = HOUSE_CURSORS;
-  serveRoutes(services, {
+  const requests = serveRoutes(services, {
     'POST /sync': () => buildSyncResponse({ cursors }),
     'POST /houses/house/leave': () => {
       cursors = { account: 1 };
@@ -57,6 +57,7 @@ async function leaveHouse(services: Parameters<typeof serveRoutes>[0]) {
   await pressButton('House settings');
   await pressButton('Leave house');
   await pressButton('Leave');
+  return requests;
 }
 
 describe('joining', () => {
@@ -155,6 +156,30 @@ describe('members', () => {
     await pressButton('House, Chores and costs');
 
     expect(await screen.findByText(/no longer in Elm Street/)).toBeOnTheScreen();
+  });
+
+  it('sends the UTC offset of the device when leaving', async () => {
+    const { services } = await renderHouse();
+
+    const requests = await leaveHouse(services);
+
+    await screen.findByText('Good morning, Mia');
+    expect(requests).toContainEqual({
+      route: 'POST /houses/house/leave',
+      query: { utcOffsetMinutes: '60' },
+    });
+  });
+
+  it('sends the UTC offset of the device when removing a member', async () => {
+    const { services } = await renderHouse();
+    const route = 'DELETE /houses/house/members/housemate';
+    const requests = serveRoutes(services, { [route]: () => new Response(null, { status: 204 }) });
+    await pressButton('House settings');
+    await pressButton('Remove Jo');
+
+    await pressButton('Remove from the house');
+
+    expect(requests).toEqual([{ route, query: { utcOffsetMinutes: '60' } }]);
   });
 
   it('shows no removal notice after leaving', async () => {

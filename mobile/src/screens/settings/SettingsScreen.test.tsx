@@ -63,6 +63,19 @@ describe('deleting the account', () => {
     expect(await screen.findByRole('button', { name: 'Sign in with email' })).toBeOnTheScreen();
   });
 
+  it('sends the UTC offset of the device', async () => {
+    const { services } = await renderApp({ route });
+    const requests = serveRoutes(services, {
+      'DELETE /account': () => new Response(null, { status: 204 }),
+    });
+
+    await pressButton('Delete account');
+    await pressButton('Delete everything');
+
+    await screen.findByRole('button', { name: 'Sign in with email' });
+    expect(requests).toEqual([{ route: 'DELETE /account', query: { utcOffsetMinutes: '60' } }]);
+  });
+
   it('tells a subscriber that the subscription continues', async () => {
     await renderApp({ route, prepare: ({ services }) => services.billing.purchase('monthly') });
 
