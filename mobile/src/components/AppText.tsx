@@ -1,9 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { MAX_HEADING_FONT_SCALES, MaxFontScaleContext } from '../theme/fontScale';
 import { useTheme } from '../theme/ThemeProvider';
 import { typography, type TypographyVariant } from '../theme/tokens';
-
-const LARGE_FONT_SIZE = 28;
 
 export type AppTextProps = TextProps & {
   variant?: TypographyVariant;
@@ -20,11 +19,12 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const isSecondary = variant === 'caption' || variant === 'label' || variant === 'overline';
 
   return (
     <Text
-      maxFontSizeMultiplier={typography[variant].fontSize >= LARGE_FONT_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={Math.min(MAX_HEADING_FONT_SCALES[variant] ?? Infinity, maxFontScale)}
       android_hyphenationFrequency="normal"
       {...textProps}
       style={[

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../theme/fontScale';
 import { useTheme } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
 import { AppPressable, type AppPressableProps } from './AppPressable';
@@ -11,6 +12,7 @@ import { joinSpoken } from './joinText';
 
 /** A longer title needs more than two lines beside a badge, so the badge joins the subtitle. */
 const MAX_TITLE_LENGTH_BESIDE_BADGE = 26;
+const MIN_TEXT_WIDTH = 108;
 
 export type ListRowProps = Pick<AppPressableProps, 'role' | 'aria-checked' | 'aria-expanded'> & {
   title: string;
@@ -45,13 +47,14 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   const hasChevron = onPress !== undefined && !badge && !trailing && !trailingControl;
   const hasFullWidthTitle = badge !== undefined && title.length > MAX_TITLE_LENGTH_BESIDE_BADGE;
 
   const titleText = (
     <AppText
       variant="bodyStrong"
-      numberOfLines={3}
+      numberOfLines={Math.round(3 * fontScale)}
       color={isStruckThrough ? colors.textSecondary : undefined}
       style={[isStruckThrough && styles.struckThrough, hasFullWidthTitle && styles.fullWidth]}
     >
@@ -63,10 +66,13 @@ export function ListRow({
       {leading}
       <View style={styles.body}>
         {hasFullWidthTitle && titleText}
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {!hasFullWidthTitle && titleText}
           {subtitle ? (
-            <AppText variant="caption" numberOfLines={hasFullWidthTitle ? 2 : 4}>
+            <AppText
+              variant="caption"
+              numberOfLines={Math.round((hasFullWidthTitle ? 2 : 4) * fontScale)}
+            >
               {subtitle}
             </AppText>
           ) : null}
@@ -120,7 +126,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 108 },
+  text: { flexGrow: 1, flexShrink: 1 },
   fullWidth: { width: '100%' },
   struckThrough: { textDecorationLine: 'line-through' },
 });

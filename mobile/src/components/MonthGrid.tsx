@@ -18,7 +18,13 @@ export function MonthGrid({ date, renderDay }: MonthGridProps): ReactElement {
     <View style={styles.grid}>
       <View aria-hidden style={[styles.week, styles.header]}>
         {listWeekdays(firstWeekday).map((weekday) => (
-          <AppText key={weekday} variant="caption" align="center" style={styles.cell}>
+          <AppText
+            key={weekday}
+            variant="caption"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            style={styles.cell}
+          >
             {formatWeekday(weekday, 'narrowWeekday').toUpperCase()}
           </AppText>
         ))}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../theme/fontScale';
 import type { ThemeTintName } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -24,9 +25,10 @@ export function Notice({
   tint = 'neutral',
   action,
 }: NoticeProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card tint={tint} style={styles.notice}>
-      <Icon icon={icon} />
+      {!isLargeText && <Icon icon={icon} />}
       <Column isFlexible align="flex-start">
         <AppText>{message}</AppText>
         {action && <Button {...action} variant="text" style={styles.action} />}

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { useFontScale, useIsLargeText } from '../theme/fontScale';
 import type { ThemeTintName } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -16,7 +17,7 @@ type TileDirection = keyof typeof MIN_TILE_WIDTHS;
 
 /** Sizes a child of `TileGrid`: two to a row, and one on a narrow screen or with large text. */
 export function useTileSizeStyle(direction: TileDirection): ViewStyle {
-  const widthScale = Math.min(useWindowDimensions().fontScale, MAX_WIDTH_SCALE);
+  const widthScale = Math.min(useFontScale(), MAX_WIDTH_SCALE);
   return { flexGrow: 1, flexBasis: '40%', minWidth: MIN_TILE_WIDTHS[direction] * widthScale };
 }
 
@@ -26,6 +27,7 @@ type TileProps = {
   /** The tile's live line. It keeps its height while undefined. */
   subtitle?: string;
   tint?: ThemeTintName;
+  /** With large text, a tile is horizontal. */
   direction?: TileDirection;
   /** Draws a lock on the icon, and is spoken in its place. */
   lockLabel?: string;
@@ -38,10 +40,11 @@ export function Tile({
   title,
   subtitle,
   tint,
-  direction = 'horizontal',
+  direction: preferredDirection = 'horizontal',
   lockLabel,
   onPress,
 }: TileProps): ReactElement {
+  const direction = useIsLargeText() ? 'horizontal' : preferredDirection;
   const sizeStyle = useTileSizeStyle(direction);
   return (
     <PressableCard

@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: spacing.md + spacing.xxs,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radius.pill,
   },

@@ -22,7 +22,9 @@ function PickerField({ label, valueText, onPress }: PickerFieldProps): ReactElem
       onPress={onPress}
       style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outline }]}
     >
-      <AppText variant="caption">{label}</AppText>
+      <AppText variant="caption" maxFontSizeMultiplier={1.6}>
+        {label}
+      </AppText>
       <AppText variant="title" maxFontSizeMultiplier={1.4}>
         {valueText}
       </AppText>

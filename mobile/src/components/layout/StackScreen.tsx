@@ -14,6 +14,7 @@ import { useSnackbarClearance } from '../overlay/SnackbarProvider';
 import { Column, Row } from '../Stack';
 import { createHeightHandler } from './createHeightHandler';
 import { Footer } from './Footer';
+import { PinnedContent } from './PinnedContent';
 import { ScreenFrame } from './ScreenFrame';
 import { BottomInsetContext, ScreenScrollView } from './ScreenScrollView';
 
@@ -50,24 +51,26 @@ export function StackScreen({
 
   return (
     <ScreenFrame>
-      <Row gap="md" style={styles.header}>
-        {dismissAction !== 'none' && (
-          <IconButton
-            icon={DISMISS_ICONS[dismissAction]}
-            label={t(`actions.${dismissAction}`)}
-            onPress={navigation.goBack}
-          />
-        )}
-        <Column isFlexible justify="center" style={styles.title}>
-          {title ? (
-            <AppText variant="title" role="heading" numberOfLines={2}>
-              {title}
-            </AppText>
-          ) : null}
-        </Column>
-        {actions}
-      </Row>
-      {banner ? <Column style={styles.banner}>{banner}</Column> : null}
+      <PinnedContent>
+        <Row gap="md" style={styles.header}>
+          {dismissAction !== 'none' && (
+            <IconButton
+              icon={DISMISS_ICONS[dismissAction]}
+              label={t(`actions.${dismissAction}`)}
+              onPress={navigation.goBack}
+            />
+          )}
+          <Column isFlexible justify="center" style={styles.title}>
+            {title ? (
+              <AppText variant="title" role="heading" numberOfLines={2}>
+                {title}
+              </AppText>
+            ) : null}
+          </Column>
+          {actions}
+        </Row>
+        {banner ? <Column style={styles.banner}>{banner}</Column> : null}
+      </PinnedContent>
       <BottomInsetContext value={footer ? 0 : bottom}>
         {isScrollable ? (
           <ScreenScrollView footerHeight={footerHeight}>{children}</ScreenScrollView>

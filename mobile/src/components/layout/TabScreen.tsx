@@ -6,6 +6,7 @@ import { spacing, typography } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { useSnackbarClearance } from '../overlay/SnackbarProvider';
 import { Column, Row } from '../Stack';
+import { PinnedContent } from './PinnedContent';
 import { ScreenFrame } from './ScreenFrame';
 import { BottomInsetContext, ScreenScrollView } from './ScreenScrollView';
 
@@ -35,20 +36,22 @@ export function TabScreen({
   useSnackbarClearance(tabBarHeight + floatingControlHeight);
   return (
     <ScreenFrame>
-      <Row gap="sm" style={styles.header}>
-        <Column isFlexible>
-          <AppText variant="caption">{upperFirst(caption) || ' '}</AppText>
-          <AppText
-            variant={isTitleCompact ? 'title' : 'headline'}
-            role="heading"
-            maxFontSizeMultiplier={1.3}
-            style={styles.title}
-          >
-            {upperFirst(title)}
-          </AppText>
-        </Column>
-        {actions}
-      </Row>
+      <PinnedContent>
+        <Row gap="sm" style={styles.header}>
+          <Column isFlexible>
+            <AppText variant="caption">{upperFirst(caption) || ' '}</AppText>
+            <AppText
+              variant={isTitleCompact ? 'title' : 'headline'}
+              role="heading"
+              maxFontSizeMultiplier={1.3}
+              style={styles.title}
+            >
+              {upperFirst(title)}
+            </AppText>
+          </Column>
+          {actions}
+        </Row>
+      </PinnedContent>
       <BottomInsetContext value={tabBarHeight}>
         {isScrollable ? <ScreenScrollView>{children}</ScreenScrollView> : children}
       </BottomInsetContext>

@@ -12,6 +12,7 @@ import { listBundledTiles } from './listBundledTiles';
 import { useFormatDistance } from './useFormatDistance';
 
 const MAX_SCALE_BAR_WIDTH = 72;
+const MAX_FONT_SCALE = 1.2;
 
 /** The scale bar, and the credit for the visible tiles or the notice that there are none. */
 export function MapFooter({ camera, size }: { camera: Camera; size: Size }): ReactElement {
@@ -26,10 +27,16 @@ export function MapFooter({ camera, size }: { camera: Camera; size: Size }): Rea
     <Row gap="sm" style={[styles.footer, { borderColor: colors.divider }]}>
       <Row accessible role="img" aria-label={t('map.scale', { distance })} gap="sm">
         <View style={[styles.scaleBar, { width, borderColor: colors.textSecondary }]} />
-        <AppText variant="labelStrong">{distance}</AppText>
+        <AppText variant="labelStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {distance}
+        </AppText>
       </Row>
       <Column isFlexible>
-        <AppText variant={hasTiles ? 'label' : 'labelStrong'} align="right">
+        <AppText
+          variant={hasTiles ? 'label' : 'labelStrong'}
+          align="right"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {t(hasTiles ? 'map.credit' : 'map.noStreetDetail')}
         </AppText>
       </Column>

@@ -13,6 +13,7 @@ import { useTimingConfig } from '../../theme/useTimingConfig';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Footer } from '../layout/Footer';
+import { PinnedContent } from '../layout/PinnedContent';
 import { Column, Row } from '../Stack';
 import { SheetScrollView } from './SheetScrollView';
 
@@ -89,15 +90,17 @@ export function SheetFrame({
           <GestureDetector gesture={dragGesture}>
             <View style={styles.header}>
               <View style={[styles.handle, { backgroundColor: colors.outline }]} />
-              <Row gap="sm">
-                <Column isFlexible>
-                  <AppText variant="title" role="heading" numberOfLines={3}>
-                    {title}
-                  </AppText>
-                </Column>
-                {actions}
-                <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
-              </Row>
+              <PinnedContent>
+                <Row gap="sm">
+                  <Column isFlexible>
+                    <AppText variant="title" role="heading" numberOfLines={3}>
+                      {title}
+                    </AppText>
+                  </Column>
+                  {actions}
+                  <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+                </Row>
+              </PinnedContent>
             </View>
           </GestureDetector>
           <SheetScrollView bottomInset={footer ? 0 : insets.bottom + spacing.xl}>

@@ -9,6 +9,7 @@ import { resolveCategory } from '../../domain/budget/categories';
 import type { BudgetEntry } from '../../domain/records/records';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
+import { useIsLargeText } from '../../theme/fontScale';
 import { CATEGORY_STYLES } from './categoryStyles';
 import { useAmountFormatter } from './useAmountFormatter';
 
@@ -22,6 +23,7 @@ export const BudgetEntryRow = memo(function BudgetEntryRow({
   const { formatRelativeDate } = useFormatter();
   const formatAmount = useAmountFormatter();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const category = resolveCategory(entry);
   const categoryName = t(`categories.${category}`);
   const subtitle = joinDetails(
@@ -36,11 +38,8 @@ export const BudgetEntryRow = memo(function BudgetEntryRow({
       subtitle={subtitle}
       spokenLabel={joinSpoken(entry.note, categoryName, subtitle, amountText)}
       leading={<IconTile {...CATEGORY_STYLES[category]} />}
-      trailing={
-        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3}>
-          {amountText}
-        </AppText>
-      }
+      value={isLargeText ? amountText : undefined}
+      trailing={!isLargeText && <AppText variant="bodyStrong">{amountText}</AppText>}
       onPress={() => navigation.navigate('BudgetEntryEditor', { entryId: entry.id })}
     />
   );

@@ -10,6 +10,8 @@ import { useCountdown } from './useCountdown';
 const MAX_RING_SIZE = 320;
 const RING_TO_WINDOW_RATIO = 0.74;
 const FONT_TO_RING_RATIO = 0.22;
+/** The ring, not the font scale, sets the size of the digits. */
+const DIGIT_PROPS = { variant: 'display', allowFontScaling: false } as const;
 
 export function CountdownRing({ timer, color }: { timer: Timer; color?: string }): ReactElement {
   const { colors } = useTheme();
@@ -30,13 +32,13 @@ export function CountdownRing({ timer, color }: { timer: Timer; color?: string }
       >
         {/* The serif font has no tabular figures. Equal halves keep the colon in one position. */}
         <Row style={styles.countdown}>
-          <AppText variant="display" align="right" style={[digitStyle, styles.half]}>
+          <AppText {...DIGIT_PROPS} align="right" style={[digitStyle, styles.half]}>
             {minutesText}
           </AppText>
-          <AppText variant="display" style={digitStyle}>
+          <AppText {...DIGIT_PROPS} style={digitStyle}>
             :
           </AppText>
-          <AppText variant="display" style={[digitStyle, styles.half]}>
+          <AppText {...DIGIT_PROPS} style={[digitStyle, styles.half]}>
             {secondsText}
           </AppText>
         </Row>

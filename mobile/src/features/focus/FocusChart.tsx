@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BarChart } from '../../components/chart/BarChart';
 import { ProgressBar } from '../../components/chart/ProgressBar';
@@ -10,6 +11,7 @@ import type { FocusSummary } from '../../domain/focus/summarizeFocusSessions';
 import { MINUTES_PER_HOUR } from '../../domain/time/localTime';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
+import { useIsLargeText } from '../../theme/fontScale';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useSubjectLookup } from '../subjects/SubjectsProvider';
 
@@ -19,6 +21,7 @@ export function FocusChart({ summary }: { summary: FocusSummary }): ReactElement
   const { tints } = useTheme();
   const { formatDate, formatDuration } = useFormatter();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const getSubject = useSubjectLookup();
   const spokenDays = summary.days
     .filter(({ minutes }) => minutes > 0)
@@ -51,12 +54,14 @@ export function FocusChart({ summary }: { summary: FocusSummary }): ReactElement
           <Row key={subjectId} accessible gap="md">
             <IconTile icon={icon} tint={tint} size={36} />
             <Column isFlexible gap="xs">
-              <Row gap="sm">
-                <Column isFlexible>
-                  <AppText variant="captionStrong" numberOfLines={1}>
-                    {name}
-                  </AppText>
-                </Column>
+              <Row gap="sm" justify="space-between" isWrapping={isLargeText}>
+                <AppText
+                  variant="captionStrong"
+                  numberOfLines={isLargeText ? 3 : 1}
+                  style={styles.name}
+                >
+                  {name}
+                </AppText>
                 <AppText variant="caption">{formatDuration(minutes)}</AppText>
               </Row>
               <ProgressBar progress={minutes / summary.minutes} color={tints[tint].content} />
@@ -67,3 +72,7 @@ export function FocusChart({ summary }: { summary: FocusSummary }): ReactElement
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
+});

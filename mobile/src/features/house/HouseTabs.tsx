@@ -8,6 +8,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { IconButton } from '../../components/IconButton';
+import { PinnedContent } from '../../components/layout/PinnedContent';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { Column } from '../../components/Stack';
 import { spacing } from '../../theme/tokens';
@@ -61,20 +62,22 @@ export function HouseTabs(): ReactElement {
         )
       }
     >
-      <Column gap="md" style={styles.header}>
-        {!isHeaderCollapsed && (
-          <>
-            <MemberBar />
-            <SetupNotice />
-          </>
-        )}
-        <SegmentedControl
-          label={t('title')}
-          options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
-      </Column>
+      <PinnedContent>
+        <Column gap="md" style={styles.header}>
+          {!isHeaderCollapsed && (
+            <>
+              <MemberBar />
+              <SetupNotice />
+            </>
+          )}
+          <SegmentedControl
+            label={t('title')}
+            options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+        </Column>
+      </PinnedContent>
       {tab === 'shopping' && <ShoppingList {...shoppingDraft} houseId={house.id} />}
       {tab === 'chores' && <ChoreList />}
       {tab === 'costs' && <CostList />}

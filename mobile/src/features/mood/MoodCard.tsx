@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
 import { putRecord } from '../../domain/records/changes';
 import { useToday } from '../../services/useClock';
+import { useIsLargeText } from '../../theme/fontScale';
 import { spacing } from '../../theme/tokens';
 import { useCommitChanges } from '../data/useCommitChanges';
 import { useRecord } from '../data/useRecord';
@@ -18,6 +19,7 @@ export const MoodCard = memo(function MoodCard(): ReactElement | null {
   const { t } = useTranslation('mood');
   const navigation = useNavigation();
   const commitChanges = useCommitChanges();
+  const isLargeText = useIsLargeText();
   const date = useToday();
   const mood = useRecord('mood', date);
 
@@ -26,6 +28,15 @@ export const MoodCard = memo(function MoodCard(): ReactElement | null {
   }
 
   if (mood === undefined) return null;
+  const noteButton = mood && (
+    <Button
+      variant="text"
+      size="small"
+      label={t(mood.note ? 'editNote' : 'addNote')}
+      onPress={() => navigation.navigate('MoodEditor', { date, focusesNote: true })}
+      style={!isLargeText && styles.noteButton}
+    />
+  );
   return (
     <Card>
       <Row gap="sm">
@@ -34,15 +45,7 @@ export const MoodCard = memo(function MoodCard(): ReactElement | null {
             {t('question')}
           </AppText>
         </Column>
-        {mood && (
-          <Button
-            variant="text"
-            size="small"
-            label={t(mood.note ? 'editNote' : 'addNote')}
-            onPress={() => navigation.navigate('MoodEditor', { date, focusesNote: true })}
-            style={styles.noteButton}
-          />
-        )}
+        {!isLargeText && noteButton}
       </Row>
       <MoodPicker score={mood?.score ?? null} onChange={saveScore} />
       {mood?.note ? (
@@ -50,6 +53,7 @@ export const MoodCard = memo(function MoodCard(): ReactElement | null {
           {mood.note}
         </AppText>
       ) : null}
+      {isLargeText && noteButton}
     </Card>
   );
 });

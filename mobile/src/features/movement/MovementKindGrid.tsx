@@ -10,20 +10,23 @@ import { IconTile } from '../../components/IconTile';
 import { Section } from '../../components/Section';
 import { Column } from '../../components/Stack';
 import { MOVEMENT_KINDS } from '../../domain/movement/movements';
+import { useIsLargeText } from '../../theme/fontScale';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { KIND_STYLES } from './kindStyles';
 
 const ROW_COUNT = 2;
+const LARGE_TEXT_ROW_COUNT = 5;
 
 /** One button per kind, each of which opens a new entry. */
 export const MovementKindGrid = memo(function MovementKindGrid(): ReactElement {
   const { t } = useTranslation('movement');
   const navigation = useNavigation();
+  const rowCount = useIsLargeText() ? LARGE_TEXT_ROW_COUNT : ROW_COUNT;
 
   return (
     <Section title={t('add.title')}>
       <Card style={styles.grid}>
-        {chunk(MOVEMENT_KINDS, ROW_COUNT).map((kinds, columnIndex) => (
+        {chunk(MOVEMENT_KINDS, rowCount).map((kinds, columnIndex) => (
           <Column key={columnIndex} style={styles.column}>
             {kinds.map((kind) => (
               <AppPressable

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/form/Chip';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
+import { PinnedContent } from '../../components/layout/PinnedContent';
 import { Column, Row } from '../../components/Stack';
 import type { RoomStatus } from '../../domain/rooms/availability';
 import { spacing } from '../../theme/tokens';
@@ -35,23 +36,25 @@ export function RoomFinder({ rooms }: { rooms: RoomStatus[] }): ReactElement {
 
   return (
     <>
-      <Row gap="md" isWrapping style={styles.toolbar}>
-        <Column style={styles.viewPicker}>
-          <SegmentedControl
-            label={t('views.label')}
-            options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
-            value={view}
-            onChange={showView}
+      <PinnedContent>
+        <Row gap="md" isWrapping style={styles.toolbar}>
+          <Column style={styles.viewPicker}>
+            <SegmentedControl
+              label={t('views.label')}
+              options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+              value={view}
+              onChange={showView}
+            />
+          </Column>
+          <Chip
+            icon={DoorOpen}
+            label={t('freeNow')}
+            selectionRole="checkbox"
+            isSelected={isFreeOnly}
+            onPress={() => setIsFreeOnly(!isFreeOnly)}
           />
-        </Column>
-        <Chip
-          icon={DoorOpen}
-          label={t('freeNow')}
-          selectionRole="checkbox"
-          isSelected={isFreeOnly}
-          onPress={() => setIsFreeOnly(!isFreeOnly)}
-        />
-      </Row>
+        </Row>
+      </PinnedContent>
       {view === 'list' ? (
         <RoomList {...viewProps} />
       ) : (

@@ -1,14 +1,14 @@
 import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/ListCard';
-import { Row } from '../../components/Stack';
 import { groupFreeSlots, type FreeSlot } from '../../domain/rooms/slotGroups';
 import { getWeekday, listWeekdays } from '../../domain/time/localDate';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
+import { useIsLargeText } from '../../theme/fontScale';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 
@@ -18,6 +18,7 @@ export function RoomWeek({ freeSlots }: { freeSlots: FreeSlot[] }): ReactElement
   const { colors } = useTheme();
   const { formatWeekday, formatTimeRange } = useFormatter();
   const currentWeekday = getWeekday(useToday());
+  const isLargeText = useIsLargeText();
   const groups = groupFreeSlots(freeSlots);
 
   return (
@@ -30,19 +31,18 @@ export function RoomWeek({ freeSlots }: { freeSlots: FreeSlot[] }): ReactElement
           .map(({ startTime, endTime }) => formatTimeRange(startTime, endTime))
           .join(', ');
         return (
-          <Row key={weekday} accessible gap="md" align="flex-start" style={styles.row}>
+          <View key={weekday} accessible style={[styles.day, !isLargeText && styles.row]}>
             <AppText variant={variant}>
               {isToday ? t('common:time.today') : upperFirst(formatWeekday(weekday))}
             </AppText>
             <AppText
               variant={variant}
-              align="right"
               color={timesText ? colors.text : colors.textSecondary}
-              style={styles.times}
+              style={!isLargeText && styles.times}
             >
               {timesText || t('details.notFree')}
             </AppText>
-          </Row>
+          </View>
         );
       })}
     </ListCard>
@@ -50,6 +50,7 @@ export function RoomWeek({ freeSlots }: { freeSlots: FreeSlot[] }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.sm + spacing.xxs },
-  times: { flex: 1 },
+  day: { paddingVertical: spacing.sm + spacing.xxs },
+  row: { flexDirection: 'row', gap: spacing.md },
+  times: { flex: 1, textAlign: 'right' },
 });

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Stack';
 import { parseItemLines } from '../../domain/shopping/shoppingItems';
 import { useServices } from '../../services/ServicesContext';
+import { MAX_PINNED_FONT_SCALE } from '../../theme/fontScale';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { useCommitChanges } from '../data/useCommitChanges';
 import type { ShoppingDraft } from './useShoppingDraft';
@@ -75,6 +76,7 @@ export function ShoppingEntryField({
             label={t('entry.label')}
             isLabelHidden
             placeholder={t('entry.placeholder')}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             multiline
             numberOfLines={draft.includes('\n') ? 4 : 1}
             submitBehavior="submit"

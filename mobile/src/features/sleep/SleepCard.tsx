@@ -14,6 +14,7 @@ import type { Sleep } from '../../domain/records/records';
 import { calculateSleepMinutes } from '../../domain/sleep/sleepTimes';
 import type { DateRange } from '../../domain/time/localDate';
 import { useFormatter } from '../../i18n/LocaleProvider';
+import { useIsLargeText } from '../../theme/fontScale';
 import { spacing } from '../../theme/tokens';
 import { SleepChart } from './SleepChart';
 import { useCompactDuration } from './useCompactDuration';
@@ -32,11 +33,12 @@ export const SleepCard = memo(function SleepCard({ range, sleeps }: SleepCardPro
   const { formatDuration } = useFormatter();
   const formatCompactDuration = useCompactDuration();
   const formatSleepTimes = useSleepTimesFormatter();
+  const isLargeText = useIsLargeText();
   const lastNight = sleeps.find(({ date }) => date === range.end);
 
   const heading = <Hint icon={Moon} text={t('lastNight')} />;
   const chart = sleeps.length > 0 && (
-    <Column aria-hidden isFlexible>
+    <Column aria-hidden isFlexible={!isLargeText}>
       <SleepChart range={range} sleeps={sleeps} size="small" />
     </Column>
   );
@@ -46,9 +48,9 @@ export const SleepCard = memo(function SleepCard({ range, sleeps }: SleepCardPro
       <PressableCard
         label={joinSpoken(t('lastNight'), t('add'))}
         onPress={() => navigation.navigate('SleepEditor', { date: range.end })}
-        style={styles.card}
+        style={!isLargeText && styles.row}
       >
-        <Column isFlexible gap="xs">
+        <Column isFlexible={!isLargeText} gap="xs">
           {heading}
           <Row gap="sm" justify="space-between" isWrapping>
             <AppText variant="title">{t('question')}</AppText>
@@ -66,9 +68,9 @@ export const SleepCard = memo(function SleepCard({ range, sleeps }: SleepCardPro
     <PressableCard
       label={joinSpoken(t('lastNight'), formatDuration(minutes), timesText)}
       onPress={() => navigation.navigate('Sleep')}
-      style={styles.card}
+      style={!isLargeText && styles.row}
     >
-      <Column isFlexible gap="xxs">
+      <Column isFlexible={!isLargeText} gap="xxs">
         {heading}
         <AppText variant="headline">{formatCompactDuration(minutes)}</AppText>
         <AppText variant="caption">{timesText}</AppText>
@@ -79,5 +81,5 @@ export const SleepCard = memo(function SleepCard({ range, sleeps }: SleepCardPro
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -11,6 +11,7 @@ import { joinSpoken } from '../../components/joinText';
 import { Column, Row } from '../../components/Stack';
 import { putRecord, updateRecord } from '../../domain/records/changes';
 import { FIELD_LIMITS } from '../../domain/records/fieldRules.generated';
+import { MAX_HEADING_FONT_SCALES } from '../../theme/fontScale';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing, typography } from '../../theme/tokens';
 import { useCommitChanges } from '../data/useCommitChanges';
@@ -67,7 +68,7 @@ export function DailyFocusCard({ focus, unfinishedText }: DailyFocusState): Reac
             scrollEnabled={false}
             submitBehavior="blurAndSubmit"
             returnKeyType="done"
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES.title}
             onChangeText={changeText}
             onFocus={() => setIsEditing(true)}
             onBlur={() => setIsEditing(false)}
