@@ -137,6 +137,10 @@ test('empty everyday tools', async ({ openApp }) => {
   await captureTool(page, 'Shopping', 'Start a list', 'shopping-empty');
   await captureTool(page, 'Budget', 'Nothing noted this month', 'budget-empty');
   await captureTool(page, 'Movement', 'Add movement', 'movement-empty');
+  await openTool(page, 'Budget');
+  await pressButton(page, 'Month by month');
+  await expect(findText(page, 'Nothing noted yet')).toBeVisible();
+  await captureScreen(page, 'budget-history-empty');
 });
 
 test('very full everyday tools with long texts', async ({ openApp }) => {

@@ -1,10 +1,13 @@
 import range from 'lodash/range';
 import upperFirst from 'lodash/upperFirst';
+import Plus from 'lucide-react-native/icons/plus';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { BarChart } from '../../components/chart/BarChart';
+import { EmptyState } from '../../components/EmptyState';
 import { joinDetails, joinSpoken } from '../../components/joinText';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
@@ -51,10 +54,15 @@ function SpendingChart({ totals }: { totals: MonthTotal[] }): ReactElement {
   );
 }
 
-type BudgetHistorySheetProps = { onSelect: (monthStart: LocalDate) => void; onClose: () => void };
+type BudgetHistorySheetProps = {
+  onSelect: (monthStart: LocalDate) => void;
+  onAddEntry: () => void;
+  onClose: () => void;
+};
 
 export function BudgetHistorySheet({
   onSelect,
+  onAddEntry,
   onClose,
 }: BudgetHistorySheetProps): ReactElement | null {
   const { t } = useTranslation('budget');
@@ -65,8 +73,17 @@ export function BudgetHistorySheet({
   if (!totals) return null;
   return (
     <Sheet title={t('history.title')} onClose={onClose}>
-      <SpendingChart totals={totals} />
-      {totals.length === 0 && <AppText align="center">{t('empty.message')}</AppText>}
+      {totals.length > 0 ? (
+        <SpendingChart totals={totals} />
+      ) : (
+        <EmptyState
+          icon={Wallet}
+          tint="blue"
+          title={t('history.empty')}
+          message={t('empty.message')}
+          actions={[{ label: t('empty.action'), icon: Plus, onPress: onAddEntry }]}
+        />
+      )}
       <PagedListCard
         items={totals}
         pageSize={PAGE_SIZE}

@@ -29,6 +29,7 @@ export function BudgetScreen(): ReactElement {
   const isEmpty = budgetMonth?.entries.length === 0;
 
   function addEntry(): void {
+    setIsHistoryOpen(false);
     navigation.navigate('BudgetEntryEditor', { date: getDefaultEntryDate(month, today) });
   }
 
@@ -79,7 +80,11 @@ export function BudgetScreen(): ReactElement {
         />
       )}
       {isHistoryOpen && (
-        <BudgetHistorySheet onSelect={showMonth} onClose={() => setIsHistoryOpen(false)} />
+        <BudgetHistorySheet
+          onSelect={showMonth}
+          onAddEntry={addEntry}
+          onClose={() => setIsHistoryOpen(false)}
+        />
       )}
     </StackScreen>
   );

@@ -224,6 +224,16 @@ describe('budget', () => {
       ]);
     });
 
+    it('opens the entry editor from its empty state', async () => {
+      await renderApp({ route, account });
+      await pressButton('Month by month');
+      await screen.findByText('Nothing noted yet');
+
+      await pressButton('Add an entry');
+
+      expect(await screen.findByLabelText('Amount (EUR)')).toBeOnTheScreen();
+    });
+
     it('opens the selected month', async () => {
       await renderApp({ route, account, records: decemberEntries });
       await pressButton('Month by month');
