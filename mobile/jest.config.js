@@ -43,7 +43,8 @@ const platformOptions = {
 module.exports = {
   testTimeout: 60_000,
   maxWorkers: '100%',
-  workerIdleMemoryLimit: '1500MB',
+  // Jest reports a worker that needs over 500 ms to exit as a leak, and a larger one is that slow.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     createProject('logic', iosPreset, {
       testMatch: ['**/*.test.ts', '!**/services/device/*'],
