@@ -9,7 +9,7 @@ export type ApiClient = Client<paths>;
 export type ApiErrorCode = ApiSchemas['ErrorCode'];
 
 /** The server answered with its error envelope. Any other error means that it was not reached. */
-export class ApiError extends Error {
+class ApiError extends Error {
   readonly code: ApiErrorCode;
 
   constructor({ code, message }: ApiSchemas['ErrorResponse']['error']) {

@@ -2,7 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
-import { performAction, renderApp } from '../../test/renderApp';
+import { openRoute, performAction, renderApp } from '../../test/renderApp';
 import { navigationRef } from './navigationRef';
 
 function getTopPresentation() {
@@ -12,7 +12,7 @@ function getTopPresentation() {
 it('covers the window with a screen that opens above a sheet route', async () => {
   await renderApp({ route: ['DeadlineEditor', {}] });
 
-  await performAction(() => navigationRef.navigate('ClassEditor', {}));
+  await openRoute('ClassEditor', {});
 
   // Android draws a `modal` as a whole screen.
   expect(getTopPresentation()).toBe(Platform.select({ ios: 'transparentModal', android: 'modal' }));

@@ -147,7 +147,7 @@ describe('members', () => {
     expect(screen.getByText(/^You still have €5.00 to even out/)).toBeOnTheScreen();
   });
 
-  it('tells a removed member which house is gone', async () => {
+  it('names the house in the removal notice', async () => {
     const { services, relaunchApp } = await renderHouse();
     serveRoutes(services, { 'POST /sync': () => buildSyncResponse({ cursors: { account: 1 } }) });
 

@@ -131,7 +131,7 @@ describe('calendar import', () => {
       expect(await app.readRecords(entityType)).toEqual([]);
     });
 
-    it('unticks the entries of a deleted subject', async () => {
+    it('unchecks the entries of a deleted subject', async () => {
       const app = await importLectureAndEssay();
       const [{ subjectId }] = await app.readRecords('calendarEvent');
       await openRoute('SubjectEditor', { subjectId });
@@ -143,7 +143,7 @@ describe('calendar import', () => {
       expect(await screen.findByRole('checkbox', { name: /^Law Lecture,/ })).not.toBeChecked();
     });
 
-    it('restores a deleted entry that is ticked', async () => {
+    it('restores a deleted entry that is checked', async () => {
       const app = await importLectureAndEssay();
       await pressButton(/^Essay is due,/);
       await pressButton('Delete');
@@ -157,7 +157,7 @@ describe('calendar import', () => {
       expect(await app.readRecords('importExclusion')).toEqual([]);
     });
 
-    it('ticks every entry when that import was undone', async () => {
+    it('checks every entry when that import was undone', async () => {
       const app = await importLectureAndEssay();
       await pressButton('Undo');
 
