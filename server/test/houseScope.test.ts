@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
-import { CHORE, DEADLINE, SHOPPING_ITEM } from './support/fixtures.js';
+import { lockHouse, removeHouseMember } from '../src/services/houseMembership.service.js';
+import { CHORE, DEADLINE, SHOPPING_ITEM, START_TIME } from './support/fixtures.js';
 import { postJoin, setUpHouse } from './support/testHouse.js';
 import { uploadAvatar } from './support/testImage.js';
 import { it } from './support/testServer.js';
@@ -63,16 +64,19 @@ describe('sync', () => {
 
   it('rejects a push whose member is removed while it waits for the lock', async ({ server }) => {
     const { houseId, member, createChange } = await setUpHouse(server);
+    const accountId = member.account.id;
 
-    const { pendingResponse } = await server.repositories.runInTransaction(
-      async ({ scopes, houses }) => {
-        await scopes.lockByIds([houseId]);
-        const pendingResponse = member.postSync([createChange('chore', CHORE)]);
-        await server.waitForBlockedStatement();
-        await houses.removeMember(member.account.id);
-        return { pendingResponse };
-      },
-    );
+    const { pendingResponse } = await server.repositories.runInTransaction(async (transaction) => {
+      const lockedHouse = await lockHouse(transaction, { houseId, accountId });
+      const pendingResponse = member.postSync([createChange('chore', CHORE)]);
+      await server.waitForBlockedStatement();
+      await removeHouseMember(transaction, lockedHouse, {
+        accountId,
+        now: START_TIME,
+        utcOffsetMinutes: 0,
+      });
+      return { pendingResponse };
+    });
 
     expect((await pendingResponse).rejectedChanges).toMatchObject([{ code: 'forbidden_scope' }]);
   });

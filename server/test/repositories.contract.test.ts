@@ -267,6 +267,34 @@ describe.each(['PostgreSQL', 'in-memory'])('%s repositories', (implementation) =
     expect(await repositories.scopes.lockByIds([houseId])).toEqual([]);
   });
 
+  it.for(['createAll', 'saveAll'])(
+    'raise a scope to its greatest revision in %s',
+    async (method, { repositories, account }) => {
+      await repositories.records[method]([
+        createRecord(account.id, 1),
+        createRecord(account.id, 2),
+      ]);
+
+      expect(await repositories.scopes.lockByIds([account.id])).toEqual([
+        { id: account.id, revision: 2 },
+      ]);
+    },
+  );
+
+  it.for(['createAll', 'saveAll'])(
+    'write nothing in %s if one expected revision is stale',
+    async (method, { repositories, account }) => {
+      const houseId = await createHouse(repositories, [account.id]);
+      const expectedScopes = [account.id, houseId].map((id) => ({ id, revision: 0 }));
+      const records = expectedScopes.map(({ id }) => createRecord(id, 1));
+
+      const isWritten = await repositories.records[method](records, expectedScopes);
+
+      expect(isWritten).toBe(false);
+      expect(await repositories.records.findByKeys(records)).toEqual([]);
+    },
+  );
+
   it('key records by scope, entity type and id', async ({ repositories, account }) => {
     const houseId = await createHouse(repositories, [account.id]);
     const replacement = createRecord(account.id, 3, { id: 'record-1', fields: { title: 'Final' } });

@@ -89,6 +89,32 @@ describe('merging', () => {
     expect(records.map(({ fields }) => fields)).toEqual([{ ...DEADLINE, ...expected }]);
   });
 
+  it('applies a new record and an edit in one push', async ({ server }) => {
+    const client = await server.signIn();
+    const [first, second] = createDeadlines(client, 2);
+    await client.postSync([first]);
+
+    await client.postSync([second, createEdit(first, { weight: 30 })]);
+
+    expect((await client.postSync()).records).toMatchObject([
+      { id: first.id, fields: { weight: 30 } },
+      { id: second.id, fields: DEADLINE },
+    ]);
+  });
+
+  it('keeps concurrent edits to different fields of one record', async ({ server }) => {
+    const client = await server.signIn();
+    const change = client.createChange('deadline', DEADLINE);
+    await client.postSync([change]);
+    const edits = [{ title: 'Final' }, { weight: 40 }, { note: 'Bring a ruler' }, { room: 'B12' }];
+
+    await Promise.all(edits.map((fields) => client.postSync([createEdit(change, fields)])));
+
+    expect((await client.postSync()).records).toMatchObject([
+      { fields: Object.assign({}, ...edits) },
+    ]);
+  });
+
   it('returns the timestamp of the winning field as maxTimestamp', async ({ server }) => {
     const client = await server.signIn();
     const change = client.createChange('deadline', DEADLINE);
@@ -226,11 +252,11 @@ describe('statement count', () => {
     expect(await countStatements(() => client.postSync([], cursors))).toBe(1);
   });
 
-  it.for([1, 500])('is 6 for a push of %i changes', async (changeCount, { server }) => {
+  it.for([1, 500])('is 3 for a push of %i changes', async (changeCount, { server }) => {
     const client = await server.signIn();
 
     expect(await countStatements(() => client.postSync(createDeadlines(client, changeCount)))).toBe(
-      6,
+      3,
     );
   });
 });

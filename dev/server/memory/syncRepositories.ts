@@ -3,6 +3,7 @@ import { serializeFields } from '../../../server/src/domain/syncSerialization.js
 import type {
   PageRecord,
   RecordRepository,
+  Scope,
   ScopeRepository,
   StoredRecord,
 } from '../../../server/src/repositories/types.js';
@@ -25,6 +26,20 @@ export function createScopeRepository({ scopes }: MemoryStore): ScopeRepository 
 export function createRecordRepository({ scopes }: MemoryStore): RecordRepository {
   function listScopeRecords(scopeId: string): StoredRecord[] {
     return [...(scopes.get(scopeId)?.records.values() ?? [])];
+  }
+
+  async function saveRecords(
+    records: StoredRecord[],
+    expectedScopes: Scope[] = [],
+  ): Promise<boolean> {
+    if (expectedScopes.some(({ id, revision }) => scopes.get(id)?.revision !== revision))
+      return false;
+    for (const record of records) {
+      const scope = getRow(scopes, record.scopeId);
+      scope.records.set(formatRecordKey(record), record);
+      scope.revision = Math.max(scope.revision, record.revision);
+    }
+    return true;
   }
 
   return {
@@ -50,12 +65,7 @@ export function createRecordRepository({ scopes }: MemoryStore): RecordRepositor
       }
       return page;
     },
-    async saveAll(records) {
-      for (const record of records) {
-        const scope = getRow(scopes, record.scopeId);
-        scope.records.set(formatRecordKey(record), record);
-        scope.revision = Math.max(scope.revision, record.revision);
-      }
-    },
+    saveAll: saveRecords,
+    createAll: saveRecords,
   };
 }

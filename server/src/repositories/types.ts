@@ -137,8 +137,14 @@ export interface RecordRepository {
   listByEntityType(scopeId: string, entityType: EntityType): Promise<StoredRecord[]>;
   /** Returns records in revision order. */
   listPage(query: PageQuery): Promise<PageRecord[]>;
-  /** Upserts the records and raises each scope to its greatest revision. Requires the scope locks. */
-  saveAll(records: StoredRecord[]): Promise<void>;
+  /**
+   * Atomically upserts the records and raises each scope to its greatest revision. Writes nothing
+   * and returns false unless all `expectedScopes` are still at their revisions. Requires the lock
+   * on any written scope that they do not list.
+   */
+  saveAll(records: StoredRecord[], expectedScopes?: Scope[]): Promise<boolean>;
+  /** `saveAll` for records that are all new, which spares an index lookup for each. */
+  createAll(records: StoredRecord[], expectedScopes?: Scope[]): Promise<boolean>;
 }
 
 export interface RepositorySet {

@@ -1,9 +1,5 @@
 import { formatRecordKey } from '../domain/mergeChange.js';
-import {
-  serializeFields,
-  type SerializedRecord,
-  type SyncResult,
-} from '../domain/syncSerialization.js';
+import type { SerializedRecord, SyncResult } from '../domain/syncSerialization.js';
 import type { House } from '../validations/house.schemas.js';
 import type { SyncRequest } from '../validations/sync.schemas.js';
 import { createAccountDeletedError } from './account.service.js';
@@ -52,7 +48,7 @@ export async function syncRecords(
   }
   const pull = await pullRecords(context.repositories.records, request.cursors, push);
   const house = await findChangedHouse(context, caller.account.id, push.scopes, request.cursors);
-  const records = combineRecords(pull.records, push.records.map(serializeFields));
+  const records = combineRecords(pull.records, push.records);
 
   return {
     records,

@@ -1,6 +1,13 @@
+import assert from 'node:assert/strict';
 import { formatRecordKey, mergeChange, type MergedRecord } from '../domain/mergeChange.js';
 import { createScopeRejection, listMissingFields, parseChange } from '../domain/parseChange.js';
-import type { RepositorySet, Scope, StoredRecord } from '../repositories/types.js';
+import { serializeFields, type SerializedRecord } from '../domain/syncSerialization.js';
+import type {
+  RecordRepository,
+  RepositorySet,
+  Scope,
+  StoredRecord,
+} from '../repositories/types.js';
 import type { RejectedChange, SyncChange } from '../validations/sync.schemas.js';
 import type { Caller, ServiceContext } from './context.js';
 
@@ -10,7 +17,6 @@ interface IndexedChange {
 }
 
 interface MergeResult {
-  /** The merged record of every accepted change, also of one that lost. */
   records: MergedRecord[];
   rejectedChanges: RejectedChange[];
 }
@@ -21,13 +27,20 @@ export interface PushedScope {
   revisionAfterPush: number;
 }
 
-export interface PushResult extends MergeResult {
+export interface PushResult {
+  /** The merged record of every accepted change, also of one that lost. */
+  records: SerializedRecord[];
+  rejectedChanges: RejectedChange[];
   /** Every current scope of the caller. */
   scopes: PushedScope[];
 }
 
 function mapUnchangedScope({ id, revision }: Scope): PushedScope {
   return { id, revisionBeforePush: revision, revisionAfterPush: revision };
+}
+
+function filterTargetScopes(scopes: Scope[], changes: IndexedChange[]): Scope[] {
+  return scopes.filter(({ id }) => changes.some(({ change }) => change.scopeId === id));
 }
 
 /** Locks the caller's scopes that `changes` write to, and returns all that the caller still has. */
@@ -37,10 +50,8 @@ async function lockCallerScopes(
   changes: IndexedChange[],
 ): Promise<Scope[]> {
   const accountId = caller.account.id;
-  const targetIds = new Set(changes.map(({ change }) => change.scopeId));
-  const lockedScopes = await transaction.scopes.lockByIds(
-    caller.scopes.map(({ id }) => id).filter((id) => targetIds.has(id)),
-  );
+  const targetScopes = filterTargetScopes(caller.scopes, changes);
+  const lockedScopes = await transaction.scopes.lockByIds(targetScopes.map(({ id }) => id));
 
   // Membership changes under the scope lock, so it may have ended since authentication.
   const houseScope = lockedScopes.find(({ id }) => id !== accountId);
@@ -50,7 +61,7 @@ async function lockCallerScopes(
   const writableScopes = hasLeftHouse
     ? lockedScopes.filter(({ id }) => id === accountId)
     : lockedScopes;
-  return [...writableScopes, ...caller.scopes.filter(({ id }) => !targetIds.has(id))];
+  return [...writableScopes, ...caller.scopes.filter((scope) => !targetScopes.includes(scope))];
 }
 
 function mergeChanges(
@@ -75,56 +86,69 @@ function mergeChanges(
 }
 
 /** Gives each record its own revision, so that a page can end after any record. */
-async function saveRecords(
-  transaction: RepositorySet,
+function assignRevisions(
   scopes: Scope[],
   records: MergedRecord[],
-): Promise<PushedScope[]> {
+): { pushedScopes: PushedScope[]; revisedRecords: StoredRecord[] } {
   const pushedScopes = scopes.map(mapUnchangedScope);
-  const storedRecords: StoredRecord[] = [];
+  const revisedRecords: StoredRecord[] = [];
   for (const scope of pushedScopes) {
     for (const record of records.filter(({ scopeId }) => scopeId === scope.id)) {
       scope.revisionAfterPush += 1;
-      storedRecords.push({ revision: scope.revisionAfterPush, ...record });
+      revisedRecords.push({ revision: scope.revisionAfterPush, ...record });
     }
   }
-  if (storedRecords.length > 0) await transaction.records.saveAll(storedRecords);
-  return pushedScopes;
+  return { pushedScopes, revisedRecords };
 }
 
 function rejectAsForbidden({ index, change }: IndexedChange): RejectedChange {
   return { index, ...createScopeRejection(change.scopeId) };
 }
 
+/** Returns undefined, having written nothing, if a written scope is past its revision in `scopes`. */
 async function applyChanges(
-  transaction: RepositorySet,
-  caller: Caller,
+  repository: RecordRepository,
+  { account, scopes }: Caller,
   changes: IndexedChange[],
-): Promise<PushResult> {
-  const scopes = await lockCallerScopes(transaction, caller, changes);
-  const scopeIds = new Set(scopes.map(({ id }) => id));
+): Promise<PushResult | undefined> {
+  const targetScopes = filterTargetScopes(scopes, changes);
+  const scopeIds = new Set(targetScopes.map(({ id }) => id));
   const allowedChanges = changes.filter(({ change }) => scopeIds.has(change.scopeId));
   const forbiddenChanges = changes.filter(({ change }) => !scopeIds.has(change.scopeId));
 
-  const storedRecords = await transaction.records.findByKeys(
-    allowedChanges.map(({ change }) => change),
-  );
-  const { records, rejectedChanges } = mergeChanges(
-    storedRecords,
-    allowedChanges,
-    caller.account.id,
-  );
+  const storedRecords = await repository.findByKeys(allowedChanges.map(({ change }) => change));
+  const { records, rejectedChanges } = mergeChanges(storedRecords, allowedChanges, account.id);
   const unchangedRecords = new Set<MergedRecord>(storedRecords);
   const changedRecords = records.filter((record) => !unchangedRecords.has(record));
+  const { pushedScopes, revisedRecords } = assignRevisions(scopes, changedRecords);
 
-  return {
-    records,
+  const pendingWrite =
+    storedRecords.length === 0
+      ? repository.createAll(revisedRecords, targetScopes)
+      : repository.saveAll(revisedRecords, targetScopes);
+  // Built while PostgreSQL writes.
+  const result = {
+    records: records.map(serializeFields),
     rejectedChanges: [...rejectedChanges, ...forbiddenChanges.map(rejectAsForbidden)],
-    scopes: await saveRecords(transaction, scopes, changedRecords),
+    scopes: pushedScopes,
   };
+  return (await pendingWrite) ? result : undefined;
 }
 
-/** Applies the valid changes in one transaction. Without any, it runs no statement. */
+function applyChangesUnderLock(
+  context: ServiceContext,
+  caller: Caller,
+  changes: IndexedChange[],
+): Promise<PushResult> {
+  return context.repositories.runInTransaction(async (transaction) => {
+    const scopes = await lockCallerScopes(transaction, caller, changes);
+    const result = await applyChanges(transaction.records, { ...caller, scopes }, changes);
+    assert(result, 'The revision of a locked scope changed');
+    return result;
+  });
+}
+
+/** Applies the valid changes atomically. Without any, it runs no statement. */
 export async function pushChanges(
   context: ServiceContext,
   caller: Caller,
@@ -147,9 +171,11 @@ export async function pushChanges(
     };
   }
 
-  const result = await context.repositories.runInTransaction((transaction) =>
-    applyChanges(transaction, caller, changes),
-  );
+  // Optimistic concurrency. Every change to the records or members of a scope raises its revision,
+  // so the first attempt needs no transaction.
+  const result =
+    (await applyChanges(context.repositories.records, caller, changes)) ??
+    (await applyChangesUnderLock(context, caller, changes));
   const rejectedChanges = [...invalidChanges, ...result.rejectedChanges].sort(
     (first, second) => first.index - second.index,
   );

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
-import type { RecordKey } from '../../domain/mergeChange.js';
-import type { PageRecord, RecordRepository, StoredRecord } from '../types.js';
+import type { QueryConfig } from 'pg';
+import type { PageRecord, RecordRepository, Scope, StoredRecord } from '../types.js';
 import type { Database } from './database.js';
 import { records } from './tables.js';
 
@@ -12,12 +12,12 @@ const FIND_RECORDS = {
   name: 'find_records',
   text: `
     select found.*
-    from unnest($1::uuid[], $2::text[], $3::text[]) as input(scope_id, entity_type, id)
+    from json_to_recordset($1) as input("scopeId" uuid, "entityType" text, id text)
     cross join lateral (
       select scope_id as "scopeId", entity_type as "entityType", id, revision::float8, fields,
         max_timestamp as "maxTimestamp", older_timestamps as "olderTimestamps"
       from records
-      where (scope_id, entity_type, id) = (input.scope_id, input.entity_type, input.id)
+      where (scope_id, entity_type, id) = (input."scopeId", input."entityType", input.id)
       limit 1
     ) as found`,
 };
@@ -41,38 +41,77 @@ const LIST_PAGE = {
     order by page.revision`,
 };
 
-// One array per column: json_to_recordset would build a hash table for every row.
-const SAVE_RECORDS = {
-  name: 'save_records',
-  text: `
-    with saved as (
+// Locks the scopes in id order. After waiting for a lock, PostgreSQL compares the revision again.
+// The records come as one array per column: json_to_recordset would parse their JSON once more.
+function buildWriteStatement(conflictClause: string): string {
+  return `
+    with unchanged_scopes as (
+      select id
+      from (select * from unnest($8::uuid[], $9::bigint[]) as input(id, revision) order by id) as expected
+      cross join lateral (
+        select from scopes where (id, revision) = (expected.id, expected.revision) for no key update
+      ) as locked
+    ), precondition as (
+      select count(*) = cardinality($8) as is_met from unchanged_scopes
+    ), saved as (
       insert into records (scope_id, entity_type, id, revision, fields, max_timestamp, older_timestamps)
       select * from rows from (
         unnest($1::uuid[]), unnest($2::text[]), unnest($3::text[]), unnest($4::bigint[]),
         json_array_elements($5), unnest($6::text[]), json_array_elements($7)
       )
-      on conflict (scope_id, entity_type, id) do update set
-        revision = excluded.revision, fields = excluded.fields,
-        max_timestamp = excluded.max_timestamp, older_timestamps = excluded.older_timestamps
+      where (select is_met from precondition)
+      ${conflictClause}
       returning scope_id, revision
+    ), updated_scopes as (
+      update scopes set revision = (select max(revision) from saved where scope_id = scopes.id)
+      where id = any(array(select distinct scope_id from saved))
     )
-    update scopes set revision = (select max(revision) from saved where scope_id = scopes.id)
-    where id = any(array(select distinct scope_id from saved))`,
+    select from precondition where is_met`;
+}
+
+const CREATE_RECORDS = { name: 'create_records', text: buildWriteStatement('') };
+
+const SAVE_RECORDS = {
+  name: 'save_records',
+  text: buildWriteStatement(`
+    on conflict (scope_id, entity_type, id) do update set
+      revision = excluded.revision, fields = excluded.fields,
+      max_timestamp = excluded.max_timestamp, older_timestamps = excluded.older_timestamps`),
 };
 
-function listKeyColumns(keys: RecordKey[]): string[][] {
+function listColumnValues(storedRecords: StoredRecord[]): unknown[] {
   return [
-    keys.map(({ scopeId }) => scopeId),
-    keys.map(({ entityType }) => entityType),
-    keys.map(({ id }) => id),
+    storedRecords.map(({ scopeId }) => scopeId),
+    storedRecords.map(({ entityType }) => entityType),
+    storedRecords.map(({ id }) => id),
+    storedRecords.map(({ revision }) => revision),
+    JSON.stringify(storedRecords.map(({ fields }) => fields)),
+    storedRecords.map(({ maxTimestamp }) => maxTimestamp),
+    JSON.stringify(storedRecords.map(({ olderTimestamps }) => olderTimestamps)),
   ];
 }
 
 export function createRecordRepository(database: Database): RecordRepository {
   const client = database.$client;
+
+  async function writeRecords(
+    statement: QueryConfig,
+    storedRecords: StoredRecord[],
+    expectedScopes: Scope[] = [],
+  ): Promise<boolean> {
+    const values = [
+      ...listColumnValues(storedRecords),
+      expectedScopes.map(({ id }) => id),
+      expectedScopes.map(({ revision }) => revision),
+    ];
+    const result = await client.query({ ...statement, values });
+    return result.rowCount === 1;
+  }
+
   return {
     async findByKeys(keys) {
-      const values = listKeyColumns(keys);
+      const input = keys.map(({ scopeId, entityType, id }) => ({ scopeId, entityType, id }));
+      const values = [JSON.stringify(input)];
       const result = await client.query<StoredRecord>({ ...FIND_RECORDS, values });
       return result.rows;
     },
@@ -87,15 +126,7 @@ export function createRecordRepository(database: Database): RecordRepository {
       const result = await client.query<Omit<PageRecord, 'scopeId'>>({ ...LIST_PAGE, values });
       return result.rows.map((row) => ({ scopeId, ...row }));
     },
-    async saveAll(storedRecords) {
-      const values = [
-        ...listKeyColumns(storedRecords),
-        storedRecords.map(({ revision }) => revision),
-        JSON.stringify(storedRecords.map(({ fields }) => fields)),
-        storedRecords.map(({ maxTimestamp }) => maxTimestamp),
-        JSON.stringify(storedRecords.map(({ olderTimestamps }) => olderTimestamps)),
-      ];
-      await client.query({ ...SAVE_RECORDS, values });
-    },
+    createAll: (storedRecords, scopes) => writeRecords(CREATE_RECORDS, storedRecords, scopes),
+    saveAll: (storedRecords, scopes) => writeRecords(SAVE_RECORDS, storedRecords, scopes),
   };
 }
