@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import {
   getPeriodRange,
   shiftDate,
@@ -8,6 +8,9 @@ import {
 } from '../../domain/calendar/period';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useCalendarPage } from './useCalendarPage';
+
+/** Lets the current page paint before the reads start. */
+export const PRELOAD_DELAY_MS = 50;
 
 function PagePreloader({
   period: { view, range },
@@ -27,10 +30,19 @@ function PagePreloader({
  * focused, because every write waits for the active queries that it invalidates.
  */
 export function AdjacentPagePreloader({ period }: { period: Period }): ReactElement | null {
-  const isFocused = useIsFocused();
-  const renderedPeriod = useDeferredValue(period);
+  const [renderedPeriod, setRenderedPeriod] = useState<Period | null>(null);
 
-  if (!isFocused) return null;
+  useFocusEffect(
+    useCallback(() => {
+      const timeout = setTimeout(() => setRenderedPeriod(period), PRELOAD_DELAY_MS);
+      return () => {
+        clearTimeout(timeout);
+        setRenderedPeriod(null);
+      };
+    }, [period]),
+  );
+
+  if (!renderedPeriod) return null;
   return (
     <>
       <PagePreloader period={renderedPeriod} offset={1} />

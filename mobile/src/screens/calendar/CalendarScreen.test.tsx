@@ -8,6 +8,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../test/renderApp';
+import { PRELOAD_DELAY_MS } from '../../features/calendar/AdjacentPagePreloader';
 import { navigationRef } from '../../navigation/navigationRef';
 
 const term = [
@@ -49,6 +50,7 @@ describe('paging', () => {
   it('shows an adjacent page without waiting for a read', async () => {
     await renderCalendar();
     await screen.findByRole('button', { name: /^Biology,.* 10 March/ });
+    await advanceTimers(PRELOAD_DELAY_MS);
     await advanceTimers(1);
 
     act(() => fireEvent.press(screen.getByRole('button', { name: 'Next week' })));
