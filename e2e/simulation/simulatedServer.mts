@@ -22,7 +22,12 @@ export async function startSimulatedServer(databaseUrl: string) {
     mailer,
     logger,
     clock: { now: getNow },
-    config: { jwtSecret: 'simulation-secret', trustedProxyCount: 0, ipRateLimit: 1_000_000 },
+    config: {
+      jwtSecret: 'simulation-secret',
+      trustedProxyCount: 0,
+      ipRateLimit: 1_000_000,
+      accountRateLimit: 1_000_000,
+    },
   }).listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
 
