@@ -10,7 +10,9 @@ Object.assign(globalThis.expo.modules, {
 const { createDevicePush } = jest.requireActual('./push');
 
 const { setNotificationChannelAsync } = requireNativeModule('ExpoNotificationChannelManager');
-const { requestPermissionsAsync } = requireNativeModule('ExpoNotificationPermissionsModule');
+const { getPermissionsAsync, requestPermissionsAsync } = requireNativeModule(
+  'ExpoNotificationPermissionsModule',
+);
 const { handleNotificationAsync } = requireNativeModule('ExpoNotificationsHandlerModule');
 const { getLastNotificationResponse, clearLastNotificationResponse } = requireNativeModule(
   'ExpoNotificationsEmitter',
@@ -66,6 +68,12 @@ beforeEach(() => {
 });
 
 afterEach(() => DeviceEventEmitter.removeAllListeners('onDidReceiveNotificationResponse'));
+
+it('reads the notification permission', async () => {
+  getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+
+  expect(await createDevicePush().getPermission()).toBe('undetermined');
+});
 
 describe('register', () => {
   it('creates a channel before it requests the permission, on Android only', async () => {
