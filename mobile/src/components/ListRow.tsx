@@ -66,13 +66,12 @@ export function ListRow({
       {leading}
       <View style={styles.body}>
         {hasFullWidthTitle && titleText}
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <View
+          style={[styles.text, !hasFullWidthTitle && { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+        >
           {!hasFullWidthTitle && titleText}
           {subtitle ? (
-            <AppText
-              variant="caption"
-              numberOfLines={Math.round((hasFullWidthTitle ? 2 : 4) * fontScale)}
-            >
+            <AppText variant="caption" numberOfLines={Math.round(4 * fontScale)}>
               {subtitle}
             </AppText>
           ) : null}
