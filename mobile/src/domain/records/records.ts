@@ -24,7 +24,6 @@ export type ImportExclusion = EntityRecord<'importExclusion'>;
 export type DailyFocus = EntityRecord<'dailyFocus'>;
 export type FocusSession = EntityRecord<'focusSession'>;
 export type StudyBlock = EntityRecord<'studyBlock'>;
-export type RevisionSettings = EntityRecord<'revisionSettings'>;
 export type Grade = EntityRecord<'grade'>;
 export type Deck = EntityRecord<'deck'>;
 export type Card = EntityRecord<'card'>;
