@@ -10,7 +10,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@reduxjs',
-  '@shopify/flash-list',
   'color',
   'immer',
   'lucide-react-native',

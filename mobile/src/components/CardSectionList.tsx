@@ -62,7 +62,6 @@ export function CardSectionList<Item extends { id: string }>({
     <VirtualList
       data={flattenSections(sections)}
       keyExtractor={(entry) => entry.key}
-      getItemType={(entry) => entry.type}
       renderItem={({ item: entry }) => renderEntry(entry)}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

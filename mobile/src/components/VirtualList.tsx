@@ -1,67 +1,25 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import {
-  startTransition,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type Ref,
-} from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
 import { useContentPadding } from './layout/ScreenScrollView';
 
-const DRAW_DISTANCE = 250;
+/** The rows that fill a screen below its header. */
+const INITIAL_ROW_COUNT = 12;
+/** In viewport heights: the visible one, and two on either side. */
+const WINDOW_SIZE = 5;
 
-/** FlashList throws if a layout event reaches the handler of an index that no longer exists. */
-function ListCell({
-  ref,
-  style,
-  children,
-  onLayout,
-}: ViewProps & { ref?: Ref<View> }): ReactElement {
-  const currentHandler = useRef(onLayout);
-
-  useLayoutEffect(() => {
-    currentHandler.current = onLayout;
-    return () => {
-      currentHandler.current = undefined;
-    };
-  }, [onLayout]);
-
-  return (
-    <View ref={ref} style={style} onLayout={(event) => currentHandler.current?.(event)}>
-      {children}
-    </View>
-  );
-}
-
-/**
- * A `FlashList` that fills a screen with `isScrollable={false}`. It renders its off-screen rows
- * after its first frame.
- */
+/** A `FlatList` that fills a screen with `isScrollable={false}`. */
 export function VirtualList<Item>(
-  listProps: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+  listProps: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> },
 ): ReactElement {
-  const [drawDistance, setDrawDistance] = useState(0);
-  const contentPadding = useContentPadding();
-
-  function extendDrawDistance(): void {
-    requestAnimationFrame(() => startTransition(() => setDrawDistance(DRAW_DISTANCE)));
-  }
-
   return (
-    <FlashList
+    <FlatList
       {...listProps}
-      CellRendererComponent={ListCell}
-      // When `data` shrinks, a pooled cell can keep an index past its end, and rendering it throws:
-      // https://github.com/Shopify/flash-list/issues/2440
-      maxItemsInRecyclePool={0}
-      drawDistance={drawDistance}
-      onLoad={extendDrawDistance}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={WINDOW_SIZE}
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={contentPadding}
+      contentContainerStyle={useContentPadding()}
     />
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Search from 'lucide-react-native/icons/search';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCardItem } from '../../components/ListCard';
 import { SectionHeader } from '../../components/Section';
@@ -23,7 +23,7 @@ export function CardList({ summary }: { summary: DeckSummary }): ReactElement {
   const { t } = useTranslation(['flashcards', 'cardImport']);
   const { formatNumber } = useFormatter();
   const navigation = useNavigation();
-  const listRef = useRef<FlashListRef<Card>>(null);
+  const listRef = useRef<FlatList<Card>>(null);
   const [searchText, setSearchText] = useState('');
   const { cards, loadNextPage } = useCardPages(deckId, searchText);
   const hasNoMatch = searchText !== '' && cards?.length === 0;
@@ -31,7 +31,7 @@ export function CardList({ summary }: { summary: DeckSummary }): ReactElement {
 
   function searchCards(nextSearchText: string): void {
     setSearchText(nextSearchText);
-    listRef.current?.scrollToTop({ animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   const header = (
