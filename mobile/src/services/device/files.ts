@@ -4,11 +4,6 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Files } from '../files';
 
-/** Reads invalid UTF-8 as U+FFFD, by which the parsers detect it. On iOS `text` rejects instead. */
-function readText(file: File): Promise<string> {
-  return file.text().catch(async () => new TextDecoder().decode(await file.bytes()));
-}
-
 export const deviceFiles: Files = {
   pickDocument: async () => {
     // No MIME filter: Android providers report .ics and .csv files under inconsistent types.
@@ -16,7 +11,9 @@ export const deviceFiles: Files = {
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, sizeBytes: file.size, readText: () => readText(file) };
+    // On iOS, `file.text` rejects invalid UTF-8, which the parsers expect as U+FFFD.
+    const readText = async (): Promise<string> => new TextDecoder().decode(await file.bytes());
+    return { name: asset.name, sizeBytes: file.size, readText };
   },
   shareFile: async ({ name, mimeType, text }) => {
     // The receiving app may read the file after the sheet closes, so it stays in the cache.
