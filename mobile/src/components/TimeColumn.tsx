@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LocalTime } from '../domain/time/localTime';
 import { useFormatter } from '../i18n/LocaleProvider';
+import { useFontScale } from '../theme/fontScale';
 import { AppText } from './AppText';
+
+const MAX_FONT_SCALE = 1.4;
 
 /** The start and end time at the head of a list row. */
 export function TimeColumn({
@@ -13,15 +16,16 @@ export function TimeColumn({
   endTime?: LocalTime;
 }): ReactElement {
   const { formatTime, uses24HourClock } = useFormatter();
+  const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE);
   return (
-    <View style={{ minWidth: uses24HourClock ? 42 : 62 }}>
+    <View style={{ minWidth: (uses24HourClock ? 42 : 62) * fontScale }}>
       {startTime && (
-        <AppText variant="captionStrong" maxFontSizeMultiplier={1.4}>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {formatTime(startTime)}
         </AppText>
       )}
       {endTime && (
-        <AppText variant="label" maxFontSizeMultiplier={1.4}>
+        <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {formatTime(endTime)}
         </AppText>
       )}

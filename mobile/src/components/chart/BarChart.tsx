@@ -2,12 +2,15 @@ import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
+import { useFontScale } from '../../theme/fontScale';
 import { useTheme, type ThemeTintName } from '../../theme/ThemeProvider';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 
 const SEGMENT_GAP = 2;
 const MIN_SEGMENT_HEIGHT = 6;
+const MAX_LABEL_WIDTH = 40;
+const MAX_FONT_SCALE = 1.2;
 
 type BarSegment = { value: number; tint: ThemeTintName; isFilled?: boolean };
 
@@ -75,6 +78,7 @@ export function BarChart({
   barWidth = 26,
 }: BarChartProps): ReactElement {
   const { colors } = useTheme();
+  const maxLabelWidth = MAX_LABEL_WIDTH * Math.min(useFontScale(), MAX_FONT_SCALE);
   const scale =
     barHeight / Math.max(minScaleValue, ...bars.map((bar) => sumBy(bar.segments, 'value')));
 
@@ -88,17 +92,23 @@ export function BarChart({
       {bars.map(({ label, segments, valueLabel, isCurrent }, index) => (
         <View key={index} style={styles.column}>
           {valueLabel !== undefined && (
-            <AppText variant="label" align="center" maxFontSizeMultiplier={1.2}>
+            <AppText variant="label" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {valueLabel}
             </AppText>
           )}
           <StackedBar segments={segments} width={barWidth} scale={scale} />
-          <View style={[styles.label, isCurrent && { backgroundColor: colors.primaryContainer }]}>
+          <View
+            style={[
+              styles.label,
+              { maxWidth: maxLabelWidth },
+              isCurrent && { backgroundColor: colors.primaryContainer },
+            ]}
+          >
             <AppText
               variant={isCurrent ? 'labelStrong' : 'label'}
               color={isCurrent ? colors.primary : undefined}
               align="center"
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {label}
             </AppText>
@@ -113,5 +123,5 @@ const styles = StyleSheet.create({
   chart: { flexDirection: 'row', alignItems: 'flex-end' },
   column: { flex: 1, alignItems: 'center', gap: spacing.xs },
   emptyBar: { height: 3, borderRadius: radius.pill },
-  label: { width: '100%', maxWidth: 40, borderRadius: radius.pill, paddingVertical: spacing.xxs },
+  label: { width: '100%', borderRadius: radius.pill, paddingVertical: spacing.xxs },
 });

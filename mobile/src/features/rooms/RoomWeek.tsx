@@ -29,7 +29,7 @@ export function RoomWeek({ freeSlots }: { freeSlots: FreeSlot[] }): ReactElement
         const timesText = groups
           .filter(({ weekdays }) => weekdays.includes(weekday))
           .map(({ startTime, endTime }) => formatTimeRange(startTime, endTime))
-          .join(', ');
+          .join(isLargeText ? '\n' : ', ');
         return (
           <View key={weekday} accessible style={[styles.day, !isLargeText && styles.row]}>
             <AppText variant={variant}>
