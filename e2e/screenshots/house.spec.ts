@@ -122,14 +122,22 @@ test('Full house', async ({ server, createAccount, openApp }) => {
   await expect(findText(page, '7 of 8')).toBeVisible();
   await pressButton(page, 'Back');
   await captureScreen(page, 'house-costs-full');
+});
 
-  await pressButton(nonMemberPage, 'Join');
-  await expect(findText(nonMemberPage, 'Tea bags')).toBeVisible();
-  await pressButton(page, 'House settings');
-  await pressButton(page, 'Remove Mia 8');
-  await pressButton(page, 'Remove from the house');
-  await expect(findText(nonMemberPage, /no longer in Elm Street/)).toBeVisible();
-  await captureScreen(nonMemberPage, 'house-removed');
+test('Removed member', async ({ server, createAccount, openApp }) => {
+  const account = await createAccount();
+  const { housemateAccounts } = await seedHouse(server, account);
+  const [ownerPage, memberPage] = await Promise.all([
+    openApp({ account }),
+    openApp({ account: housemateAccounts[0] }),
+  ]);
+  await Promise.all([openHouse(ownerPage), openHouse(memberPage, 'Chores')]);
+
+  await pressButton(ownerPage, 'House settings');
+  await pressButton(ownerPage, 'Remove Jo');
+  await pressButton(ownerPage, 'Remove from the house');
+  await expect(findText(memberPage, /no longer in Elm Street/)).toBeVisible();
+  await captureScreen(memberPage, 'house-removed');
 });
 
 test('Avatar', async ({ openApp }) => {
