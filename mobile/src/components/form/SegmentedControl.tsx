@@ -27,7 +27,7 @@ export function SegmentedControl<Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: trackColor }]}
+      style={[styles.track, { backgroundColor: trackColor, borderColor: colors.surfaceVariant }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -61,10 +61,12 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.pill },
+  track: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.pill },
   segment: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
+    // The touch target includes the border of the track.
+    marginVertical: -1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.xs,
