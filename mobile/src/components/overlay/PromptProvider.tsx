@@ -11,7 +11,6 @@ import { useRequiredContext } from '../useRequiredContext';
 import { ConfirmationSheet, type ConfirmationRequest } from './ConfirmationSheet';
 import { DatePickerSheet, type DateRequest } from './DatePickerSheet';
 import { OptionSheet, type ChoiceRequest } from './OptionSheet';
-import { useSnackbar } from './SnackbarProvider';
 import { TimePickerSheet, type TimeRequest } from './TimePickerSheet';
 import type { LocalDate } from '../../domain/time/localDate';
 import type { LocalTime } from '../../domain/time/localTime';
@@ -26,15 +25,10 @@ type Prompts = {
 
 const PromptContext = createContext<Prompts | null>(null);
 
-function createPrompts(
-  setSheet: (sheet: ReactElement | null) => void,
-  hideSnackbar: () => void,
-): Prompts {
+function createPrompts(setSheet: (sheet: ReactElement | null) => void): Prompts {
   function openSheet<Answer>(
     renderSheet: (onAnswer: (answer: Answer) => void) => ReactElement,
   ): Promise<Answer> {
-    // A snackbar is drawn above the sheet, where its Undo would cover an option.
-    hideSnackbar();
     return new Promise((resolve) => {
       const sheet = renderSheet((answer) => {
         setSheet(null);
@@ -65,8 +59,7 @@ function createPrompts(
 
 export function PromptProvider({ children }: { children: ReactNode }): ReactElement {
   const [sheet, setSheet] = useState<ReactElement | null>(null);
-  const showSnackbar = useSnackbar();
-  const prompts = useMemo(() => createPrompts(setSheet, () => showSnackbar(null)), [showSnackbar]);
+  const prompts = useMemo(() => createPrompts(setSheet), []);
   return (
     <PromptContext value={prompts}>
       {children}

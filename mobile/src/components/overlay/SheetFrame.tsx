@@ -16,6 +16,7 @@ import { Footer } from '../layout/Footer';
 import { PinnedContent } from '../layout/PinnedContent';
 import { Column, Row } from '../Stack';
 import { SheetScrollView } from './SheetScrollView';
+import { useSnackbar } from './SnackbarProvider';
 
 const ENTRY_OFFSET = 64;
 const DISMISS_DISTANCE = 80;
@@ -39,6 +40,7 @@ export function SheetFrame({
   const { t } = useTranslation();
   const { colors, isDark, isReducedMotion } = useTheme();
   const insets = useSafeAreaInsets();
+  const showSnackbar = useSnackbar();
   const timingConfig = useTimingConfig();
   const offsetY = useSharedValue(isReducedMotion ? 0 : ENTRY_OFFSET);
   const opacity = useSharedValue(isReducedMotion ? 1 : 0);
@@ -47,6 +49,9 @@ export function SheetFrame({
     offsetY.set(withTiming(0, timingConfig));
     opacity.set(withTiming(1, timingConfig));
   }, [offsetY, opacity, timingConfig]);
+
+  // A snackbar is drawn above the sheet, where it would cover a field or an option.
+  useEffect(() => showSnackbar(null), [showSnackbar]);
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(spacing.md)
