@@ -62,7 +62,9 @@ export function FocusChart({ summary }: { summary: FocusSummary }): ReactElement
                 >
                   {name}
                 </AppText>
-                <AppText variant="caption">{formatDuration(minutes)}</AppText>
+                <AppText variant="caption" style={styles.duration}>
+                  {formatDuration(minutes)}
+                </AppText>
               </Row>
               <ProgressBar progress={minutes / summary.minutes} color={tints[tint].content} />
             </Column>
@@ -75,4 +77,5 @@ export function FocusChart({ summary }: { summary: FocusSummary }): ReactElement
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },
+  duration: { flexShrink: 0 },
 });
