@@ -90,6 +90,9 @@ test('many decks', async ({ openApp }) => {
   await captureScreen(page, 'flashcards-very-full');
 
   await pressButton(page, /^Key terms 1,/);
+  await findButton(page, /term \d+,/)
+    .first()
+    .hover();
   const thirdPageCard = findButton(page, /term 21\d\d,/).first();
   await expect(async () => {
     await page.mouse.wheel(0, 1000);
