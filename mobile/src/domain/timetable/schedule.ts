@@ -1,10 +1,13 @@
 import sortBy from 'lodash/sortBy';
-import type { DateRange, LocalDate } from '../time/localDate';
+import { addDaysToDate, type DateRange, type LocalDate } from '../time/localDate';
 import { combineDateTime, type LocalDateTime } from '../time/localTime';
 import type { TimeRange } from '../time/timeRange';
 import { expandClassOccurrences, type ClassOccurrence } from './expandClassOccurrences';
 import { expandEventOccurrences } from './expandEventOccurrences';
 import type { Timetable } from './timetable';
+
+/** Reaches the next class of a fortnightly subject across a three-week holiday. */
+const NEXT_CLASS_SEARCH_DAY_COUNT = 42;
 
 /** A class occurrence or one day of an event. An event with a subject counts as a class. */
 export type ScheduleItem = TimeRange & {
@@ -69,6 +72,10 @@ export function findNextItem(
   now: LocalDateTime,
 ): ScheduleItem | undefined {
   return schedule.find((item) => !item.isAllDay && getStartDateTime(item) > now);
+}
+
+export function getNextClassRange(today: LocalDate): DateRange {
+  return { start: today, end: addDaysToDate(today, NEXT_CLASS_SEARCH_DAY_COUNT) };
 }
 
 /** The subject's first class after today, so that homework is not due in the second half of a double. */

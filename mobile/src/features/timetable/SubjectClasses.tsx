@@ -11,21 +11,46 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { TimeColumn } from '../../components/TimeColumn';
 import type { Class, Semester } from '../../domain/records/records';
+import type { TimeRange } from '../../domain/time/timeRange';
 import { isTimetableEstablished, listActiveClasses } from '../../domain/timetable/classes';
+import type { ScheduleItem } from '../../domain/timetable/schedule';
 import { useFormatter } from '../../i18n/LocaleProvider';
 import { useToday } from '../../services/useClock';
+import { useOpenScheduleItem } from '../schedule/useOpenScheduleItem';
 import { useTimetableFormatter } from './useTimetableFormatter';
 import { useTimetableRecords } from './useTimetableRecords';
+import { useUpcomingClassEvents } from './useUpcomingClassEvents';
 
-/** The subject's classes that have not ended. */
+const MAX_EVENT_ROW_COUNT = 3;
+
+type ClassRowProps = { period: TimeRange; title: string; subtitle: string; onPress: () => void };
+
+function ClassRow({ period: { startTime, endTime }, ...rowProps }: ClassRowProps): ReactElement {
+  const { formatTimeRange } = useFormatter();
+  return (
+    <ListRow
+      {...rowProps}
+      spokenLabel={joinSpoken(
+        rowProps.title,
+        formatTimeRange(startTime, endTime),
+        rowProps.subtitle,
+      )}
+      leading={<TimeColumn startTime={startTime} endTime={endTime} />}
+    />
+  );
+}
+
+/** The subject's weekly classes that have not ended, then its next imported or one-off classes. */
 export function SubjectClasses({ subjectId }: { subjectId: string }): ReactElement | null {
   const { t } = useTranslation(['timetable', 'common']);
   const navigation = useNavigation();
-  const { formatWeekday, formatTimeRange } = useFormatter();
+  const { formatWeekday, formatRelativeDate } = useFormatter();
   const { formatClassDetails } = useTimetableFormatter();
   const today = useToday();
   const records = useTimetableRecords();
-  if (!records) return null;
+  const classEvents = useUpcomingClassEvents();
+  const openScheduleItem = useOpenScheduleItem();
+  if (!records || !classEvents) return null;
 
   const { classes } = records;
   const semesters = records.semesters.filter(({ end }) => end >= today);
@@ -34,8 +59,8 @@ export function SubjectClasses({ subjectId }: { subjectId: string }): ReactEleme
     [({ weekdays }) => weekdays[0], 'startTime'],
   );
 
-  function renderRow(timetableClass: Class, semester: Semester): ReactElement {
-    const { id, weekdays, startTime, endTime } = timetableClass;
+  function renderWeeklyRow(timetableClass: Class, semester: Semester): ReactElement {
+    const { id, weekdays } = timetableClass;
     const weekdayStyle = weekdays.length > 2 ? 'shortWeekday' : 'weekday';
     const title = weekdays.map((weekday) => formatWeekday(weekday, weekdayStyle)).join(', ');
     const subtitle = joinDetails(
@@ -43,12 +68,11 @@ export function SubjectClasses({ subjectId }: { subjectId: string }): ReactEleme
       formatClassDetails(timetableClass, semester),
     );
     return (
-      <ListRow
+      <ClassRow
         key={id}
+        period={timetableClass}
         title={title}
         subtitle={subtitle}
-        spokenLabel={joinSpoken(title, formatTimeRange(startTime, endTime), subtitle)}
-        leading={<TimeColumn startTime={startTime} endTime={endTime} />}
         onPress={() =>
           navigation.navigate('ClassEditor', {
             classId: id,
@@ -59,11 +83,25 @@ export function SubjectClasses({ subjectId }: { subjectId: string }): ReactEleme
     );
   }
 
-  const rows = semesters.flatMap((semester) =>
+  function renderEventRow(item: ScheduleItem): ReactElement {
+    return (
+      <ClassRow
+        key={item.key}
+        period={item}
+        title={formatRelativeDate(item.date, today, 'weekdayDayMonth')}
+        subtitle={joinDetails(item.title, item.location)}
+        onPress={() => openScheduleItem(item)}
+      />
+    );
+  }
+
+  const weeklyRows = semesters.flatMap((semester) =>
     listActiveClasses(subjectClasses, semester, today).map((timetableClass) =>
-      renderRow(timetableClass, semester),
+      renderWeeklyRow(timetableClass, semester),
     ),
   );
+  const subjectEvents = classEvents.filter((item) => item.subjectId === subjectId);
+  const rows = [...weeklyRows, ...subjectEvents.slice(0, MAX_EVENT_ROW_COUNT).map(renderEventRow)];
 
   return (
     <Section

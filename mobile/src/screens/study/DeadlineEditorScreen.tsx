@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { addDaysToDate } from '../../domain/time/localDate';
+import { getNextClassRange } from '../../domain/timetable/schedule';
 import { useInitialRecord } from '../../features/data/useInitialRecord';
 import { DeadlineEditor } from '../../features/deadlines/DeadlineEditor';
 import type { DeadlineDefaults } from '../../features/deadlines/useDeadlineEditor';
@@ -8,16 +8,13 @@ import { DeadlineStudyBlocks } from '../../features/revision/DeadlineStudyBlocks
 import { useSchedule } from '../../features/schedule/useSchedule';
 import { useToday } from '../../services/useClock';
 
-/** Reaches the next class of a fortnightly subject across a three-week holiday. */
-const NEXT_CLASS_SEARCH_DAY_COUNT = 42;
-
 type DeadlineEditorScreenProps = StaticScreenProps<{ deadlineId?: string } & DeadlineDefaults>;
 
 export function DeadlineEditorScreen({ route }: DeadlineEditorScreenProps): ReactElement | null {
   const { deadlineId, ...defaults } = route.params;
   // A fixed range keeps the form mounted when the date changes at midnight.
   const [start] = useState(useToday());
-  const schedule = useSchedule({ start, end: addDaysToDate(start, NEXT_CLASS_SEARCH_DAY_COUNT) });
+  const schedule = useSchedule(getNextClassRange(start));
   const deadline = useInitialRecord('deadline', deadlineId);
 
   if (deadline === undefined || !schedule) return null;

@@ -401,6 +401,26 @@ it('a subject lists its classes', async () => {
   expect(await screen.findByLabelText('Wednesday, 10:00–11:00, Lab 2')).toBeOnTheScreen();
 });
 
+describe('with an imported class', () => {
+  const importedRecords = [
+    buildTestRecord('semester'),
+    buildTestRecord('subject'),
+    buildTestRecord('calendarEvent', { title: 'Lecture', subjectId: 'subject' }),
+  ];
+
+  it('its subject lists it', async () => {
+    await renderApp({ records: importedRecords, route: ['Subject', { subjectId: 'subject' }] });
+
+    expect(await screen.findByLabelText('Today, 16:00–18:00, Lecture')).toBeOnTheScreen();
+  });
+
+  it('the empty grid states that it is in the calendar', async () => {
+    await renderApp({ records: importedRecords, route: ['Timetable'] });
+
+    expect(await screen.findByText(/already in your calendar/)).toBeOnTheScreen();
+  });
+});
+
 it('a new holiday pauses the rotation when an earlier one does', async () => {
   await renderApp({
     records: [buildTestRecord('holiday', { pausesRotation: true })],

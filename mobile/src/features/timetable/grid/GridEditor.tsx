@@ -1,12 +1,10 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { DeferredContent } from '../../../components/DeferredContent';
-import { EmptyState } from '../../../components/EmptyState';
 import { Chip, ChipGroup } from '../../../components/form/Chip';
 import { SwitchRow } from '../../../components/form/SwitchRow';
 import { ListCard } from '../../../components/ListCard';
@@ -24,6 +22,7 @@ import { useToday } from '../../../services/useClock';
 import { RotationControl } from '../RotationControl';
 import type { TimetableRecords } from '../useTimetableRecords';
 import { CellValueFields } from './CellValueFields';
+import { EmptyGrid } from './EmptyGrid';
 import { PeriodGrid } from './PeriodGrid';
 import { useGrid } from './useGrid';
 import { useOpenCell } from './useOpenCell';
@@ -67,7 +66,7 @@ export function GridEditor({ semester, records }: GridEditorProps): ReactElement
   }
 
   if (periods.length === 0) {
-    return <EmptyState icon={Clock} title={t('grid.noPeriods')} actions={[addPeriodAction]} />;
+    return <EmptyGrid actions={[addPeriodAction]} />;
   }
   return (
     <>
