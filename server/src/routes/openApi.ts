@@ -80,7 +80,7 @@ export function createOpenApiDocument(): ReturnType<typeof createDocument> {
   }
   return createDocument({
     openapi: '3.1.0',
-    info: { title: 'Dogear API', version: '1.0.0' },
+    info: { title: 'Dogear API', version: '1.1.0' },
     paths,
     components: {
       schemas: { Entities: entitiesSchema, SyncChange: syncChangeSchema },
