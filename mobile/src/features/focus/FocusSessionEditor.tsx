@@ -1,14 +1,11 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StepperRow } from '../../components/form/StepperRow';
-import { IconTile } from '../../components/IconTile';
+import { DurationStepperRow } from '../../components/form/DurationStepperRow';
 import { EditorLayout } from '../../components/layout/EditorLayout';
 import { ListCard } from '../../components/ListCard';
 import { MAX_TIMER_MINUTES } from '../../domain/focus/timer';
 import { deleteRecord, saveRecord } from '../../domain/records/changes';
 import type { FocusSession } from '../../domain/records/records';
-import { useFormatter } from '../../i18n/LocaleProvider';
 import { useEditor } from '../data/useEditor';
 import { SubjectPicker } from '../subjects/SubjectPicker';
 
@@ -16,7 +13,6 @@ const STEP_MINUTES = 5;
 
 export function FocusSessionEditor({ session }: { session: FocusSession }): ReactElement {
   const { t } = useTranslation('focus');
-  const { formatDuration } = useFormatter();
   const editor = useEditor<FocusSession>({
     defaultValues: session,
     buildChanges: (values) => [saveRecord('focusSession', values, session)],
@@ -30,14 +26,12 @@ export function FocusSessionEditor({ session }: { session: FocusSession }): Reac
   return (
     <EditorLayout title={t('sessions.editTitle')} editor={editor} onDelete={deleteSession}>
       <ListCard>
-        <StepperRow
+        <DurationStepperRow
           title={t('setup.length')}
-          leading={<IconTile icon={Hourglass} />}
           value={values.minutes}
           minimum={STEP_MINUTES}
           maximum={MAX_TIMER_MINUTES}
           step={STEP_MINUTES}
-          formatValue={formatDuration}
           onChange={(minutes) => setValues({ minutes })}
         />
       </ListCard>

@@ -1,10 +1,9 @@
 import sumBy from 'lodash/sumBy';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hint } from '../../components/form/Hint';
-import { StepperRow } from '../../components/form/StepperRow';
+import { DurationStepperRow } from '../../components/form/DurationStepperRow';
 import { SwitchRow } from '../../components/form/SwitchRow';
 import { ValidationMessage } from '../../components/form/ValidationMessage';
 import { WeekdayPicker } from '../../components/form/WeekdayPicker';
@@ -45,14 +44,12 @@ export function PlanSettingsFields({
   return (
     <>
       <ListCard>
-        <StepperRow
+        <DurationStepperRow
           title={t('settings.dailyMinutes')}
-          leading={<IconTile icon={Hourglass} />}
           value={value.dailyMinutes}
           minimum={DEFAULT_BLOCK_MINUTES}
           maximum={FIELD_LIMITS.revisionSettings.dailyMinutes.maximum}
           step={DAILY_STEP_MINUTES}
-          formatValue={formatDuration}
           onChange={(dailyMinutes) => onChange({ dailyMinutes })}
         />
         <SwitchRow

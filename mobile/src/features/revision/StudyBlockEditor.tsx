@@ -1,14 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pin from 'lucide-react-native/icons/pin';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DateField, TimeField } from '../../components/form/PickerField';
-import { StepperRow } from '../../components/form/StepperRow';
+import { DurationStepperRow } from '../../components/form/DurationStepperRow';
 import { SwitchRow } from '../../components/form/SwitchRow';
 import { ValidationMessage } from '../../components/form/ValidationMessage';
 import { IconTile } from '../../components/IconTile';
@@ -31,7 +30,7 @@ export function StudyBlockEditor(options: StudyBlockEditorOptions): ReactElement
   const { data, block } = options;
   const { t } = useTranslation(['revision', 'deadlines', 'common']);
   const navigation = useNavigation();
-  const { formatDuration, formatTime } = useFormatter();
+  const { formatTime } = useFormatter();
   const { editor, deadline, conflict, freeStart } = useStudyBlockEditor(options);
   const { values, setValues } = editor;
   const date = getDatePart(values.start);
@@ -94,14 +93,12 @@ export function StudyBlockEditor(options: StudyBlockEditorOptions): ReactElement
         />
       )}
       <ListCard>
-        <StepperRow
+        <DurationStepperRow
           title={t('deadlines:editor.length')}
-          leading={<IconTile icon={Hourglass} />}
           value={values.minutes}
           minimum={MIN_BLOCK_MINUTES}
           maximum={MAX_BLOCK_MINUTES}
           step={STEP_MINUTES}
-          formatValue={formatDuration}
           onChange={(minutes) => setValues({ minutes, isPinned: true })}
         />
         {block && data.hasPlan && (
