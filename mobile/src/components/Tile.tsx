@@ -17,7 +17,7 @@ type TileDirection = keyof typeof MIN_TILE_WIDTHS;
 
 /** Sizes a child of `TileGrid`: two to a row, and one on a narrow screen or with large text. */
 export function useTileSizeStyle(direction: TileDirection): ViewStyle {
-  const widthScale = Math.min(useFontScale(), MAX_WIDTH_SCALE);
+  const widthScale = useFontScale(MAX_WIDTH_SCALE);
   return { flexGrow: 1, flexBasis: '40%', minWidth: MIN_TILE_WIDTHS[direction] * widthScale };
 }
 

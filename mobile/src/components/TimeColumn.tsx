@@ -16,7 +16,7 @@ export function TimeColumn({
   endTime?: LocalTime;
 }): ReactElement {
   const { formatTime, uses24HourClock } = useFormatter();
-  const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE);
+  const fontScale = useFontScale(MAX_FONT_SCALE);
   return (
     <View style={{ minWidth: (uses24HourClock ? 42 : 62) * fontScale }}>
       {startTime && (

@@ -21,8 +21,9 @@ const MAX_REGULAR_FONT_SCALE = 1.3;
 export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 /** The factor by which body text is enlarged, for a dimension that has to grow with it. */
-export function useFontScale(): number {
-  return clamp(useWindowDimensions().fontScale, 1, useContext(MaxFontScaleContext));
+export function useFontScale(maxScale = MAX_FONT_SCALE): number {
+  const inheritedMaxScale = useContext(MaxFontScaleContext);
+  return clamp(useWindowDimensions().fontScale, 1, Math.min(maxScale, inheritedMaxScale));
 }
 
 export function useIsLargeText(): boolean {

@@ -78,7 +78,7 @@ export function BarChart({
   barWidth = 26,
 }: BarChartProps): ReactElement {
   const { colors } = useTheme();
-  const maxLabelWidth = MAX_LABEL_WIDTH * Math.min(useFontScale(), MAX_FONT_SCALE);
+  const maxLabelWidth = MAX_LABEL_WIDTH * useFontScale(MAX_FONT_SCALE);
   const scale =
     barHeight / Math.max(minScaleValue, ...bars.map((bar) => sumBy(bar.segments, 'value')));
 

@@ -24,7 +24,7 @@ export const MoodDistribution = memo(function MoodDistribution({
 }): ReactElement {
   const { t } = useTranslation(['mood', 'wellbeing']);
   const { tints } = useTheme();
-  const widthScale = Math.min(useFontScale(), MAX_WIDTH_SCALE);
+  const widthScale = useFontScale(MAX_WIDTH_SCALE);
   const levelCounts = countMoodLevels(moods).reverse();
 
   return (

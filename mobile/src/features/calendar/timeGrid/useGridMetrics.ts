@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useFormatter } from '../../../i18n/LocaleProvider';
+import { useFontScale } from '../../../theme/fontScale';
 import { spacing } from '../../../theme/tokens';
 import { MAX_GRID_FONT_SCALE } from '../calendarLayout';
 
@@ -15,10 +16,10 @@ type GridMetrics = { gutterWidth: number; columnWidth: number; fontScale: number
 
 /** Derived from the window, so that a grid has its final widths in its first frame. */
 export function useGridMetrics(columnCount: number): GridMetrics {
-  const dimensions = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const { uses24HourClock } = useFormatter();
-  const fontScale = Math.min(Math.max(dimensions.fontScale, 1), MAX_GRID_FONT_SCALE);
+  const fontScale = useFontScale(MAX_GRID_FONT_SCALE);
   const gutterWidth = (uses24HourClock ? GUTTER_WIDTH_24_HOUR : GUTTER_WIDTH_12_HOUR) * fontScale;
-  const columnWidth = (dimensions.width - gutterWidth - GRID_END_PADDING) / columnCount;
+  const columnWidth = (width - gutterWidth - GRID_END_PADDING) / columnCount;
   return { gutterWidth, columnWidth, fontScale };
 }

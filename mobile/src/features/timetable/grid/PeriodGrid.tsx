@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
 import { joinSpoken } from '../../../components/joinText';
@@ -12,6 +12,7 @@ import type { Rotation } from '../../../domain/timetable/classes';
 import { listCellClasses, type GridCell } from '../../../domain/timetable/gridChanges';
 import { getPeriodKey } from '../../../domain/timetable/periods';
 import { useFormatter } from '../../../i18n/LocaleProvider';
+import { useFontScale } from '../../../theme/fontScale';
 import { spacing } from '../../../theme/tokens';
 import { GRID_FONT_SCALE_LIMIT, GridCellButton } from './GridCellButton';
 
@@ -39,7 +40,7 @@ export function PeriodGrid({
 }: PeriodGridProps): ReactElement {
   const { t } = useTranslation('timetable');
   const { formatWeekday, formatTime, formatTimeRange, uses24HourClock } = useFormatter();
-  const fontScale = Math.min(useWindowDimensions().fontScale, GRID_FONT_SCALE_LIMIT);
+  const fontScale = useFontScale(GRID_FONT_SCALE_LIMIT);
   const width = (uses24HourClock ? PERIOD_WIDTH_24_HOUR : PERIOD_WIDTH_12_HOUR) * fontScale;
   const columns = weekdays.map((weekday) => ({ weekday, name: formatWeekday(weekday) }));
 
