@@ -147,3 +147,24 @@ test('a holiday and the next semester', async ({ openApp }) => {
   await expect(findButton(page, 'Copy the timetable')).toBeVisible();
   await captureScreen(page, 'timetable-next-semester');
 });
+
+test('imported classes without a weekly timetable', async ({ openApp }) => {
+  const lecture = buildTestRecord('calendarEvent', {
+    title: 'BIO120 Lecture',
+    location: 'Hall 1',
+    subjectId: 'subject',
+    recurrenceEndDate: '2027-06-02',
+  });
+  const page = await openApp({
+    records: [buildTestRecord('semester'), buildTestRecord('subject'), lecture],
+  });
+  await openTimetable(page);
+  await expect(findText(page, /already in your calendar/)).toBeVisible();
+  await captureScreen(page, 'timetable-imported-classes');
+  await pressButton(page, 'Back');
+
+  await openTab(page, 'Study');
+  await pressButton(page, /^Biology,/);
+  await expect(findButton(page, /^Today,.*BIO120 Lecture/)).toBeVisible();
+  await captureScreen(page, 'subject-imported-classes');
+});
