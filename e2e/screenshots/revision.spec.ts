@@ -43,6 +43,7 @@ test('the plan and dragging', async ({ openApp }) => {
 
   await setNow(page, '2027-03-11T08:00');
   await expect(findButton(page, 'Update my plan')).toBeVisible();
+  await findButton(page, 'Update my plan').scrollIntoViewIfNeeded();
   await captureScreen(page, 'revision-outdated');
   await pressButton(page, 'Back');
   await expect(findButton(page, 'Update my plan')).toBeVisible();
